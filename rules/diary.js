@@ -1,0 +1,56 @@
+import { indexById } from "./lists";
+import { fieldProblems, refuseAny } from "./validation";
+
+export const entryOn = (diary, date) => diary.find((entry) => entry.date === date);
+
+export const entryProblems = (diary, id, fields) => {
+  const rival = entryOn(diary, fields.date);
+  return {
+    ...fieldProblems("diary", fields),
+    ...(rival && rival.id !== id && { date: { reason: "dateTaken" } }),
+  };
+};
+
+export const saveEntry = (records, { id, fields }, { now, newId }) => {
+  refuseAny(entryProblems(records.diary, id, fields));
+  const goals = indexById(records.goals);
+  const entry = {
+    ...(records.diary.find((stored) => stored.id === id) ?? { id: newId(), createdAt: now }),
+    ...fields,
+    text: fields.text.trim(),
+    goalIds: fields.goalIds.filter((goalId) => goals.has(goalId)),
+    updatedAt: now,
+  };
+  return { put: { diary: [entry] } };
+};
+
+export const deleteEntry = (records, { id }) => ({
+  remove: { diary: records.diary.filter((entry) => entry.id === id) },
+});
+
+/**
+ * The entries that link a deleted goal, without those links. A link counts only
+ * while its goal exists, so a delete is whole without touching the diary. Rewriting
+ * every linked entry in the same change would not fit in a nearly full store.
+ */
+export const unlinkedEntries = (diary, goals) => {
+  const known = indexById(goals);
+  return diary
+    .filter(({ goalIds }) => !goalIds.every((id) => known.has(id)))
+    .map((entry) => ({ ...entry, goalIds: entry.goalIds.filter((id) => known.has(id)) }));
+};
+
+export const firstLine = (text) => text.trimStart().slice(0, 200).split(/[\r\n]/)[0];
+
+// Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel marks and tatweel.
+const ACCENTS = /[\u0300-\u036F\u0591-\u05BD\u05BF\u05C1\u05C2\u05C7\u0640\u064B-\u065F\u0670]/g;
+const PLAIN_LETTERS = { ı: "i", ß: "ss", ς: "σ", ø: "o", ł: "l", đ: "d", œ: "oe", æ: "ae", "’": "'" };
+
+/** Text as search compares it: without case or accents. */
+export const searchForm = (text) =>
+  text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(ACCENTS, "")
+    .replace(/[ıßςøłđœæ’]/g, (letter) => PLAIN_LETTERS[letter])
+    .normalize("NFC");
