@@ -1,5 +1,10 @@
 /** Text lengths, in code points. */
-export const MAX_LENGTH = { title: 100, description: 500, note: 200, diary: 5000 };
+export const MAX_LENGTH = {
+  title: 100,
+  description: 500,
+  note: 200,
+  diary: 5000,
+};
 
 /** How many days before today a check-in can still be added, edited or undone. */
 export const WINDOW_DAYS = 7;

@@ -22,7 +22,7 @@ export default {
       retry: "Réessayer",
       back: "Retour",
       add: "Ajouter",
-      today: "Auj.",
+      today: "Aujourd’hui",
       date: "Date",
       chooseDate: "Choisir une date",
       clearDate: "Retirer la date",

@@ -21,7 +21,7 @@ export default {
       retry: "Повторить",
       back: "Назад",
       add: "Добавить",
-      today: "Сег.",
+      today: "Сегодня",
       date: "Дата",
       chooseDate: "Выберите дату",
       clearDate: "Убрать дату",

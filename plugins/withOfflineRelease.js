@@ -15,7 +15,10 @@ module.exports = (config) =>
   withDangerousMod(config, [
     "android",
     async (mod) => {
-      const folder = path.join(mod.modRequest.platformProjectRoot, "app/src/release");
+      const folder = path.join(
+        mod.modRequest.platformProjectRoot,
+        "app/src/release",
+      );
       await mkdir(folder, { recursive: true });
       await writeFile(path.join(folder, "AndroidManifest.xml"), MANIFEST);
       return mod;

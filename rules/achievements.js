@@ -4,17 +4,35 @@ import { descending } from "./lists";
 import { isCompleted } from "./progress";
 import { fieldProblems, refuseAny, tidyText } from "./validation";
 
-export const isCompletion = (achievement) => achievement.type === "goal_completed";
+export const isCompletion = (achievement) =>
+  achievement.type === "goal_completed";
 
-export const completionStar = (id, goalId, date) => ({ id, goalId, type: "goal_completed", date, note: null });
+export const completionStar = (id, goalId, date) => ({
+  id,
+  goalId,
+  type: "goal_completed",
+  date,
+  note: null,
+});
 
 /** `earlier` ({ completedAt, star }) is a completion that was reopened, to bring back as it was. */
-export const completeGoal = (records, { id, earlier }, { today, now, newId }) => {
+export const completeGoal = (
+  records,
+  { id, earlier },
+  { today, now, newId },
+) => {
   const goal = requireGoal(records, id);
   if (isCompleted(goal)) return {};
   return {
     put: {
-      goals: [{ ...goal, status: "completed", completedAt: earlier?.completedAt ?? now, updatedAt: now }],
+      goals: [
+        {
+          ...goal,
+          status: "completed",
+          completedAt: earlier?.completedAt ?? now,
+          updatedAt: now,
+        },
+      ],
       achievements: [earlier?.star ?? completionStar(newId(), id, today)],
     },
   };
@@ -24,38 +42,66 @@ export const reopenGoal = (records, { id }, { now }) => {
   const goal = requireGoal(records, id);
   if (!isCompleted(goal)) return {};
   return {
-    put: { goals: [{ ...goal, status: "active", completedAt: null, updatedAt: now }] },
-    remove: { achievements: ownedBy(records.achievements, id).filter(isCompletion) },
+    put: {
+      goals: [{ ...goal, status: "active", completedAt: null, updatedAt: now }],
+    },
+    remove: {
+      achievements: ownedBy(records.achievements, id).filter(isCompletion),
+    },
   };
 };
 
 /** The day each completed goal was completed on, by goal id. It is the star's, so travel never moves it. */
 export const completionDays = (achievements) =>
-  new Map(achievements.filter(isCompletion).map(({ goalId, date }) => [goalId, date]));
+  new Map(
+    achievements.filter(isCompletion).map(({ goalId, date }) => [goalId, date]),
+  );
 
 /** Newest first. A year's list has its own goals and the older ones finished in it. */
 export const completedGoals = (goals, days, year) =>
   goals
     .filter(isCompleted)
     .map((goal) => ({ goal, date: days.get(goal.id) }))
-    .filter(({ goal, date }) => !year || goal.year === year || (goal.year < year && date && yearOf(date) === year))
-    .sort((a, b) => descending(a.date, b.date) || descending(a.goal.completedAt, b.goal.completedAt));
+    .filter(
+      ({ goal, date }) =>
+        !year ||
+        goal.year === year ||
+        (goal.year < year && date && yearOf(date) === year),
+    )
+    .sort(
+      (a, b) =>
+        descending(a.date, b.date) ||
+        descending(a.goal.completedAt, b.goal.completedAt),
+    );
 
 /** A stored milestone may keep the missing goal or future date that it came with. */
 export const milestoneProblems = (fields, stored, today) => ({
-  ...(fields.date > today && fields.date !== stored?.date && { date: { reason: "futureMilestone" } }),
+  ...(fields.date > today &&
+    fields.date !== stored?.date && { date: { reason: "futureMilestone" } }),
   ...fieldProblems("achievements", fields),
-  ...(!fields.goalId && (!stored || stored.goalId) && { goalId: { reason: "chooseGoal" } }),
+  ...(!fields.goalId &&
+    (!stored || stored.goalId) && { goalId: { reason: "chooseGoal" } }),
 });
 
 export const saveMilestone = (records, { id, fields }, { today, newId }) => {
-  const stored = records.achievements.find((achievement) => achievement.id === id);
+  const stored = records.achievements.find(
+    (achievement) => achievement.id === id,
+  );
   refuseAny(milestoneProblems(fields, stored, today));
   if (fields.goalId) requireGoal(records, fields.goalId);
-  const milestone = { id: id ?? newId(), type: "milestone", ...fields, note: tidyText(fields.note) };
+  const milestone = {
+    id: id ?? newId(),
+    type: "milestone",
+    ...fields,
+    note: tidyText(fields.note),
+  };
   return { put: { achievements: [milestone] } };
 };
 
 export const deleteMilestone = (records, { id }) => ({
-  remove: { achievements: records.achievements.filter((star) => star.id === id && !isCompletion(star)) },
+  remove: {
+    achievements: records.achievements.filter(
+      (star) => star.id === id && !isCompletion(star),
+    ),
+  },
 });

@@ -8,13 +8,17 @@ import { refuseAny, tidyText } from "./validation";
 
 /** The days open to check-ins, oldest first. */
 export const windowDays = (today) =>
-  Array.from({ length: WINDOW_DAYS + 1 }, (_, index) => addDays(today, index - WINDOW_DAYS));
+  Array.from({ length: WINDOW_DAYS + 1 }, (_, index) =>
+    addDays(today, index - WINDOW_DAYS),
+  );
 
 /** Why a goal's check-in on `date` cannot be added, edited or undone, or null. */
 export const checkInProblem = (goal, date, today) => {
   if (isCompleted(goal)) return { reason: "goalCompleted" };
   if (date > today) return { reason: "futureDay" };
-  return date < addDays(today, -WINDOW_DAYS) ? { reason: "outsideWindow" } : null;
+  return date < addDays(today, -WINDOW_DAYS)
+    ? { reason: "outsideWindow" }
+    : null;
 };
 
 export const findCheckIn = (records, goalId, date) =>
@@ -26,7 +30,11 @@ const findEditable = (records, goalId, date, today) => {
 };
 
 /** `undone` is a check-in that was removed, to bring back whole. */
-export const addCheckIn = (records, { goalId, date, undone }, { today, now, newId }) => {
+export const addCheckIn = (
+  records,
+  { goalId, date, undone },
+  { today, now, newId },
+) => {
   const existing = findEditable(records, goalId, date, today);
   if (existing && (existing.note || !undone)) return {};
   const checkIn = existing
@@ -51,5 +59,10 @@ export const checkInRows = (records, date, today) => {
   const running = new Set(activeGoals(records, yearOf(today), today));
   return inOrder(records.goals)
     .map((goal) => ({ goal, checkIn: findCheckIn(records, goal.id, date) }))
-    .filter(({ goal, checkIn }) => checkIn || running.has(goal) || (!isCompleted(goal) && goal.year === yearOf(date)));
+    .filter(
+      ({ goal, checkIn }) =>
+        checkIn ||
+        running.has(goal) ||
+        (!isCompleted(goal) && goal.year === yearOf(date)),
+    );
 };

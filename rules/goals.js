@@ -10,9 +10,11 @@ import { tidyText } from "./validation";
 
 const NONE = Object.freeze([]);
 
-export const checkInsOf = (records, goalId) => records.checkIns.get(goalId) ?? NONE;
+export const checkInsOf = (records, goalId) =>
+  records.checkIns.get(goalId) ?? NONE;
 
-export const ownedBy = (children, goalId) => children.filter((child) => child.goalId === goalId);
+export const ownedBy = (children, goalId) =>
+  children.filter((child) => child.goalId === goalId);
 
 export const requireGoal = (records, goalId) => {
   const goal = records.goals.find(({ id }) => id === goalId);
@@ -29,7 +31,13 @@ export const requireActiveGoal = (records, goalId) => {
 export const saveGoal = (records, { id, fields }, { now, newId }) => {
   const goal = id
     ? requireGoal(records, id)
-    : { id: newId(), status: "active", completedAt: null, order: nextOrder(records.goals), createdAt: now };
+    : {
+        id: newId(),
+        status: "active",
+        completedAt: null,
+        order: nextOrder(records.goals),
+        createdAt: now,
+      };
   const edited = {
     ...goal,
     ...fields,
@@ -66,15 +74,24 @@ export const activeGoals = (records, year, today) => {
   const active = inOrder(records.goals.filter((goal) => !isCompleted(goal)));
   const carried =
     year === yearOf(today)
-      ? active.filter((goal) => goal.year < year && isStillRunning(goal, checkInsOf(records, goal.id), today))
+      ? active.filter(
+          (goal) =>
+            goal.year < year &&
+            isStillRunning(goal, checkInsOf(records, goal.id), today),
+        )
       : [];
   return [...active.filter((goal) => goal.year === year), ...carried];
 };
 
 export const filterYears = (goals, today, shownYear) =>
-  [...new Set([yearOf(today), yearOf(today) + 1, shownYear, ...goals.map(({ year }) => year)])].sort(
-    (a, b) => b - a,
-  );
+  [
+    ...new Set([
+      yearOf(today),
+      yearOf(today) + 1,
+      shownYear,
+      ...goals.map(({ year }) => year),
+    ]),
+  ].sort((a, b) => b - a);
 
 export const isTargetOutsideYear = ({ targetDate, year }) =>
   Boolean(targetDate) && yearOf(targetDate) !== year;

@@ -8,7 +8,13 @@ import { isCompleted } from "./progress";
 import { Refusal } from "./refusal";
 import { SHAPES } from "./validation";
 
-export const RECORD_LISTS = ["goals", "subGoals", "checkIns", "achievements", "diary"];
+export const RECORD_LISTS = [
+  "goals",
+  "subGoals",
+  "checkIns",
+  "achievements",
+  "diary",
+];
 
 /** Beside its id, what no two records of a list may share. */
 const UNIQUE_KEY = {
@@ -18,16 +24,20 @@ const UNIQUE_KEY = {
 };
 
 const refuse = (reason, list, index, record) => {
-  const id = typeof record?.id === "string" ? ` "${record.id.slice(0, 40)}"` : "";
+  const id =
+    typeof record?.id === "string" ? ` "${record.id.slice(0, 40)}"` : "";
   return (field) => {
-    const path = [index === undefined ? list : `${list}[${index}]`, field].filter(Boolean).join(".");
+    const path = [index === undefined ? list : `${list}[${index}]`, field]
+      .filter(Boolean)
+      .join(".");
     throw new Refusal(reason, { where: path + id });
   };
 };
 
 /** The record's known fields, untouched. */
 const readRecord = (raw, rules, list, index) => {
-  if (raw === null || typeof raw !== "object") refuse("backupRecord", list, index)();
+  if (raw === null || typeof raw !== "object")
+    refuse("backupRecord", list, index)();
   const record = {};
   for (const [field, rule] of rules) {
     const value = raw[field];
@@ -44,7 +54,8 @@ const readList = (data, list) => {
   return data[list].map((raw, index) => {
     const record = readRecord(raw, rules, list, index);
     const key = UNIQUE_KEY[list]?.(record);
-    if (ids.has(record.id) || keys.has(key)) refuse("backupRepeat", list, index, record)();
+    if (ids.has(record.id) || keys.has(key))
+      refuse("backupRepeat", list, index, record)();
     ids.add(record.id);
     if (key) keys.add(key);
     return record;
@@ -59,7 +70,11 @@ const requireReferences = (records) => {
         ? !record.goalIds.every((id) => goals.has(id))
         : record.goalId && !goals.has(record.goalId);
       if (isBroken) refuse("backupReference", list, index, record)();
-      if (isCompletion(record) && record.goalId && !isCompleted(goals.get(record.goalId))) {
+      if (
+        isCompletion(record) &&
+        record.goalId &&
+        !isCompleted(goals.get(record.goalId))
+      ) {
         refuse("backupRecord", list, index, record)("type");
       }
     });
@@ -68,16 +83,31 @@ const requireReferences = (records) => {
 
 /** The records of a backup, or a Refusal that names the first one at fault. */
 export const checkedRecords = (data, newId) => {
-  const records = Object.fromEntries(RECORD_LISTS.map((list) => [list, readList(data, list)]));
+  const records = Object.fromEntries(
+    RECORD_LISTS.map((list) => [list, readList(data, list)]),
+  );
   requireReferences(records);
   const starred = completionDays(records.achievements);
   for (const goal of records.goals) {
     goal.category ??= "other";
     if (isCompleted(goal) && !starred.has(goal.id)) {
-      records.achievements.push(completionStar(newId(), goal.id, localDayOf(goal.completedAt ?? goal.updatedAt)));
+      records.achievements.push(
+        completionStar(
+          newId(),
+          goal.id,
+          localDayOf(goal.completedAt ?? goal.updatedAt),
+        ),
+      );
     }
   }
-  return { ...records, settings: readRecord(data.settings, Object.entries(SHAPES.settings), "settings") };
+  return {
+    ...records,
+    settings: readRecord(
+      data.settings,
+      Object.entries(SHAPES.settings),
+      "settings",
+    ),
+  };
 };
 
 /**
@@ -88,7 +118,11 @@ export const restorableRecords = (records, { title, today, now }) => {
   const goals = indexById(records.goals);
   const starred = completionDays(records.achievements);
   let order = nextOrder(records.goals);
-  for (const { goalId: id } of [...records.subGoals, ...records.checkIns, ...records.achievements]) {
+  for (const { goalId: id } of [
+    ...records.subGoals,
+    ...records.checkIns,
+    ...records.achievements,
+  ]) {
     if (!id || goals.has(id)) continue;
     goals.set(id, {
       id,
@@ -104,5 +138,8 @@ export const restorableRecords = (records, { title, today, now }) => {
   }
   const whole = { ...records, goals: [...goals.values()] };
   const unlinked = indexById(unlinkedEntries(records.diary, whole.goals));
-  return { ...whole, diary: records.diary.map((entry) => unlinked.get(entry.id) ?? entry) };
+  return {
+    ...whole,
+    diary: records.diary.map((entry) => unlinked.get(entry.id) ?? entry),
+  };
 };

@@ -9,11 +9,13 @@ export const groupBy = (items, keyOf) => {
   return groups;
 };
 
-export const indexById = (records) => new Map(records.map((record) => [record.id, record]));
+export const indexById = (records) =>
+  new Map(records.map((record) => [record.id, record]));
 
 export const descending = (a, b) => (a < b) - (a > b);
 
-export const newestFirst = (records) => [...records].sort((a, b) => descending(a.date, b.date));
+export const newestFirst = (records) =>
+  [...records].sort((a, b) => descending(a.date, b.date));
 
 export const inOrder = (records) =>
   [...records].sort((a, b) => a.order - b.order || descending(b.id, a.id));
@@ -30,7 +32,9 @@ export const moved = (items, from, to) => {
 /** The records whose `order` changes when `id` takes the place of `targetId`. */
 export const reordered = (records, id, targetId) => {
   const sorted = inOrder(records);
-  const [from, to] = [id, targetId].map((wanted) => sorted.findIndex((record) => record.id === wanted));
+  const [from, to] = [id, targetId].map((wanted) =>
+    sorted.findIndex((record) => record.id === wanted),
+  );
   if (from < 0 || to < 0) return [];
   return moved(sorted, from, to).flatMap((record, order) =>
     record.order === order ? [] : [{ ...record, order }],

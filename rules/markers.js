@@ -11,11 +11,14 @@ export const monthMarkers = (records, month) => {
   const markers = {};
   const mark = (dated, apply) => {
     for (const { date } of dated) {
-      if (date >= first && date <= last) apply((markers[date] ??= { dots: [], stars: 0, pen: false }));
+      if (date >= first && date <= last)
+        apply((markers[date] ??= { dots: [], stars: 0, pen: false }));
     }
   };
   for (const goal of inOrder(records.goals)) {
-    mark(checkInsOf(records, goal.id), (marker) => marker.dots.push(goal.color));
+    mark(checkInsOf(records, goal.id), (marker) =>
+      marker.dots.push(goal.color),
+    );
   }
   mark(records.achievements, (marker) => (marker.stars += 1));
   mark(records.diary ?? [], (marker) => (marker.pen = true));
@@ -24,7 +27,8 @@ export const monthMarkers = (records, month) => {
 
 /** What a cell draws. Where markers cannot fit, the last give way to "+N". */
 export const fitMarkers = ({ dots, stars }) => {
-  const shownDots = dots.length > MAX_DOTS ? dots.slice(0, DOTS_BESIDE_MORE) : dots;
+  const shownDots =
+    dots.length > MAX_DOTS ? dots.slice(0, DOTS_BESIDE_MORE) : dots;
   const shownStars = stars > MAX_STARS ? 1 : stars;
   return {
     dots: shownDots,

@@ -15,7 +15,8 @@ const runEndingOn = (days, last) => {
 
 /** Ends today, or yesterday while today is unchecked. Later days wait for their turn. */
 export const currentStreak = (days, today) =>
-  runEndingOn(days, dayNumber(today)) || runEndingOn(days, dayNumber(today) - 1);
+  runEndingOn(days, dayNumber(today)) ||
+  runEndingOn(days, dayNumber(today) - 1);
 
 export const bestStreak = (days) => {
   let best = 0;
@@ -47,7 +48,8 @@ export const historySummary = (days, lastDay) => {
 
 /** The day numbers of a heat map's page: `weeks` whole weeks, `page` pages before `lastDay`'s. */
 export const heatMapPage = ({ lastDay, weekStart, weeks, page }) => {
-  const lastWeek = dayNumber(lastDay) - ((weekdayOf(lastDay) - weekStart + 7) % 7);
+  const lastWeek =
+    dayNumber(lastDay) - ((weekdayOf(lastDay) - weekStart + 7) % 7);
   const first = lastWeek - 7 * (weeks * (page + 1) - 1);
   return { first, last: Math.min(first + 7 * weeks - 1, dayNumber(lastDay)) };
 };

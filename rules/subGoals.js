@@ -14,7 +14,14 @@ const put = (...subGoals) => ({ put: { subGoals } });
 export const addSubGoal = (records, { goalId, title }, { newId }) => {
   requireActiveGoal(records, goalId);
   const order = nextOrder(ownedBy(records.subGoals, goalId));
-  return put({ id: newId(), goalId, title: title.trim(), done: false, doneAt: null, order });
+  return put({
+    id: newId(),
+    goalId,
+    title: title.trim(),
+    done: false,
+    doneAt: null,
+    order,
+  });
 };
 
 export const renameSubGoal = (records, { id, title }) =>
@@ -22,7 +29,9 @@ export const renameSubGoal = (records, { id, title }) =>
 
 export const tickSubGoal = (records, { id, done }, { now }) => {
   const subGoal = requireEditable(records, id);
-  return subGoal.done === done ? {} : put({ ...subGoal, done, doneAt: done ? now : null });
+  return subGoal.done === done
+    ? {}
+    : put({ ...subGoal, done, doneAt: done ? now : null });
 };
 
 export const moveSubGoal = (records, { id, targetId }) => {

@@ -9,16 +9,23 @@ const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
 export const codePoints = (text) => text.replace(SURROGATE_PAIR, "_").length;
 
-const must = (test, reason = "invalid") => (value) => (test(value) ? null : { reason });
+const must =
+  (test, reason = "invalid") =>
+  (value) =>
+    test(value) ? null : { reason };
 const optional = (rule) => (value) => (value == null ? null : rule(value));
 const oneOf = (choices) => must((value) => choices.includes(value));
-const between = (min, max) => must((value) => Number.isInteger(value) && value >= min && value <= max);
+const between = (min, max) =>
+  must((value) => Number.isInteger(value) && value >= min && value <= max);
 
 const text = (max) => (value) => {
   if (typeof value !== "string") return { reason: "invalid" };
-  return value.length > max && codePoints(value) > max ? { reason: "tooLong", values: { max } } : null;
+  return value.length > max && codePoints(value) > max
+    ? { reason: "tooLong", values: { max } }
+    : null;
 };
-const filledText = (max) => (value) => text(max)(value) ?? (value.trim() ? null : { reason: "required" });
+const filledText = (max) => (value) =>
+  text(max)(value) ?? (value.trim() ? null : { reason: "required" });
 
 const isId = (value) => typeof value === "string" && value !== "";
 const id = must(isId);
@@ -35,7 +42,11 @@ export const SHAPES = {
     title,
     description: optional(text(MAX_LENGTH.description)),
     category: optional(oneOf(CATEGORIES)),
-    color: must((value) => typeof value === "string" && /^#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$/i.test(value)),
+    color: must(
+      (value) =>
+        typeof value === "string" &&
+        /^#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$/i.test(value),
+    ),
     targetDate: optional(day),
     status: oneOf(["active", "completed"]),
     completedAt: optional(dateTime),
@@ -83,7 +94,9 @@ export const tidyText = (value) => value?.trim() || null;
 export const fieldProblems = (collection, fields) => {
   const problems = {};
   for (const [field, value] of Object.entries(fields)) {
-    const problem = SHAPES[collection][field](typeof value === "string" ? value.trim() : value);
+    const problem = SHAPES[collection][field](
+      typeof value === "string" ? value.trim() : value,
+    );
     if (problem) problems[field] = problem;
   }
   return problems;

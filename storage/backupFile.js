@@ -27,11 +27,14 @@ const orRefuse = (reason, attempt) => {
 
 /** The records in a file's bytes, or a Refusal that names the cause. */
 export const readBackup = (bytes, newId) => {
-  const text = orRefuse("backupNotText", () => new TextDecoder("utf-8", { fatal: true }).decode(bytes));
+  const text = orRefuse("backupNotText", () =>
+    new TextDecoder("utf-8", { fatal: true }).decode(bytes),
+  );
   const file = orRefuse("backupNotJson", () => JSON.parse(text));
   if (file?.format !== FORMAT) throw new Refusal("backupFormat");
   const version = file.schemaVersion;
-  if (!Number.isInteger(version) || version < 1) throw new Refusal("backupRecord", { where: "schemaVersion" });
+  if (!Number.isInteger(version) || version < 1)
+    throw new Refusal("backupRecord", { where: "schemaVersion" });
   if (version > latestVersion()) throw new Refusal("backupNewer");
   return checkedRecords(migrate(file, version), newId);
 };

@@ -2,7 +2,15 @@
 // lists them. Writing the root is the commit. docs/storage.md gives the reasons.
 import { Refusal } from "../rules/refusal";
 
-export const COLLECTIONS = ["goals", "subGoals", "checkIns", "achievements", "diary", "settings", "local"];
+export const COLLECTIONS = [
+  "goals",
+  "subGoals",
+  "checkIns",
+  "achievements",
+  "diary",
+  "settings",
+  "local",
+];
 
 export const ROOT_KEY = "goal-diary:root";
 const PAGE_PREFIX = "goal-diary:page:";
@@ -28,7 +36,11 @@ const isRoot = (root) =>
   COLLECTIONS.every((name) => Array.isArray(root.pages?.[name]));
 
 const asRefusal = (error) =>
-  new Refusal(/quota|full|space/i.test(`${error?.name} ${error?.message}`) ? "storeFull" : "saveFailed");
+  new Refusal(
+    /quota|full|space/i.test(`${error?.name} ${error?.message}`)
+      ? "storeFull"
+      : "saveFailed",
+  );
 
 export const createDisk = (store, version) => {
   const storedIds = async () =>
@@ -37,10 +49,12 @@ export const createDisk = (store, version) => {
       .map((key) => Number(key.slice(PAGE_PREFIX.length)))
       .filter(Number.isInteger);
 
-  const writeRoot = (root) => store.setItem(ROOT_KEY, JSON.stringify(root).padEnd(MIN_ROOT_CHARS));
+  const writeRoot = (root) =>
+    store.setItem(ROOT_KEY, JSON.stringify(root).padEnd(MIN_ROOT_CHARS));
 
   // A page that fails to go stays unlisted, and a later commit removes it.
-  const removePages = async (ids) => ids.length && store.multiRemove(ids.map(pageKey)).catch(ignore);
+  const removePages = async (ids) =>
+    ids.length && store.multiRemove(ids.map(pageKey)).catch(ignore);
 
   const unlisted = (ids, root) => {
     const listed = new Set(listedIds(root));
@@ -49,12 +63,19 @@ export const createDisk = (store, version) => {
 
   // After a rejected write, iOS serves the rejected root from its cache while the
   // file holds the old one. Only a root written again makes it safe to remove pages.
-  const settleOn = (root, strayIds) => writeRoot(root).then(() => removePages(strayIds), ignore);
+  const settleOn = (root, strayIds) =>
+    writeRoot(root).then(() => removePages(strayIds), ignore);
 
   const writeChange = async (old, next, pages) => {
     const ids = pages.map(({ id }) => id);
     try {
-      if (pages.length) await store.multiSet(pages.map(({ id, records }) => [pageKey(id), JSON.stringify(records)]));
+      if (pages.length)
+        await store.multiSet(
+          pages.map(({ id, records }) => [
+            pageKey(id),
+            JSON.stringify(records),
+          ]),
+        );
     } catch (error) {
       await removePages(ids);
       throw error;
@@ -71,7 +92,8 @@ export const createDisk = (store, version) => {
     /** Rejects unless the root is known: a failed read is never "no data". */
     async readRoot() {
       const text = await store.getItem(ROOT_KEY);
-      if (text === null && !(await storedIds()).length) return emptyRoot(version);
+      if (text === null && !(await storedIds()).length)
+        return emptyRoot(version);
       const root = JSON.parse(text);
       if (root?.version > version) throw new Refusal("storeNewer");
       if (!isRoot(root)) throw new Refusal("storeUnreadable");
@@ -84,7 +106,12 @@ export const createDisk = (store, version) => {
       const keys = ids.map(pageKey);
       const pairs = await store.multiGet(keys).catch(() => {
         onFailure();
-        return Promise.all(keys.map(async (key) => [key, await store.getItem(key).catch(ignore)]));
+        return Promise.all(
+          keys.map(async (key) => [
+            key,
+            await store.getItem(key).catch(ignore),
+          ]),
+        );
       });
       return new Map(pairs.map(([, text], index) => [ids[index], text]));
     },
@@ -101,11 +128,18 @@ export const createDisk = (store, version) => {
         if (old?.revision === 0) await writeRoot(old);
         if (strayIds.length) await settleOn(old, strayIds);
 
-        let revision = before.reduce((highest, id) => Math.max(highest, id), old?.revision ?? 0) + 1;
-        const fresh = Object.values(collections).flat().filter((page) => !page.id);
+        let revision =
+          before.reduce(
+            (highest, id) => Math.max(highest, id),
+            old?.revision ?? 0,
+          ) + 1;
+        const fresh = Object.values(collections)
+          .flat()
+          .filter((page) => !page.id);
         for (const page of fresh) page.id = ++revision;
         const next = { version, revision, pages: { ...old?.pages } };
-        for (const [name, pages] of Object.entries(collections)) next.pages[name] = pages.map(({ id }) => id);
+        for (const [name, pages] of Object.entries(collections))
+          next.pages[name] = pages.map(({ id }) => id);
 
         await writeChange(old, next, fresh);
         await removePages(unlisted(before, next));

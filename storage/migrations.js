@@ -5,7 +5,10 @@
  */
 export const MIGRATIONS = {};
 
-export const latestVersion = (table = MIGRATIONS) => 1 + Object.keys(table).length;
+export const latestVersion = (table = MIGRATIONS) =>
+  1 + Object.keys(table).length;
 
 export const migrate = (data, version, table = MIGRATIONS) =>
-  version < latestVersion(table) ? migrate(table[version](data), version + 1, table) : data;
+  version < latestVersion(table)
+    ? migrate(table[version](data), version + 1, table)
+    : data;

@@ -11,14 +11,20 @@ const MAX_RECORD_CHARS = 600_000;
 /** A goal's check-ins have pages of their own, so deleting the goal rewrites none of them. */
 const groupOf = (name, record) => (name === "checkIns" ? record.goalId : "");
 
-const shelfOf = (pages) => ({ pages, records: [].concat(...pages.map(({ records }) => records)) });
+const shelfOf = (pages) => ({
+  pages,
+  records: [].concat(...pages.map(({ records }) => records)),
+});
 
 export const shelve = (name, pages) => {
   const groups = groupBy(pages, ({ records }) => groupOf(name, records[0]));
-  return new Map([...groups].map(([group, grouped]) => [group, shelfOf(grouped)]));
+  return new Map(
+    [...groups].map(([group, grouped]) => [group, shelfOf(grouped)]),
+  );
 };
 
-export const pagesOf = (shelves) => [...shelves.values()].flatMap(({ pages }) => pages);
+export const pagesOf = (shelves) =>
+  [...shelves.values()].flatMap(({ pages }) => pages);
 
 export const recordsOf = (shelves) => shelfOf(pagesOf(shelves)).records;
 
@@ -51,7 +57,9 @@ const cut = (records) => {
 const editPages = (pages, put, remove) => {
   const [unplaced, removed] = [indexById(put), indexById(remove)];
   const edited = pages.map((page, index) => {
-    const isTouched = page.records.some(({ id }) => unplaced.has(id) || removed.has(id));
+    const isTouched = page.records.some(
+      ({ id }) => unplaced.has(id) || removed.has(id),
+    );
     if (!isTouched && (index < pages.length - 1 || !unplaced.size)) return page;
     const records = page.records
       .filter(({ id }) => !removed.has(id))
@@ -62,16 +70,25 @@ const editPages = (pages, put, remove) => {
       });
     return { records };
   });
-  if (unplaced.size) edited.push({ records: [...(edited.pop()?.records ?? []), ...unplaced.values()] });
+  if (unplaced.size)
+    edited.push({
+      records: [...(edited.pop()?.records ?? []), ...unplaced.values()],
+    });
   return edited.flatMap((page) => (page.id ? page : cut(page.records)));
 };
 
 /** The collection after a change. Untouched shelves and pages stay the same objects. */
 export const editShelves = (name, shelves, put = [], remove = []) => {
-  const [puts, removals] = [put, remove].map((records) => groupBy(records, (record) => groupOf(name, record)));
+  const [puts, removals] = [put, remove].map((records) =>
+    groupBy(records, (record) => groupOf(name, record)),
+  );
   const edited = new Map(shelves);
   for (const group of new Set([...puts.keys(), ...removals.keys()])) {
-    const pages = editPages(shelves.get(group)?.pages ?? [], puts.get(group) ?? [], removals.get(group) ?? []);
+    const pages = editPages(
+      shelves.get(group)?.pages ?? [],
+      puts.get(group) ?? [],
+      removals.get(group) ?? [],
+    );
     if (pages.length) edited.set(group, shelfOf(pages));
     else edited.delete(group);
   }

@@ -2,14 +2,16 @@ import { DEFAULT_SETTINGS } from "../constants/choices";
 import { recordsOf } from "./pages";
 
 const SHAPE = {
-  checkIns: (shelves) => new Map([...shelves].map(([goalId, { records }]) => [goalId, records])),
+  checkIns: (shelves) =>
+    new Map([...shelves].map(([goalId, { records }]) => [goalId, records])),
   settings: (shelves) => recordsOf(shelves)[0] ?? DEFAULT_SETTINGS,
 };
 
 const views = new WeakMap();
 
 const viewOf = (name, shelves) => {
-  if (!views.has(shelves)) views.set(shelves, (SHAPE[name] ?? recordsOf)(shelves));
+  if (!views.has(shelves))
+    views.set(shelves, (SHAPE[name] ?? recordsOf)(shelves));
   return views.get(shelves);
 };
 

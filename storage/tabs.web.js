@@ -12,7 +12,12 @@ let releaseRevision = null;
 
 const announcedRevision = async () => {
   const { held } = await navigator.locks.query();
-  return Math.max(0, ...held.filter(({ name }) => name.startsWith(REVISION)).map(({ name }) => Number(name.slice(REVISION.length))));
+  return Math.max(
+    0,
+    ...held
+      .filter(({ name }) => name.startsWith(REVISION))
+      .map(({ name }) => Number(name.slice(REVISION.length))),
+  );
 };
 
 // Web Locks exist only on https and localhost.

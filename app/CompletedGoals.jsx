@@ -1,0 +1,11 @@
+import CompletedList from "../components/goals/CompletedList";
+import { useLocale } from "../components/providers/contexts";
+import Screen from "../components/ui/Screen";
+
+const CompletedGoals = () => (
+  <Screen title={useLocale().t("completion.list")}>
+    <CompletedList />
+  </Screen>
+);
+
+export default CompletedGoals;

@@ -1,0 +1,100 @@
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+import Chips from "../components/forms/Chips";
+import DateField from "../components/forms/DateField";
+import Field from "../components/forms/Field";
+import FormScreen from "../components/forms/FormScreen";
+import { inputBox } from "../components/forms/inputStyle";
+import TextField from "../components/forms/TextField";
+import YearStepper from "../components/forms/YearStepper";
+import ColourField from "../components/goals/ColourField";
+import { useFields } from "../components/hooks/useFields";
+import { useFormScreen } from "../components/hooks/useFormScreen";
+import { useLocale, useTheme } from "../components/providers/contexts";
+import { CATEGORIES, CATEGORY_ICONS, GOAL_COLORS } from "../constants/choices";
+import { selectGoals } from "../redux/selectors/basics";
+import { selectGoal, selectYear } from "../redux/selectors/goals";
+import { saveGoal } from "../redux/thunks/goals";
+import { isTargetOutsideYear } from "../rules/goals";
+import { fieldProblems } from "../rules/validation";
+
+const COLORS = Object.values(GOAL_COLORS);
+
+const GoalForm = ({ navigation, route }) => {
+  const colors = useTheme();
+  const { t, say } = useLocale();
+  const id = route.params?.id;
+  const goal = useSelector((state) => selectGoal(state, id));
+  const year = useSelector(selectYear);
+  // New goals take the colours in turn, so that their dots differ on the calendar.
+  const color = useSelector(
+    (state) => COLORS[selectGoals(state).length % COLORS.length],
+  );
+
+  const { fields, field, isDirty } = useFields({
+    title: goal?.title ?? "",
+    description: goal?.description ?? "",
+    targetDate: goal?.targetDate ?? null,
+    year: goal?.year ?? year,
+    color: goal?.color ?? color,
+    category: goal?.category ?? null,
+  });
+  const form = useFormScreen({
+    isDirty,
+    problems: fieldProblems("goals", fields),
+    thunkOf: () => saveGoal({ id, fields }),
+    exit: () => navigation.popTo("Tabs", { screen: "goals" }),
+  });
+
+  return (
+    <FormScreen title={t(id ? "goal.edit" : "goal.new")} form={form}>
+      <TextField
+        testID="goal-title-input"
+        label={t("goal.title")}
+        placeholder={t("goal.titleExample")}
+        autoFocus={!id}
+        problem={form.problemOf("title")}
+        {...field("title")}
+      />
+      <TextField
+        testID="goal-description-input"
+        label={t("goal.description")}
+        lines={2}
+        problem={form.problemOf("description")}
+        {...field("description")}
+      />
+      <DateField
+        testID="goal-target-input"
+        label={t("goal.targetDate")}
+        isOptional
+        problem={form.problemOf("targetDate")}
+        warning={
+          isTargetOutsideYear(fields) &&
+          say("goal.outsideYear", { year: fields.year })
+        }
+        {...field("targetDate")}
+      />
+      <Field label={t("common.year")}>
+        <View style={[inputBox(colors), styles.year]}>
+          <YearStepper {...field("year")} />
+        </View>
+      </Field>
+      <ColourField {...field("color")} />
+      <Chips
+        label={t("goal.category")}
+        options={CATEGORIES.map((value) => ({
+          value,
+          label: t(`categories.${value}`),
+          icon: CATEGORY_ICONS[value],
+        }))}
+        {...field("category")}
+      />
+    </FormScreen>
+  );
+};
+
+export default GoalForm;
+
+const styles = StyleSheet.create({
+  year: { paddingHorizontal: 0, justifyContent: "center" },
+});

@@ -1,0 +1,29 @@
+// Everything that the first list does not need, reanimated and gesture-handler
+// above all, loads as one piece once that list is on screen. React.lazy would
+// show its fallback even when the piece is already here.
+import { createElement, useSyncExternalStore } from "react";
+
+let parts = null;
+const listeners = new Set();
+
+const subscribe = (listener) => {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+};
+
+export const loadDeferred = async () => {
+  parts ??= await import("./deferredParts");
+  listeners.forEach((listener) => listener());
+};
+
+export const useDeferred = (name) =>
+  useSyncExternalStore(subscribe, () => parts?.[name]);
+
+/** A component that draws `placeholder` until its part has loaded. */
+export const deferred = (name, placeholder = null) => {
+  const Deferred = (props) => {
+    const part = useDeferred(name);
+    return part ? createElement(part, props) : placeholder;
+  };
+  return Deferred;
+};

@@ -1,0 +1,14 @@
+export { default as Celebration } from "../components/goals/Celebration";
+export { default as BackupButton } from "../components/settings/BackupButton";
+export { default as BusyOverlay } from "../components/ui/BusyOverlay";
+export { default as DragList } from "../components/ui/DragList";
+export { default as CheckInHistory } from "./CheckInHistory";
+export { default as CompletedGoals } from "./CompletedGoals";
+export { default as DayDetail } from "./DayDetail";
+export { default as DiaryEditor } from "./DiaryEditor";
+export { default as GoalDetail } from "./GoalDetail";
+export { default as GoalForm } from "./GoalForm";
+export { default as MilestoneForm } from "./MilestoneForm";
+export { default as Calendar } from "./tabs/Calendar";
+export { default as Diary } from "./tabs/Diary";
+export { default as Settings } from "./tabs/Settings";

@@ -1,0 +1,52 @@
+import { useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { firstDayOf, monthsOf, yearOf } from "../../rules/days";
+import Dialog from "../dialogs/Dialog";
+import YearStepper from "../forms/YearStepper";
+import { useLocale } from "../providers/contexts";
+import PillButton from "../ui/PillButton";
+
+/** Answers with a month. */
+const MonthDialog = ({ month: shown, onClose }) => {
+  const { t, format } = useLocale();
+  const [year, setYear] = useState(yearOf(shown));
+  return (
+    <Dialog
+      title={t("calendar.jump")}
+      onDismiss={onClose}
+      buttons={
+        <PillButton
+          look="soft"
+          label={t("common.cancel")}
+          onPress={() => onClose()}
+        />
+      }
+    >
+      <YearStepper value={year} onChange={setYear} />
+      <ScrollView contentContainerStyle={styles.months}>
+        {monthsOf(year).map((month) => (
+          <PillButton
+            key={month}
+            look={month === shown ? "primary" : "soft"}
+            label={format.day(firstDayOf(month), "month")}
+            aria-label={format.day(firstDayOf(month), "monthYear")}
+            onPress={() => onClose(month)}
+            style={styles.month}
+          />
+        ))}
+      </ScrollView>
+    </Dialog>
+  );
+};
+
+export default MonthDialog;
+
+const styles = StyleSheet.create({
+  months: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  month: {
+    flexBasis: "30%",
+    flexGrow: 1,
+    borderRadius: 10,
+    paddingHorizontal: 4,
+  },
+});

@@ -1,0 +1,29 @@
+import Svg, { Rect } from "react-native-svg";
+import { useLocale, useTheme } from "../providers/contexts";
+
+const HEIGHT = 6;
+
+/** Decoration: the percent stands beside it as text. */
+const ProgressBar = ({ percent, color }) => {
+  const colors = useTheme();
+  const { rtl } = useLocale();
+  return (
+    <Svg aria-hidden width="100%" height={HEIGHT}>
+      <Rect
+        width="100%"
+        height={HEIGHT}
+        rx={HEIGHT / 2}
+        fill={colors.hairline}
+      />
+      <Rect
+        x={`${rtl ? 100 - percent : 0}%`}
+        width={`${percent}%`}
+        height={HEIGHT}
+        rx={HEIGHT / 2}
+        fill={color}
+      />
+    </Svg>
+  );
+};
+
+export default ProgressBar;

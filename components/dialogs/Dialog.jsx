@@ -1,0 +1,70 @@
+import { useEffect, useRef } from "react";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
+import { Modal } from "react-native-paper";
+import { useLocale, useTheme } from "../providers/contexts";
+import Label from "../ui/Label";
+
+/**
+ * Paper's Modal, which its Dialog wraps: only here can the backdrop's spoken name be
+ * translated. A tap outside, Back or Escape calls `onDismiss`.
+ */
+const Dialog = ({ title, onDismiss, buttons, children }) => {
+  const colors = useTheme();
+  const { t } = useLocale();
+  const box = useRef(null);
+
+  useEffect(() => {
+    if (Platform.OS === "web" && !box.current.contains(document.activeElement))
+      box.current.focus();
+    return Keyboard.dismiss;
+  }, []);
+
+  return (
+    <Modal
+      visible
+      onDismiss={() => onDismiss()}
+      overlayAccessibilityLabel={t("common.close")}
+      theme={{ colors: { backdrop: colors.backdrop } }}
+      style={styles.place}
+      contentContainerStyle={[
+        styles.surface,
+        { backgroundColor: colors.raised },
+      ]}
+    >
+      <View
+        ref={box}
+        role="dialog"
+        aria-label={title}
+        tabIndex={-1}
+        onKeyDownCapture={({ key }) => key === "Escape" && onDismiss()}
+        style={styles.box}
+      >
+        <Label role="heading" kind="heading">
+          {title}
+        </Label>
+        {children}
+        <View style={styles.buttons}>{buttons}</View>
+      </View>
+    </Modal>
+  );
+};
+
+export default Dialog;
+
+const styles = StyleSheet.create({
+  place: { padding: 20, alignItems: "center" },
+  surface: {
+    width: "100%",
+    maxWidth: 420,
+    maxHeight: "100%",
+    borderRadius: 20,
+  },
+  box: { flexShrink: 1, padding: 20, gap: 12, outlineWidth: 0 },
+  buttons: {
+    marginTop: 4,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    gap: 8,
+  },
+});

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from "react-native";
+import { shallowEqual, useSelector } from "react-redux";
+import { selectGoal } from "../../redux/selectors/goals";
+import { useLocale } from "../providers/contexts";
+import Label from "../ui/Label";
+import { layout } from "../ui/layout";
+import Notice from "../ui/Notice";
+import SectionTitle from "../ui/SectionTitle";
+import MoodTile from "./MoodTile";
+
+const DayEntry = ({ entry }) => {
+  const { t } = useLocale();
+  const linked = useSelector(
+    (state) =>
+      entry.goalIds.flatMap((id) => selectGoal(state, id)?.title ?? []),
+    shallowEqual,
+  );
+  return (
+    <View>
+      <SectionTitle>{t("diary.entry")}</SectionTitle>
+      <View style={styles.entry}>
+        <MoodTile mood={entry.mood} />
+        <View style={layout.fill}>
+          <Label selectable>{entry.text}</Label>
+          {linked.length > 0 && (
+            <Notice icon="link-outline">
+              {linked.join(t("counts.separator"))}
+            </Notice>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+};
+
+export default DayEntry;
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: "row", gap: 12, paddingVertical: 10 },
+});

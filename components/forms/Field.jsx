@@ -1,0 +1,28 @@
+import { StyleSheet, View } from "react-native";
+import { useLocale } from "../providers/contexts";
+import Label from "../ui/Label";
+import Notice from "../ui/Notice";
+
+/** A label above an input, and its error or warning below. */
+const Field = ({ label, problem, warning, children }) => {
+  const { say } = useLocale();
+  return (
+    <View style={styles.field}>
+      <Label kind="alert" tone="muted">
+        {label}
+      </Label>
+      {children}
+      {problem ? (
+        <Notice isError>
+          {say(`errors.${problem.reason}`, problem.values)}
+        </Notice>
+      ) : (
+        warning && <Notice icon="warning-outline">{warning}</Notice>
+      )}
+    </View>
+  );
+};
+
+export default Field;
+
+const styles = StyleSheet.create({ field: { gap: 6 } });

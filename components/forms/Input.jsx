@@ -1,0 +1,31 @@
+import { StyleSheet, TextInput } from "react-native";
+import { useLocale, useTheme } from "../providers/contexts";
+
+/** It has no `maxLength`, which would cut a paste without a word and count an emoji twice. */
+const Input = ({ label, value, onChange, style, ...rest }) => {
+  const colors = useTheme();
+  const { rtl } = useLocale();
+  return (
+    <TextInput
+      aria-label={label}
+      value={value}
+      onChangeText={onChange}
+      placeholderTextColor={colors.muted}
+      style={[
+        styles.input,
+        { color: colors.text },
+        rtl && styles.fromRight,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+};
+
+export default Input;
+
+const styles = StyleSheet.create({
+  input: { fontSize: 16, paddingVertical: 10 },
+  // Unlike Text, an input's left and right are not swapped in a mirrored layout.
+  fromRight: { textAlign: "right" },
+});

@@ -1,0 +1,35 @@
+import { StyleSheet } from "react-native";
+import { useLocale, useTheme } from "../providers/contexts";
+import Icon from "../ui/Icon";
+import Label from "../ui/Label";
+import { layout } from "../ui/layout";
+import Tap from "../ui/Tap";
+import { inputBox } from "./inputStyle";
+
+/** Looks like an input, and opens a picker. */
+const PickerButton = ({ label, text, placeholder, icon, problem, ...tap }) => {
+  const colors = useTheme();
+  const { t } = useLocale();
+  return (
+    <Tap
+      aria-label={[label, text ?? placeholder].join(t("counts.separator"))}
+      style={[inputBox(colors, problem), styles.button]}
+      {...tap}
+    >
+      <Label
+        tone={text ? "text" : "muted"}
+        numberOfLines={2}
+        style={layout.fill}
+      >
+        {text ?? placeholder}
+      </Label>
+      <Icon name={icon} size={20} tone="muted" />
+    </Tap>
+  );
+};
+
+export default PickerButton;
+
+const styles = StyleSheet.create({
+  button: { flexDirection: "row", alignItems: "center", gap: 8 },
+});

@@ -1,0 +1,118 @@
+import { memo, use } from "react";
+import { StyleSheet, View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import { selectToday } from "../../redux/selectors/basics";
+import {
+  selectCurrentStreak,
+  selectIsChecked,
+} from "../../redux/selectors/checkIns";
+import { selectPercent } from "../../redux/selectors/goals";
+import { toggleCheckIn } from "../../redux/thunks/checkIns";
+import { isOverdue } from "../../rules/progress";
+import ProgressBar from "../charts/ProgressBar";
+import { useLocale } from "../providers/contexts";
+import CheckCircle from "../ui/CheckCircle";
+import DragHandle from "../ui/DragHandle";
+import Icon from "../ui/Icon";
+import Label from "../ui/Label";
+import { layout } from "../ui/layout";
+import Row from "../ui/Row";
+import { SortContext } from "../ui/sortContext";
+import GoalTile from "./GoalTile";
+import { streakText } from "./streakText";
+
+const GoalCard = ({ goal, onOpen }) => {
+  const dispatch = useDispatch();
+  const { t, format } = useLocale();
+  const { drag } = use(SortContext);
+  const today = useSelector(selectToday);
+  const percent = useSelector((state) => selectPercent(state, goal));
+  const streak = useSelector((state) => selectCurrentStreak(state, goal.id));
+  const isChecked = useSelector((state) => selectIsChecked(state, goal.id));
+
+  const isLate = isOverdue(goal, today);
+  const date = goal.targetDate && format.nearDay(goal.targetDate, today);
+  const target =
+    date && t(isLate ? "goals.overdueSince" : "goal.target", { date });
+  const spoken = [
+    goal.title,
+    format.percent(percent),
+    `${t("goal.currentStreak")} ${streakText(t, streak)}`,
+    target,
+  ];
+
+  return (
+    <View testID="goal-card">
+      <Row
+        aria-label={spoken.filter(Boolean).join(t("counts.separator"))}
+        leading={<GoalTile goal={goal} />}
+        title={goal.title}
+        onPress={() => onOpen(goal.id)}
+        onLongPress={drag}
+        controls={
+          <>
+            <CheckCircle
+              testID="goal-check"
+              checked={isChecked}
+              label={t("checkIn.named", { title: goal.title })}
+              onPress={() => dispatch(toggleCheckIn({ goalId: goal.id }))}
+              style={styles.check}
+            />
+            <DragHandle title={goal.title} />
+          </>
+        }
+      >
+        <View style={styles.progress}>
+          <View style={layout.fill}>
+            <ProgressBar percent={percent} color={goal.color} />
+          </View>
+          <Label
+            testID="goal-percent"
+            kind="detail"
+            tone="muted"
+            style={styles.percent}
+          >
+            {format.percent(percent)}
+          </Label>
+        </View>
+        <View style={styles.facts}>
+          <View style={styles.streak}>
+            <Icon
+              name={streak ? "flame" : "flame-outline"}
+              size={14}
+              tone={streak ? "flame" : "muted"}
+            />
+            <Label testID="goal-streak" kind="detail" tone="muted">
+              {streakText(t, streak)}
+            </Label>
+          </View>
+          {date && (
+            <Label
+              kind={isLate ? "alert" : "detail"}
+              tone={isLate ? "error" : "muted"}
+              style={styles.date}
+            >
+              {isLate ? target : date}
+            </Label>
+          )}
+        </View>
+      </Row>
+    </View>
+  );
+};
+
+export default memo(GoalCard);
+
+const styles = StyleSheet.create({
+  check: { marginStart: 8 },
+  progress: { flexDirection: "row", alignItems: "center", gap: 8 },
+  percent: { minWidth: 34 },
+  facts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 14,
+  },
+  streak: { flexDirection: "row", alignItems: "center", gap: 3 },
+  date: { flexShrink: 1 },
+});

@@ -1,0 +1,8 @@
+import { CATEGORY_ICONS } from "../../constants/choices";
+import Tile from "../ui/Tile";
+
+const GoalTile = ({ goal }) => (
+  <Tile icon={CATEGORY_ICONS[goal.category]} color={goal.color} />
+);
+
+export default GoalTile;

@@ -1,0 +1,71 @@
+import { memo } from "react";
+import { useDispatch } from "react-redux";
+import {
+  deleteSubGoal,
+  renameSubGoal,
+  toggleSubGoal,
+} from "../../redux/thunks/subGoals";
+import TextDialog from "../dialogs/TextDialog";
+import { useDialog, useLocale } from "../providers/contexts";
+import DragHandle from "../ui/DragHandle";
+import Icon from "../ui/Icon";
+import IconButton from "../ui/IconButton";
+import Row from "../ui/Row";
+
+const SubGoalRow = ({
+  subGoal: { id, title, done },
+  isReadOnly,
+  onAllDone,
+}) => {
+  const dispatch = useDispatch();
+  const ask = useDialog();
+  const { t } = useLocale();
+
+  const edit = async () => {
+    const answer = await ask(TextDialog, {
+      title: t("subGoals.edit"),
+      label: t("goal.title"),
+      text: title,
+      shape: ["subGoals", "title"],
+      canDelete: true,
+      thunkOf: (typed) => renameSubGoal({ id, title: typed }),
+    });
+    if (answer === "delete") dispatch(deleteSubGoal({ id }));
+  };
+
+  return (
+    <Row
+      testID="sub-goal-check"
+      role="checkbox"
+      aria-checked={done}
+      aria-label={title}
+      disabled={isReadOnly}
+      leading={
+        <Icon
+          name={done ? "checkbox" : "square-outline"}
+          tone={done && !isReadOnly ? "primary" : "muted"}
+        />
+      }
+      title={title}
+      titleKind="body"
+      titleLines={0}
+      onPress={() => dispatch(toggleSubGoal({ id }, onAllDone))}
+      controls={
+        !isReadOnly && (
+          <>
+            <IconButton
+              icon="ellipsis-horizontal"
+              size={18}
+              tone="muted"
+              label={t("subGoals.editNamed", { title })}
+              onPress={edit}
+            />
+            <DragHandle title={title} />
+          </>
+        )
+      }
+    />
+  );
+};
+
+export default memo(SubGoalRow);

@@ -1,0 +1,14 @@
+import { useEffect } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import { selectDiary } from "../../redux/selectors/diary";
+import { openRecords } from "../../redux/thunks/lifecycle";
+
+/** The diary, which is read when first needed and is null until then. */
+export const useDiary = () => {
+  const dispatch = useDispatch();
+  const diary = useSelector(selectDiary);
+  useEffect(() => {
+    if (!diary) dispatch(openRecords(["diary"]));
+  }, [diary, dispatch]);
+  return diary;
+};

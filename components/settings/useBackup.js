@@ -1,0 +1,24 @@
+import { useDispatch } from "react-redux";
+import { backUp } from "../../redux/thunks/backup";
+import ConfirmDialog from "../dialogs/ConfirmDialog";
+import { useDialog, useLocale } from "../providers/contexts";
+
+export const useBackup = () => {
+  const dispatch = useDispatch();
+  const ask = useDialog();
+  const { t, say, weekStart } = useLocale();
+  const confirmPartial = (parts) =>
+    ask(ConfirmDialog, {
+      title: t("backup.partialTitle"),
+      body: say("backup.partialBody", { parts }),
+      confirm: t("backup.partialConfirm"),
+    });
+  return () =>
+    dispatch(
+      backUp({
+        confirmPartial,
+        weekStart,
+        recoveredTitle: t("backup.recoveredGoal"),
+      }),
+    );
+};

@@ -1,0 +1,62 @@
+import { useDispatch, useSelector } from "react-redux";
+import { THEMES } from "../../constants/choices";
+import { languageOf, LANGUAGES } from "../../locales/languages";
+import { selectSettings } from "../../redux/selectors/basics";
+import { changeSettings } from "../../redux/thunks/settings";
+import { sampleWeek } from "../../rules/days";
+import ChoiceDialog from "../dialogs/ChoiceDialog";
+import { useDialog, useLocale } from "../providers/contexts";
+
+/** The Settings rows that each choose one value. */
+export const usePreferenceRows = () => {
+  const dispatch = useDispatch();
+  const ask = useDialog();
+  const { t, format } = useLocale();
+  const settings = useSelector(selectSettings);
+  const device = { value: null, label: t("settings.device") };
+
+  const preferences = [
+    {
+      name: "theme",
+      icon: "contrast-outline",
+      value: settings.theme,
+      options: THEMES.map((value) => ({ value, label: t(`themes.${value}`) })),
+    },
+    {
+      name: "language",
+      icon: "language-outline",
+      value: languageOf(settings.language)?.code ?? null,
+      options: [
+        device,
+        ...LANGUAGES.map(({ code, name }) => ({ value: code, label: name })),
+      ],
+    },
+    {
+      name: "weekStart",
+      icon: "calendar-outline",
+      value: settings.weekStart,
+      options: [
+        device,
+        ...sampleWeek(0).map((day, value) => ({
+          value,
+          label: format.day(day, "weekday"),
+        })),
+      ],
+    },
+  ];
+
+  return preferences.map(({ name, icon, value, options }) => {
+    const title = t(`settings.${name}`);
+    const onPress = async () => {
+      const chosen = await ask(ChoiceDialog, { title, options, value });
+      if (chosen) dispatch(changeSettings({ [name]: chosen.value }));
+    };
+    return {
+      testID: `setting-${name}`,
+      icon,
+      title,
+      detail: options.find((option) => option.value === value)?.label,
+      onPress,
+    };
+  });
+};

@@ -1,0 +1,22 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { useLocale, useTheme } from "../providers/contexts";
+import { layout } from "./layout";
+
+/** Decoration: the control around an icon carries the spoken name. Back and forward arrows mirror. */
+const Icon = ({ name, size = 22, tone = "text", color, ...rest }) => {
+  const colors = useTheme();
+  const { rtl } = useLocale();
+  const isMirrored = rtl && /back|forward/.test(name);
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size}
+      color={color ?? colors[tone]}
+      style={isMirrored && layout.mirrored}
+      {...rest}
+    />
+  );
+};
+
+export default Icon;

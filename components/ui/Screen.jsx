@@ -1,0 +1,79 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSelector } from "react-redux";
+import { GUTTER, MAX_WIDTH, TARGET } from "../../constants/theme";
+import { selectDamage } from "../../redux/selectors/basics";
+import { useLocale } from "../providers/contexts";
+import IconButton from "./IconButton";
+import Label from "./Label";
+import Notice from "./Notice";
+
+/** A header, a body and pinned buttons. A tab has a large title, and any other screen a way back. */
+const Screen = ({ title, isTab, actions, footer, children }) => {
+  const navigation = useNavigation();
+  const { t, say } = useLocale();
+  const insets = useSafeAreaInsets();
+  const damage = useSelector(selectDamage);
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom },
+      ]}
+    >
+      <View style={[styles.header, isTab && styles.tabHeader]}>
+        {!isTab && (
+          <IconButton
+            testID="back"
+            icon="chevron-back"
+            label={t("common.back")}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+        <Label
+          role="heading"
+          kind={isTab ? "screen" : "heading"}
+          centered={!isTab}
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </Label>
+        <View style={styles.actions}>{actions}</View>
+      </View>
+      {damage && (
+        <Notice isError style={styles.damage}>
+          {say(`errors.${damage.reason}`, damage.values)}
+        </Notice>
+      )}
+      <View style={styles.body}>{children}</View>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+};
+
+export default Screen;
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, width: "100%", maxWidth: MAX_WIDTH, alignSelf: "center" },
+  header: {
+    minHeight: 60,
+    paddingHorizontal: 4,
+    flexDirection: "row",
+    alignItems: "center",
+    zIndex: 1,
+  },
+  tabHeader: { paddingHorizontal: GUTTER },
+  title: { flex: 1 },
+  actions: { minWidth: TARGET, flexDirection: "row" },
+  damage: { paddingHorizontal: GUTTER },
+  body: { flex: 1 },
+  footer: {
+    flexDirection: "row",
+    gap: 10,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 12,
+  },
+});

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from "react-native";
+import { TARGET } from "../../constants/theme";
+import { useTheme } from "../providers/contexts";
+import Label from "./Label";
+import Tap from "./Tap";
+
+const Toggle = ({ options, value, onChange }) => {
+  const colors = useTheme();
+  return (
+    <View role="tablist" style={styles.toggle}>
+      {options.map(({ label, testID, ...option }) => {
+        const isSelected = option.value === value;
+        return (
+          <Tap
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            testID={testID}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.option,
+              { backgroundColor: isSelected ? colors.primary : colors.tint },
+            ]}
+          >
+            <Label
+              kind="strong"
+              tone={isSelected ? "onPrimary" : "text"}
+              centered
+            >
+              {label}
+            </Label>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+};
+
+export default Toggle;
+
+const styles = StyleSheet.create({
+  toggle: { flexDirection: "row", gap: 8 },
+  option: {
+    flex: 1,
+    minHeight: TARGET,
+    borderRadius: 6,
+    padding: 6,
+    justifyContent: "center",
+  },
+});

@@ -1,0 +1,14 @@
+import { StyleSheet } from "react-native";
+import { ADD_BUTTON_ROOM, GUTTER } from "../../constants/theme";
+
+/** Layout that several screens share. */
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  gutter: { paddingHorizontal: GUTTER },
+  page: { paddingHorizontal: GUTTER, paddingBottom: 24 },
+  pageWithAddButton: {
+    paddingHorizontal: GUTTER,
+    paddingBottom: ADD_BUTTON_ROOM,
+  },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -1,0 +1,38 @@
+process.env.TZ = "UTC";
+
+const ES_MODULES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@react-navigation",
+  "expo",
+  "@expo",
+  "uuid",
+  "immer",
+  "@reduxjs",
+  "react-redux",
+  "standard-navigation",
+];
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/{app,components}/**/*.test.jsx"],
+  resolver: "react-native-worklets/jest/resolver",
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/testing/phoneSetup.js"],
+  transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES.join("|")}))`],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: "logic",
+      testMatch: [
+        "<rootDir>/{rules,storage,redux,locales,constants,plugins}/**/*.test.js",
+      ],
+    },
+    phone("ios"),
+    phone("android"),
+  ],
+};

@@ -1,0 +1,32 @@
+import "./pluralRules";
+import { createInstance } from "i18next";
+import { weekStartOf } from "../rules/days";
+import en from "./en";
+import { createFormats } from "./formats";
+import { languageOf } from "./languages";
+
+export const i18n = createInstance({
+  lng: "en",
+  fallbackLng: "en",
+  resources: { en: { translation: en.strings } },
+  // Texts are never markup, and nothing inside a value is read as a placeholder.
+  interpolation: { escapeValue: false, skipOnVariables: true },
+  initAsync: false,
+});
+i18n.init();
+
+/** Loads a language's strings and returns how it writes numbers and dates in `region`. */
+export const loadLocale = async (code, region) => {
+  const { rtl = false, load } = languageOf(code);
+  const { strings, conventions } = (await load()).default;
+  i18n.addResourceBundle(code, "translation", strings);
+  const local = conventions(region);
+  const tag = local.tag ?? (region ? `${code}-${region}` : code);
+  return {
+    code,
+    tag,
+    rtl,
+    usualWeekStart: weekStartOf(local.momentLocale),
+    format: createFormats(tag, local),
+  };
+};

@@ -1,0 +1,44 @@
+// A goal's check-ins keep their identity until that goal changes, so everything
+// derived from them is computed once per change, for that goal alone.
+import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
+import { checkInRows } from "../../rules/checkIns";
+import { dayNumber } from "../../rules/days";
+import { checkInsOf } from "../../rules/goals";
+import { newestFirst } from "../../rules/lists";
+import { bestStreak, checkedDays, currentStreak } from "../../rules/streaks";
+import { selectArgument, selectRecords, selectToday } from "./basics";
+import { selectActiveGoals } from "./goals";
+
+const daysOf = weakMapMemoize(checkedDays);
+const current = weakMapMemoize(currentStreak);
+const best = weakMapMemoize(bestStreak);
+const sorted = weakMapMemoize(newestFirst);
+
+// With check-ins missing, no streak is better than a wrong one.
+const isWhole = (state) => !state.records.damaged.includes("checkIns");
+
+export const selectCheckedDays = (state, goalId) =>
+  daysOf(checkInsOf(state.records, goalId));
+
+export const selectHistory = (state, goalId) =>
+  sorted(checkInsOf(state.records, goalId));
+
+export const selectCurrentStreak = (state, goalId) =>
+  isWhole(state)
+    ? current(selectCheckedDays(state, goalId), state.today)
+    : null;
+
+export const selectBestStreak = (state, goalId) =>
+  isWhole(state) ? best(selectCheckedDays(state, goalId)) : null;
+
+export const selectIsChecked = (state, goalId, date = state.today) =>
+  selectCheckedDays(state, goalId).has(dayNumber(date));
+
+export const selectCheckedTodayCount = (state) =>
+  selectActiveGoals(state).filter(({ id }) => selectIsChecked(state, id))
+    .length;
+
+export const selectCheckInRows = createSelector(
+  [selectRecords, selectArgument, selectToday],
+  checkInRows,
+);

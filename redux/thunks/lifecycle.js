@@ -1,0 +1,40 @@
+import { Refusal } from "../../rules/refusal";
+import { selectDamage } from "../selectors/basics";
+import { recordsReceived } from "../slices/records";
+import { failureShown, readToday } from "./perform";
+
+/** Keeps Redux equal to the repository, and says so when something turns out unreadable. */
+export const followRecords =
+  () =>
+  (dispatch, getState, { repository }) =>
+    repository.onRecords((records) => {
+      if (records === getState().records) return;
+      const known = JSON.stringify(selectDamage(getState()));
+      dispatch(recordsReceived(records));
+      const damage = selectDamage(getState());
+      if (damage && JSON.stringify(damage) !== known)
+        dispatch(failureShown(new Refusal(damage.reason, damage.values)));
+    });
+
+export const openRecords =
+  (needs) =>
+  (_dispatch, _getState, { repository }) =>
+    repository.open(needs);
+
+/** Opens the store and follows the clock and other tabs. Returns the function that stops. */
+export const start =
+  () =>
+  (dispatch, _getState, { clock, tabs }) => {
+    dispatch(openRecords());
+    const stops = [
+      clock.watch(() => dispatch(readToday())),
+      tabs?.onChange(() => dispatch(openRecords())),
+    ];
+    return () => stops.forEach((stop) => stop?.());
+  };
+
+/** If the attempt cannot be recorded, the direction changes at the next start instead. */
+export const adoptDirection =
+  (locale) =>
+  (_dispatch, _getState, { applyDirection, repository }) =>
+    applyDirection(locale, repository).catch(() => {});

@@ -1,0 +1,34 @@
+import { AppState } from "react-native";
+import { dayOnDevice } from "./timeZone";
+
+const MINUTE = 60_000;
+
+export const clock = {
+  now: () => new Date().toISOString(),
+  today: () => dayOnDevice(new Date()),
+
+  /**
+   * Calls `listener` whenever the day may have changed: on return to the foreground
+   * and at each whole minute. That meets midnight in every zone, on days of any
+   * length, and notices a clock or zone that was changed with the app open.
+   */
+  watch(listener) {
+    let timer;
+    const wait = () =>
+      (timer = setTimeout(tick, MINUTE - (Date.now() % MINUTE)));
+    const tick = () => {
+      clearTimeout(timer);
+      listener();
+      wait();
+    };
+    wait();
+    const subscription = AppState.addEventListener(
+      "change",
+      (state) => state === "active" && tick(),
+    );
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  },
+};

@@ -1,0 +1,7 @@
+/** I18nManager is a stub in the browser: the root view's `dir` mirrors the layout. */
+export const applyDirection = async ({ rtl, tag }) => {
+  Object.assign(document.documentElement, {
+    lang: tag,
+    dir: rtl ? "rtl" : "ltr",
+  });
+};

@@ -1,0 +1,8 @@
+/**
+ * A browser cannot tell whether a mail app exists, and expo-mail-composer writes
+ * spaces as "+" there. So the user gets the address and a link.
+ */
+export const composeMail = async ({ to, subject, body }) => ({
+  opened: false,
+  link: `mailto:${to}?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body.replaceAll("\n", "\r\n"))}`,
+});

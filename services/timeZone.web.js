@@ -1,0 +1,1 @@
+export { localDayOf as dayOnDevice } from "../rules/days";
