@@ -12,17 +12,19 @@ const subscribe = (listener) => {
 };
 
 export const loadDeferred = async () => {
-  parts ??= await import("./deferredParts");
+  parts = await import("./deferredParts").catch((failure) => ({ failure }));
   listeners.forEach((listener) => listener());
 };
 
 export const useDeferred = (name) =>
   useSyncExternalStore(subscribe, () => parts?.[name]);
 
-/** A component that draws `placeholder` until its part has loaded. */
+/** A component that draws `placeholder` until its part has loaded. A screen that cannot load is a render error. */
 export const deferred = (name, placeholder = null) => {
   const Deferred = (props) => {
     const part = useDeferred(name);
+    const failure = useDeferred("failure");
+    if (failure && placeholder) throw failure;
     return part ? createElement(part, props) : placeholder;
   };
   return Deferred;

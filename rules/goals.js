@@ -56,7 +56,7 @@ export const moveGoal = (records, { id, targetId }) => ({
 /** The diary's links are not part of this change: see `unlinkedEntries`. */
 export const deleteGoal = (records, { id }) => ({
   remove: {
-    goals: records.goals.filter((goal) => goal.id === id),
+    goals: [requireGoal(records, id)],
     subGoals: ownedBy(records.subGoals, id),
     checkIns: checkInsOf(records, id),
     achievements: ownedBy(records.achievements, id),

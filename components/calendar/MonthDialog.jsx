@@ -29,7 +29,6 @@ const MonthDialog = ({ month: shown, onClose }) => {
             key={month}
             look={month === shown ? "primary" : "soft"}
             label={format.day(firstDayOf(month), "month")}
-            aria-label={format.day(firstDayOf(month), "monthYear")}
             onPress={() => onClose(month)}
             style={styles.month}
           />

@@ -32,19 +32,10 @@ const GoalCard = ({ goal, onOpen }) => {
 
   const isLate = isOverdue(goal, today);
   const date = goal.targetDate && format.nearDay(goal.targetDate, today);
-  const target =
-    date && t(isLate ? "goals.overdueSince" : "goal.target", { date });
-  const spoken = [
-    goal.title,
-    format.percent(percent),
-    `${t("goal.currentStreak")} ${streakText(t, streak)}`,
-    target,
-  ];
 
   return (
     <View testID="goal-card">
       <Row
-        aria-label={spoken.filter(Boolean).join(t("counts.separator"))}
         leading={<GoalTile goal={goal} />}
         title={goal.title}
         onPress={() => onOpen(goal.id)}
@@ -78,6 +69,9 @@ const GoalCard = ({ goal, onOpen }) => {
         <View style={styles.facts}>
           <View style={styles.streak}>
             <Icon
+              aria-hidden={false}
+              role="img"
+              aria-label={t("goal.currentStreak")}
               name={streak ? "flame" : "flame-outline"}
               size={14}
               tone={streak ? "flame" : "muted"}
@@ -92,7 +86,7 @@ const GoalCard = ({ goal, onOpen }) => {
               tone={isLate ? "error" : "muted"}
               style={styles.date}
             >
-              {isLate ? target : date}
+              {isLate ? t("goals.overdueSince", { date }) : date}
             </Label>
           )}
         </View>

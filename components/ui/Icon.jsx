@@ -2,7 +2,7 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { useLocale, useTheme } from "../providers/contexts";
 import { layout } from "./layout";
 
-/** Decoration: the control around an icon carries the spoken name. Back and forward arrows mirror. */
+/** Hidden from screen readers unless told otherwise. Back and forward arrows mirror. */
 const Icon = ({ name, size = 22, tone = "text", color, ...rest }) => {
   const colors = useTheme();
   const { rtl } = useLocale();

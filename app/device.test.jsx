@@ -1,0 +1,170 @@
+// What only a phone does: files, sharing, mail, haptics, direction and the time zone.
+import { Platform } from "react-native";
+import { device } from "../testing/device";
+import { phoneUser } from "../testing/phoneUser";
+import { backupOf, checkIn, goal, NOW, TODAY } from "../testing/records";
+
+const mockRenders = [];
+jest.mock("../components/ui/Row", () => {
+  const Row = jest.requireActual("../components/ui/Row").default;
+  return function CountedRow(props) {
+    mockRenders.push(props.title);
+    return <Row {...props} />;
+  };
+});
+
+const user = phoneUser();
+const data = { goals: [goal("Run")], checkIns: [checkIn("Run", TODAY)] };
+
+const openSettings = async (state) => {
+  await user.start({ data, ...state });
+  await user.tap("tab-settings");
+};
+
+test("a check-in ticks and redraws its own card alone, and a completion buzzes", async () => {
+  await user.start({
+    data: { goals: [goal("Run"), goal("Swim", { order: 1 })] },
+  });
+  for (const tab of ["calendar", "settings", "goals"])
+    await user.tap(`tab-${tab}`);
+  mockRenders.length = 0;
+  await user.tap("goal-check");
+  await user.reads("today-banner", "1 of 2 checked in today");
+  expect(mockRenders).toEqual(["Run"]);
+  await user.openGoal("Run");
+  await user.tap("mark-complete");
+  expect(device.haptics).toEqual(["light", "success"]);
+});
+
+test("after a flight, today is the system's, though the engine's own zone is stale", async () => {
+  await user.start({ data });
+  device.zone = "Pacific/Kiritimati";
+  await user.returnAt(NOW);
+  await user.tap("goal-check");
+  await user.reads("goal-streak", "2 days");
+  device.zone = "Not/A_Zone";
+  await user.returnAt(NOW);
+  await user.reads("goal-streak", "1 day");
+});
+
+test("the week starts on the device's first weekday", async () => {
+  await user.start({ firstWeekday: 7 });
+  await user.tap("tab-calendar");
+  await user.reads({ id: "weekday", index: 0 }, "Sat");
+});
+
+describe("backup", () => {
+  test.each([{ isDiskFull: true }, { canShare: false }])(
+    "fails aloud with %j, and Retry works",
+    async (fault) => {
+      await openSettings(fault);
+      await user.tap("backup");
+      await user.reads("toast", /Backup failed/);
+      await user.sees("No backup yet");
+      Object.assign(device, { isDiskFull: false, canShare: true });
+      await user.tapText("Retry");
+      await user.reads("toast", /Backup file created/);
+    },
+  );
+
+  test("leaves only the latest file in the cache", async () => {
+    await openSettings();
+    await user.takeBackup();
+    await user.reads("toast", /Backup file created/);
+    await user.returnAt("2027-06-11T12:00:00Z");
+    await user.takeBackup();
+    expect(
+      [...device.disk.keys()].filter((uri) => uri.endsWith(".json")),
+    ).toEqual(["file:///cache/backup/resolution-backup-2027-06-11.json"]);
+  });
+});
+
+describe("restore", () => {
+  test("a closed picker says nothing", async () => {
+    await openSettings();
+    await user.tap("restore");
+    for (const id of ["restore-error", "replace-all", "toast"])
+      await user.counts(id, 0);
+  });
+
+  test.each([
+    [
+      new Error("Different document picking in progress"),
+      /could not be opened/,
+    ],
+    [{ content: null }, /could not be opened/],
+    [{ content: { length: 101 * 1024 * 1024 } }, /larger than 100 MB/],
+  ])(
+    "picking %j is refused unread, and its copy removed",
+    async (toPick, cause) => {
+      await openSettings({ toPick });
+      await user.tap("restore");
+      await user.reads("restore-error", cause);
+      expect([device.filesRead, device.disk.size]).toEqual([0, 0]);
+    },
+  );
+
+  test("Cancel, or a failed write, leaves the data", async () => {
+    await openSettings();
+    const before = await user.stored();
+    await user.restore(backupOf());
+    await user.tapText("Cancel");
+    await user.restore(backupOf());
+    await user.breakStore("writes");
+    await user.tap("replace-all");
+    await user.reads("toast", /Nothing was changed/);
+    expect(await user.stored()).toEqual(before);
+  });
+});
+
+describe("support", () => {
+  test("the mail holds the version, the system and the language alone", async () => {
+    await openSettings();
+    await user.tapText("Contact support");
+    const body = new RegExp(
+      `^App version: 1.0.0\nOS: ${Platform.OS} \\S+\nLanguage: en$`,
+      "i",
+    );
+    expect(device.mails).toEqual([
+      {
+        recipients: ["support@example.com"],
+        subject: "Goal Tracking Diary",
+        body: expect.stringMatching(body),
+        isHtml: false,
+      },
+    ]);
+    await user.counts({ text: "Copy address" }, 0);
+  });
+
+  test.each([false, new Error("No activity")])(
+    "with mail %s, the address can be copied",
+    async (hasMail) => {
+      await openSettings({ hasMail });
+      await user.tapText("Contact support");
+      await user.tapText("Copy address");
+      await user.reads("toast", "Address copied");
+      expect(device.clipboard).toBe("support@example.com");
+    },
+  );
+});
+
+describe("direction", () => {
+  test("a change reloads once each way, and another language in the same direction not at all", async () => {
+    await user.start();
+    await user.choose("language", "Deutsch");
+    expect(device.reloads).toBe(0);
+    await user.choose("language", "עברית");
+    expect([device.reloads, (await user.look()).isMirrored]).toEqual([1, true]);
+    await user.choose("language", "English");
+    expect([device.reloads, (await user.look()).isMirrored]).toEqual([
+      2,
+      false,
+    ]);
+  });
+
+  test("a host that ignores the change is not reloaded for ever", async () => {
+    await user.start({ language: "ar-EG", ignoresDirection: true });
+    await user.restart();
+    expect(device.reloads).toBe(1);
+  });
+});

@@ -1,0 +1,18 @@
+process.env.TZ = "UTC";
+
+module.exports = {
+  rootDir: "..",
+  testMatch: ["<rootDir>/e2e/*.test.js"],
+  // Functions sent to the page must stay as written, free of Babel's helpers.
+  transform: {
+    "\\.js$": [
+      "babel-jest",
+      {
+        configFile: false,
+        plugins: ["@babel/plugin-transform-modules-commonjs"],
+      },
+    ],
+  },
+  testTimeout: 180_000,
+  maxWorkers: 2,
+};

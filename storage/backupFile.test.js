@@ -1,0 +1,261 @@
+import fc from "fast-check";
+import { CATEGORIES, THEMES } from "../constants/choices";
+import { addDays } from "../rules/days";
+import { RECORD_LISTS, restorableRecords } from "../rules/integrity";
+import {
+  backupOf,
+  checkIn,
+  entry,
+  goal,
+  NOW,
+  readBack,
+  records,
+  sorted,
+  star,
+  storeWith,
+  subGoal,
+  TODAY,
+} from "../testing/records";
+import { readBackup, writeBackup } from "./backupFile";
+
+const DATA = {
+  goals: [
+    goal("a", { title: "Café ☕" }),
+    goal("b", { status: "completed", completedAt: NOW }),
+  ],
+  subGoals: [subGoal("a", "one")],
+  checkIns: [checkIn("a", "1970-01-01"), checkIn("a", "2999-12-31")],
+  achievements: [
+    star("b", TODAY, { type: "goal_completed" }),
+    star(null, TODAY, { note: " untrimmed " }),
+  ],
+  diary: [entry(TODAY, "Line one\r\nLine two", { goalIds: ["a"] })],
+};
+
+const read = (file) =>
+  readBackup(
+    Buffer.isBuffer(file)
+      ? file
+      : Buffer.from(typeof file === "string" ? file : JSON.stringify(file)),
+    () => "new",
+  );
+const outcomeOf = (file) => {
+  try {
+    return { records: read(file) };
+  } catch ({ reason, values }) {
+    return { reason, ...values };
+  }
+};
+const edited = (edit) => {
+  const file = JSON.parse(JSON.stringify(backupOf(DATA)));
+  edit(file);
+  return file;
+};
+
+const text = (maxLength) =>
+  fc
+    .string({ unit: "binary", maxLength: maxLength - 1 })
+    .map((tail) => `${tail}x`);
+const anyRecords = fc
+  .record({
+    goals: fc.uniqueArray(
+      fc.record({
+        id: fc.oneof(
+          text(12),
+          fc.constantFrom("__proto__", "constructor", "0"),
+        ),
+        title: text(100),
+        category: fc.constantFrom(...CATEGORIES),
+        days: fc.uniqueArray(fc.integer({ min: -40_000, max: 40_000 })),
+        note: fc.option(text(200)),
+        isDone: fc.boolean(),
+      }),
+      { selector: ({ id }) => id },
+    ),
+    entries: fc.array(text(5000)),
+    theme: fc.constantFrom(...THEMES),
+  })
+  .map(({ goals, entries, theme }) =>
+    records({
+      goals: goals.map(({ id, title, category, isDone }) =>
+        goal(id, { title, category, status: isDone ? "completed" : "active" }),
+      ),
+      subGoals: goals.map(({ id, title }) => subGoal(id, title)),
+      checkIns: goals.flatMap(({ id, days, note }) =>
+        days.map((day) => checkIn(id, addDays(TODAY, day), { note })),
+      ),
+      achievements: goals.map(({ id, isDone }) =>
+        star(id, TODAY, isDone && { type: "goal_completed" }),
+      ),
+      diary: entries.map((body, day) =>
+        entry(addDays(TODAY, day), body, {
+          goalIds: goals.map(({ id }) => id),
+        }),
+      ),
+      settings: { theme },
+    }),
+  );
+
+test("store, back up, restore and store again gives back every record", () =>
+  fc.assert(
+    fc.asyncProperty(anyRecords, async (data) => {
+      const stored = await readBack(await storeWith(data));
+      const restored = read(
+        writeBackup(restorableRecords(stored, { today: TODAY }), NOW),
+      );
+      expect(await readBack(await storeWith(restored))).toEqual({
+        ...sorted(data),
+        local: [],
+        damaged: [],
+      });
+    }),
+    { seed: 2027, numRuns: 60 },
+  ));
+
+test("a damaged file is refused with a cause, or restored whole", () => {
+  const clean = Buffer.from(JSON.stringify(backupOf(DATA)));
+  const damage = fc.record({
+    at: fc.nat(clean.length - 1),
+    cut: fc.oneof(fc.nat(3), fc.nat(clean.length)),
+    put: fc.uint8Array({ maxLength: 2 }),
+  });
+  fc.assert(
+    fc.property(damage, ({ at, cut, put }) => {
+      const file = Buffer.concat([
+        clean.subarray(0, at),
+        put,
+        clean.subarray(at + cut),
+      ]);
+      const outcome = outcomeOf(file);
+      if (!outcome.records)
+        return void expect(outcome.reason).toMatch(/^backup/);
+      for (const list of RECORD_LISTS) {
+        const ids = JSON.parse(file)[list].map(({ id }) => id);
+        expect(outcome.records[list].map(({ id }) => id)).toEqual(
+          expect.arrayContaining(ids),
+        );
+      }
+      expect(read(writeBackup(outcome.records, NOW))).toEqual(outcome.records);
+    }),
+    { seed: 2027, numRuns: 2000 },
+  );
+});
+
+test("a file that an editor has saved again reads the same", () => {
+  const reshaped = (_key, value) =>
+    value?.constructor === Object
+      ? Object.fromEntries([["extra", 1], ...Object.entries(value).reverse()])
+      : value;
+  const saved = `\uFEFF${JSON.stringify(backupOf(DATA), reshaped, "\t").replaceAll("\n", "\r\n")}\r\n`;
+  expect(read(saved)).toEqual(records(DATA));
+});
+
+test.each([
+  ["an empty file", "", { reason: "backupNotJson" }],
+  [
+    "a legacy encoding",
+    Buffer.from(JSON.stringify(backupOf(DATA)), "latin1"),
+    { reason: "backupNotText" },
+  ],
+  ["null", "null", { reason: "backupFormat" }],
+  [
+    "another format",
+    edited((file) => (file.format = "habits")),
+    { reason: "backupFormat" },
+  ],
+  [
+    "a newer version",
+    edited((file) => (file.schemaVersion = 2)),
+    { reason: "backupNewer" },
+  ],
+  [
+    "version 0",
+    edited((file) => (file.schemaVersion = 0)),
+    { reason: "backupRecord", where: "schemaVersion" },
+  ],
+  [
+    "a missing list",
+    edited((file) => delete file.diary),
+    { reason: "backupRecord", where: "diary" },
+  ],
+  [
+    "a null record",
+    edited((file) => file.goals.push(null)),
+    { reason: "backupRecord", where: "goals[2]" },
+  ],
+  [
+    "a blank title",
+    edited((file) => (file.goals[0].title = " ")),
+    { reason: "backupRecord", where: 'goals[0].title "a"' },
+  ],
+  [
+    "30 February",
+    edited((file) => (file.checkIns[0].date = "2027-02-30")),
+    { reason: "backupRecord", where: 'checkIns[0].date "a/1970-01-01"' },
+  ],
+  [
+    "an unknown theme",
+    edited((file) => (file.settings.theme = "pink")),
+    { reason: "backupRecord", where: "settings.theme" },
+  ],
+  [
+    "an active goal's completion",
+    edited((file) => (file.goals[1].status = "active")),
+    { reason: "backupRecord" },
+  ],
+  [
+    "an orphan",
+    edited((file) => (file.subGoals[0].goalId = "x")),
+    { reason: "backupReference", where: 'subGoals[0] "a/one"' },
+  ],
+  [
+    "a dead link",
+    edited((file) => file.diary[0].goalIds.push("x")),
+    { reason: "backupReference" },
+  ],
+  [
+    "a repeated id",
+    edited((file) => file.goals.push(goal("a"))),
+    { reason: "backupRepeat", where: 'goals[2] "a"' },
+  ],
+  [
+    "two check-ins on a day",
+    edited((file) => (file.checkIns[1].date = "1970-01-01")),
+    { reason: "backupRepeat" },
+  ],
+  [
+    "two entries on a day",
+    edited((file) => file.diary.push(entry(TODAY, "x", { id: "2" }))),
+    { reason: "backupRepeat" },
+  ],
+  [
+    "two completions",
+    edited((file) =>
+      file.achievements.push({ ...file.achievements[0], id: "2" }),
+    ),
+    { reason: "backupRepeat" },
+  ],
+])("%s is refused with its cause", (_name, file, refusal) => {
+  expect(outcomeOf(file)).toMatchObject(refusal);
+});
+
+test("a completed goal that comes with no star gets one on its day", () => {
+  expect(
+    read(edited((file) => (file.achievements = []))).achievements,
+  ).toMatchObject([{ goalId: "b", type: "goal_completed", date: TODAY }]);
+});
+
+test("with the goals lost, a backup still restores their history under stand-in goals", () => {
+  const salvaged = restorableRecords(records({ ...DATA, goals: [] }), {
+    title: "Recovered",
+    today: TODAY,
+    now: NOW,
+  });
+  expect(read(writeBackup(salvaged, NOW))).toMatchObject({
+    ...DATA,
+    goals: [
+      { id: "a", title: "Recovered", status: "active" },
+      { id: "b", status: "completed" },
+    ],
+  });
+});

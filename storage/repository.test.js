@@ -1,0 +1,189 @@
+import fc from "fast-check";
+import {
+  checkIn,
+  checkInRun,
+  entry,
+  goal,
+  readBack,
+  records,
+  sorted,
+  storeWith,
+  TODAY,
+} from "../testing/records";
+import { createStoreStandIn } from "../testing/storeStandIn";
+import { ROOT_KEY } from "./disk";
+import { createRepository } from "./repository";
+
+const DATA = {
+  goals: [goal("a")],
+  checkIns: checkInRun("a", TODAY, 1000),
+  diary: [entry(TODAY, "Dear diary")],
+};
+const keyWith = (store, text) =>
+  store.entries().find(([, value]) => value.includes(text))[0];
+const reasonOf = (promise) =>
+  promise.then(
+    () => "saved",
+    ({ reason }) => reason,
+  );
+
+test("random puts and removes leave what a Map would hold, in small pages and with none left over", () => {
+  const change = fc.array(
+    fc.record({ id: fc.nat(60), size: fc.option(fc.nat(9000), { freq: 3 }) }),
+    { maxLength: 12 },
+  );
+  return fc.assert(
+    fc.asyncProperty(
+      fc.array(change, { minLength: 5, maxLength: 15 }),
+      async (changes) => {
+        const store = createStoreStandIn("ios");
+        const repository = createRepository(store);
+        const model = new Map();
+        for (const edits of changes) {
+          const [put, remove] = [[], []];
+          for (const [id, size] of new Map(
+            edits.map((edit) => [edit.id, edit.size]),
+          )) {
+            const record = checkIn(`goal${id % 3}`, id, {
+              note: "x".repeat(size),
+            });
+            (size === null ? remove : put).push(record);
+            if (size === null) model.delete(record.id);
+            else model.set(record.id, record);
+          }
+          await repository.batch(() => ({
+            put: { checkIns: put },
+            remove: { checkIns: remove },
+          }));
+        }
+        const expected = sorted({ checkIns: [...model.values()] });
+        expect(sorted({ checkIns: await repository.list("checkIns") })).toEqual(
+          expected,
+        );
+        expect((await readBack(store)).checkIns).toEqual(expected.checkIns);
+        const pages = store.entries().filter(([key]) => key !== ROOT_KEY);
+        expect(pages.filter(([, text]) => text.length > 32_001)).toEqual([]);
+        expect(pages.flatMap(([, text]) => JSON.parse(text))).toHaveLength(
+          model.size,
+        );
+      },
+    ),
+    { seed: 2027, numRuns: 60 },
+  );
+});
+
+test("list, get, put and remove work on one record", async () => {
+  const repository = createRepository(createStoreStandIn());
+  await repository.put("goals", goal("a"));
+  await repository.put("goals", goal("b"));
+  await repository.remove("goals", "a");
+  expect([
+    await repository.list("goals"),
+    await repository.get("goals", "a"),
+  ]).toEqual([[goal("b")], undefined]);
+});
+
+test("the first write carries the format version, in a root too long for iOS to inline", async () => {
+  const store = createStoreStandIn();
+  await createRepository(store).put("goals", goal("a"));
+  const root = await store.getItem(ROOT_KEY);
+  expect([JSON.parse(root).version, root.length > 1024]).toEqual([1, true]);
+});
+
+test("opening reads no diary and writes nothing, and a check-in writes one page", async () => {
+  const seeded = await storeWith(DATA);
+  const store = seeded.copy();
+  const repository = createRepository(store);
+  expect((await repository.open()).diary).toBeNull();
+  expect(store.readKeys).not.toContain(keyWith(seeded, "Dear diary"));
+  expect(store.written).toBe(0);
+  await repository.put("checkIns", checkIn("a", "2027-06-11"));
+  expect(store.written).toBeLessThan(34_000);
+});
+
+test("an entry saved while the diary is still being read joins the stored ones", async () => {
+  const store = await storeWith(DATA);
+  const slow = {
+    ...store,
+    multiGet: (keys) =>
+      new Promise((resolve) => setTimeout(resolve, 20)).then(() =>
+        store.multiGet(keys),
+      ),
+  };
+  const repository = createRepository(slow);
+  await Promise.all([
+    repository.open(["diary"]),
+    repository.put("diary", entry("2027-06-11", "Next")),
+  ]);
+  expect((await readBack(store)).diary).toHaveLength(2);
+});
+
+test.each(["", "{", "{}", "[]", "[null]", '"text"'])(
+  "a page holding %j locks its own collection only",
+  async (text) => {
+    const store = await storeWith(DATA);
+    const key = keyWith(store, "Dear diary");
+    await store.setItem(key, text);
+    const repository = createRepository(store);
+    expect(
+      await reasonOf(repository.put("diary", entry("2027-06-11", "Next"))),
+    ).toBe("partDamaged");
+    expect(await reasonOf(repository.put("goals", goal("b")))).toBe("saved");
+    expect(await store.getItem(key)).toBe(text);
+  },
+);
+
+test.each([
+  ["missing", (store) => store.multiRemove([ROOT_KEY]), "storeUnreadable"],
+  ["garbled", (store) => store.setItem(ROOT_KEY, "{"), "storeUnreadable"],
+  [
+    "of another shape",
+    (store) => store.setItem(ROOT_KEY, '{"version":1}'),
+    "storeUnreadable",
+  ],
+  [
+    "from a newer release",
+    (store) => store.setItem(ROOT_KEY, '{"version":2}'),
+    "storeNewer",
+  ],
+])(
+  "a root that is %s refuses every write but a restore",
+  async (_name, damage, reason) => {
+    const store = await storeWith(DATA);
+    await damage(store);
+    const before = store.entries();
+    const repository = createRepository(store);
+    expect(await reasonOf(repository.put("goals", goal("b")))).toBe(reason);
+    expect(store.entries()).toEqual(before);
+    await repository.replaceAll(records({ goals: [goal("z")] }));
+    await repository.put("goals", goal("zz"));
+    expect(await readBack(store)).toMatchObject({
+      goals: [{ id: "z" }, { id: "zz" }],
+      checkIns: [],
+      damaged: [],
+    });
+  },
+);
+
+test("a record that Android could not read back is refused", async () => {
+  const repository = createRepository(createStoreStandIn("android"));
+  expect(
+    await reasonOf(repository.put("goals", goal("語".repeat(400_000)))),
+  ).toBe("recordTooLarge");
+});
+
+test("a store of an older version is migrated once, and stays as it was if that fails", async () => {
+  const store = await storeWith(DATA);
+  const migrations = {
+    1: (data) => ({
+      ...data,
+      goals: data.goals.map((old) => ({ ...old, title: `${old.title}!` })),
+    }),
+  };
+  const open = () => createRepository(store, { migrations }).listAll();
+  store.failAt(1, "reject");
+  await open();
+  expect((await readBack(store)).goals).toEqual(DATA.goals);
+  await open();
+  expect(await open()).toMatchObject({ ...DATA, goals: [{ title: "a!" }] });
+});

@@ -1,0 +1,225 @@
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+  within,
+} from "@testing-library/react-native";
+import { I18nManager, Platform, StyleSheet } from "react-native";
+import { State } from "react-native-gesture-handler";
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
+import App from "../App";
+// Compiled here, so that a cold cache does not use up the first test's patience.
+import "../app/deferredParts";
+import { device } from "./device";
+import { userOf } from "./user";
+
+const REAL = [
+  "setTimeout",
+  "clearTimeout",
+  "setInterval",
+  "clearInterval",
+  "setImmediate",
+  "clearImmediate",
+  "nextTick",
+  "queueMicrotask",
+  "performance",
+  "hrtime",
+  "requestAnimationFrame",
+  "cancelAnimationFrame",
+];
+
+const eventually = (assertion) =>
+  waitFor(assertion, {
+    timeout: 15_000,
+    interval: 20,
+    onTimeout: (error) => error,
+  });
+const settle = () =>
+  act(() => new Promise((resolve) => setTimeout(resolve, 10)));
+
+const isHost = (node) => typeof node.type === "string";
+const ancestors = (node) =>
+  node.parent ? [node.parent, ...ancestors(node.parent)] : [];
+
+// Icons and markers are hidden from screen readers but in view. Covered screens are neither.
+const isCovered = (node) =>
+  ancestors(node).some(
+    ({ props, type }) =>
+      props.inert ||
+      (props.focused === false && "header" in props) ||
+      (type === "RNSScreen" && props["aria-hidden"]),
+  );
+
+const textOf = (node) =>
+  typeof node === "string"
+    ? node.replace(/[\uE000-\uF8FF]/g, "")
+    : (node.props.value ?? node.children.map(textOf).join(""));
+
+const locate = ({ id, text, label, within: parent, index }) => {
+  const all = { includeHiddenElements: true };
+  const scopes = parent
+    ? screen.queryAllByTestId(parent, all).map(within)
+    : [screen];
+  const found = scopes
+    .flatMap((scope) =>
+      id
+        ? scope.queryAllByTestId(id, all)
+        : text
+          ? scope.queryAllByText(text, all)
+          : scope.queryAllByLabelText(label, all),
+    )
+    .filter((node) => !isCovered(node));
+  return index === undefined ? found : found.slice(index, index + 1);
+};
+
+const one = (query) =>
+  eventually(() => {
+    const [node] = locate(query);
+    if (!node)
+      throw new Error(`Nothing on screen matches ${JSON.stringify(query)}`);
+    return node;
+  });
+
+const fire = async (query, ...event) => {
+  fireEvent(await one(query), ...event);
+  await settle();
+};
+
+const boot = async () => {
+  I18nManager.isRTL = device.isRtlForced && !device.ignoresDirection;
+  render(<App />);
+  await one({ id: "frame" });
+  await settle();
+};
+
+const restart = async () => {
+  screen.unmount();
+  device.store.restart();
+  await boot();
+};
+
+/** A user of the app under a jest-expo preset. Any console error fails the test. */
+export const phoneUser = () => {
+  let errors, isStrict, isReloadDue;
+  const press = async (query) => {
+    await fire(query, "press");
+    if (isReloadDue) await reload();
+  };
+  const reload = () => ((isReloadDue = false), restart());
+
+  beforeEach(() => {
+    errors = jest.spyOn(console, "error").mockImplementation(() => {});
+  });
+  afterEach(() => {
+    // Timers and saves run on their own here, as on a phone, and not inside act().
+    const logged = errors.mock.calls.filter(
+      ([message]) =>
+        !/not wrapped in act|not configured to support act/.test(message),
+    );
+    errors.mockRestore();
+    jest.useRealTimers();
+    if (isStrict) expect(logged).toEqual([]);
+  });
+
+  return userOf({
+    platform: Platform.OS,
+    eventually,
+    async launch({ now, expectsErrors, ...state }) {
+      jest.useFakeTimers({
+        now: new Date(now),
+        doNotFake: REAL,
+        advanceTimers: true,
+      });
+      [isStrict, isReloadDue] = [!expectsErrors, false];
+      Object.assign(device, state, { onReload: () => (isReloadDue = true) });
+      await boot();
+      if (isReloadDue) await reload();
+    },
+    restart,
+    press,
+    find: async (query) =>
+      locate(query).map((node) => ({
+        text: textOf(node),
+        label: node.props.accessibilityLabel,
+        checked: node.props.accessibilityState?.checked,
+        path: node.props.d,
+        color: StyleSheet.flatten(node.props.style)?.color,
+      })),
+    type: (id, text) => fire({ id }, "changeText", text),
+    enter: (id) => fire({ id }, "submitEditing"),
+    moveDown: (label) =>
+      fire({ label }, "accessibilityAction", {
+        nativeEvent: { actionName: "down" },
+      }),
+    async pickDate(id, day) {
+      const picked = [{}, new Date(`${day}T12:00:00Z`)];
+      await press({ id });
+      if (Platform.OS === "android")
+        return act(async () => device.datePicker.onValueChange(...picked));
+      await fire({ id: "date-picker" }, "valueChange", ...picked);
+      await press({ id: "confirm" });
+    },
+    async swipeMonth(translationX) {
+      const moves = [
+        { state: State.BEGAN },
+        { state: State.ACTIVE, translationX },
+        { state: State.END, translationX, velocityX: 0 },
+      ];
+      await act(async () =>
+        fireGestureHandler(getByGestureTestId("month-swipe"), moves),
+      );
+    },
+    async columnOf(id) {
+      const line = ancestors(await one({ id }));
+      const week = line.find((node) =>
+        !isHost(node)
+          ? false
+          : StyleSheet.flatten(node.props.style)?.flexDirection === "row",
+      );
+      return week.children.findIndex((child) => line.includes(child)) + 1;
+    },
+    look: async () => ({
+      isMirrored: I18nManager.isRTL,
+      ground: StyleSheet.flatten((await one({ id: "frame" })).props.style)
+        .backgroundColor,
+    }),
+    turnDark: () =>
+      act(
+        async () => (
+          (device.scheme = "dark"),
+          device.listeners.scheme.forEach((listener) => listener())
+        ),
+      ),
+    async returnAt(time) {
+      jest.setSystemTime(new Date(time));
+      await act(async () =>
+        device.listeners.appState.forEach((listener) => listener("active")),
+      );
+    },
+    async offline(work) {
+      const network = jest
+        .spyOn(globalThis, "fetch")
+        .mockRejectedValue(new Error("offline"));
+      await work();
+      expect(network).not.toHaveBeenCalled();
+      network.mockRestore();
+    },
+    async takeBackup(meanwhile) {
+      await press({ id: "backup" });
+      await meanwhile?.();
+      await eventually(() => expect(device.shared).toHaveLength(1));
+      return device.shared.pop();
+    },
+    async pickFile(content, mimeType) {
+      device.toPick = { content, mimeType };
+      await press({ id: "restore" });
+    },
+    breakStore: async (kind) => (device.broken = kind),
+    store: async () => device.store,
+  });
+};
