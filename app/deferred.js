@@ -2,6 +2,7 @@
 // above all, loads as one piece once that list is on screen. React.lazy would
 // show its fallback even when the piece is already here.
 import { createElement, useSyncExternalStore } from "react";
+import { untilReleased } from "../services/pointer";
 
 let parts = null;
 const listeners = new Set();
@@ -12,7 +13,12 @@ const subscribe = (listener) => {
 };
 
 export const loadDeferred = async () => {
-  parts = await import("./deferredParts").catch((failure) => ({ failure }));
+  const loaded = await import("./deferredParts").catch((failure) => ({
+    failure,
+  }));
+  // The list's rows remount when they become draggable, which would drop a tap under way.
+  await untilReleased();
+  parts = loaded;
   listeners.forEach((listener) => listener());
 };
 

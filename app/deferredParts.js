@@ -2,6 +2,7 @@ export { default as Celebration } from "../components/goals/Celebration";
 export { default as BackupButton } from "../components/settings/BackupButton";
 export { default as BusyOverlay } from "../components/ui/BusyOverlay";
 export { default as DragList } from "../components/ui/DragList";
+export { default as Dropdown } from "../components/ui/Dropdown";
 export { default as CheckInHistory } from "./CheckInHistory";
 export { default as CompletedGoals } from "./CompletedGoals";
 export { default as DayDetail } from "./DayDetail";

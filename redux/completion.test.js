@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { addDays, monthOf } from "../rules/days";
 import { goal, readBack, storeWith, subGoal, TODAY } from "../testing/records";
 import { openApp } from "../testing/storeHarness";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { zonedDayOf } from "../rules/days";
 import { goal, storeWith } from "../testing/records";
 import { openApp } from "../testing/storeHarness";

@@ -1,9 +1,9 @@
-import { dayFromNumber, dayNumber, weekdayOf } from "./days";
+import { addDays, dayFromNumber, dayNumber, weekdayOf } from "./days";
 
 /** A goal's check-ins as a set of day numbers, which the rules below take as `days`. */
-export const checkedDays = (checkIns) => {
+export const checkedDays = (checkIns, since = "") => {
   const days = new Set();
-  for (const checkIn of checkIns) days.add(dayNumber(checkIn.date));
+  for (const { date } of checkIns) if (date >= since) days.add(dayNumber(date));
   return days;
 };
 
@@ -17,6 +17,14 @@ const runEndingOn = (days, last) => {
 export const currentStreak = (days, today) =>
   runEndingOn(days, dayNumber(today)) ||
   runEndingOn(days, dayNumber(today) - 1);
+
+/** Only the latest days, but always the whole current streak: years of history are not converted for it. */
+export const latestDays = (checkIns, today, span = 64) => {
+  const days = checkedDays(checkIns, addDays(today, -span));
+  return currentStreak(days, today) < span
+    ? days
+    : latestDays(checkIns, today, span * 8);
+};
 
 export const bestStreak = (days) => {
   let best = 0;

@@ -7,6 +7,7 @@ import {
   currentStreak,
   heatMapPage,
   historySummary,
+  latestDays,
 } from "./streaks";
 
 const daysOf = (...dates) =>
@@ -64,5 +65,19 @@ test.each([
       subGoal("g", index, { done: index < done }),
     );
     expect(progressPercent(goal("g", { status }), subGoals)).toBe(percent);
+  },
+);
+
+test.each([63, 64, 65, 66, 511, 512, 513, 5000])(
+  "the latest days hold a whole streak of %i",
+  (length) => {
+    for (const lastDay of ["2027-06-09", "2027-06-10"]) {
+      expect(
+        currentStreak(
+          latestDays(checkInRun("g", lastDay, length), "2027-06-10"),
+          "2027-06-10",
+        ),
+      ).toBe(length);
+    }
   },
 );

@@ -1,10 +1,11 @@
 import { useCalendars, useLocales } from "expo-localization";
 
-/** The device's languages, best first, and its first weekday (0 is Sunday) or null. */
-export const useDeviceLocale = () => {
+/** Language tags, best first. */
+export const useDeviceLanguages = () =>
+  useLocales().map(({ languageTag }) => languageTag);
+
+/** 0 is Sunday, where the library has 1. Null when the device does not say. */
+export const useDeviceWeekStart = () => {
   const [{ firstWeekday }] = useCalendars();
-  return {
-    tags: useLocales().map(({ languageTag }) => languageTag),
-    weekStart: firstWeekday ? firstWeekday - 1 : null,
-  };
+  return firstWeekday ? firstWeekday - 1 : null;
 };

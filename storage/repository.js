@@ -82,7 +82,7 @@ export const createRepository = (
         { ids: root.pages[name], shelves },
       ]),
     ]);
-    await tabs?.announce(root.revision);
+    tabs?.announce(root.revision);
   };
 
   const everything = () => ({

@@ -8,6 +8,7 @@ const TURN = "goal-diary:turn";
 const REVISION = "goal-diary:revision:";
 const PATIENCE_MS = 3000;
 
+let announcement = null;
 let releaseRevision = null;
 
 const announcedRevision = async () => {
@@ -22,7 +23,8 @@ const announcedRevision = async () => {
 
 // Web Locks exist only on https and localhost.
 export const tabs = navigator.locks && {
-  exclusively: (work) => navigator.locks.request(TURN, work),
+  exclusively: (work) =>
+    navigator.locks.request(TURN, () => work().finally(() => announcement)),
 
   async readLatest(readRoot) {
     const revision = await announcedRevision();
@@ -34,14 +36,15 @@ export const tabs = navigator.locks && {
     }
   },
 
-  announce: (revision) =>
-    new Promise((announced) => {
+  announce(revision) {
+    announcement = new Promise((announced) => {
       navigator.locks.request(REVISION + revision, { mode: "shared" }, () => {
         releaseRevision?.();
         announced();
         return new Promise((release) => (releaseRevision = release));
       });
-    }),
+    });
+  },
 
   onChange(listener) {
     const onStorage = ({ key }) => key === ROOT_KEY && listener();

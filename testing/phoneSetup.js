@@ -155,6 +155,9 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+// As on Hermes.
+delete Intl.PluralRules;
+
 beforeEach(() => {
   resetDevice(Platform.OS);
   I18nManager.isRTL = false;

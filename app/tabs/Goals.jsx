@@ -19,6 +19,7 @@ const Goals = ({ navigation }) => {
   const year = useSelector(selectYear);
   const status = useSelector((state) => state.filter.status);
   const DragList = useDeferred("DragList");
+  const Dropdown = useDeferred("Dropdown");
   const add = () => navigation.navigate("GoalForm");
   const filters = ["active", "completed"].map((value) => ({
     value,
@@ -27,7 +28,11 @@ const Goals = ({ navigation }) => {
   }));
 
   return (
-    <Screen isTab title={t("tabs.goals")} actions={<YearFilter />}>
+    <Screen
+      isTab
+      title={t("tabs.goals")}
+      actions={<YearFilter Dropdown={Dropdown} />}
+    >
       <View style={[layout.gutter, styles.top]}>
         <TodayBanner />
         <Toggle

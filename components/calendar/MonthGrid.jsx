@@ -15,6 +15,7 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 import { firstDayOf } from "../../rules/days";
 import { useStableCallback } from "../hooks/useStableCallback";
+import { useWeekStart } from "../hooks/useWeekStart";
 import { useLocale } from "../providers/contexts";
 import DayCell from "./DayCell";
 
@@ -27,7 +28,8 @@ const NoHeader = () => null;
 
 /** `onTurn` gets 1 or -1 after a swipe. The grid follows the finger. */
 const MonthGrid = ({ month, markers, onTurn, onOpenDay }) => {
-  const { rtl, weekStart } = useLocale();
+  const { rtl } = useLocale();
+  const weekStart = useWeekStart();
   const shift = useSharedValue(0);
   const following = useAnimatedStyle(() => ({
     transform: [{ translateX: shift.get() }],

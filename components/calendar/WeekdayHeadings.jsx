@@ -1,13 +1,15 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { sampleWeek } from "../../rules/days";
+import { useWeekStart } from "../hooks/useWeekStart";
 import { useLocale } from "../providers/contexts";
 import Label from "../ui/Label";
 import { layout } from "../ui/layout";
 
 /** Hidden from screen readers: each day says its own weekday. */
 const WeekdayHeadings = () => {
-  const { format, weekStart } = useLocale();
+  const { format } = useLocale();
+  const weekStart = useWeekStart();
   return (
     <View aria-hidden style={styles.headings}>
       {sampleWeek(weekStart).map((day) => (

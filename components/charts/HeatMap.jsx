@@ -1,9 +1,10 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { GUTTER, MAX_WIDTH } from "../../constants/theme";
 import { dayFromNumber, dayNumber, sampleWeek } from "../../rules/days";
 import { heatMapPage } from "../../rules/streaks";
+import { useWeekStart } from "../hooks/useWeekStart";
 import { useLocale, useTheme } from "../providers/contexts";
 import Label from "../ui/Label";
 import Stepper from "../ui/Stepper";
@@ -19,7 +20,8 @@ const square = (column, row, side) =>
 /** A column a week and a row a weekday, paged back as far as `firstDay`. */
 const HeatMap = ({ days, firstDay, lastDay, color }) => {
   const colors = useTheme();
-  const { t, format, rtl, weekStart } = useLocale();
+  const { t, format, rtl } = useLocale();
+  const weekStart = useWeekStart();
   const width =
     Math.min(useWindowDimensions().width, MAX_WIDTH) - 2 * GUTTER - LABEL_WIDTH;
   const weeks = Math.floor(width / STEP);
@@ -105,7 +107,7 @@ const HeatMap = ({ days, firstDay, lastDay, color }) => {
   );
 };
 
-export default HeatMap;
+export default memo(HeatMap);
 
 const styles = StyleSheet.create({
   map: { flexDirection: "row", justifyContent: "space-between" },

@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { Keyboard, Platform } from "react-native";
 import { useSelector } from "react-redux";
 import { selectToday } from "../../redux/selectors/basics";
+import { useWeekStart } from "../hooks/useWeekStart";
 import { useDialog, useLocale } from "../providers/contexts";
 import DateDialog from "./DateDialog";
 import PickerButton from "./PickerButton";
@@ -9,7 +10,8 @@ import { pickerProps } from "./pickerProps";
 
 const DateInput = ({ value, onChange, ...button }) => {
   const ask = useDialog();
-  const { t, format, weekStart } = useLocale();
+  const { t, format } = useLocale();
+  const weekStart = useWeekStart();
   const today = useSelector(selectToday);
 
   const open = async () => {

@@ -5,6 +5,7 @@ import {
   selectBestStreak,
   selectCurrentStreak,
 } from "../../redux/selectors/checkIns";
+import { selectSubGoals } from "../../redux/selectors/goals";
 import { daysBetween } from "../../rules/days";
 import {
   countDone,
@@ -28,9 +29,10 @@ const timeLeft = (t, days) => {
   });
 };
 
-const GoalSummary = ({ goal, subGoals }) => {
+const GoalSummary = ({ goal }) => {
   const { t, format } = useLocale();
   const today = useSelector(selectToday);
+  const subGoals = useSelector((state) => selectSubGoals(state, goal.id));
   const isActive = !isCompleted(goal);
   const steps =
     subGoals.length > 0 && isActive

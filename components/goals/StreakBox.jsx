@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { useLocale, useTheme } from "../providers/contexts";
@@ -20,7 +21,7 @@ const StreakBox = ({ label, selectStreak, goalId, testID }) => {
   );
 };
 
-export default StreakBox;
+export default memo(StreakBox);
 
 const styles = StyleSheet.create({
   box: { borderRadius: 10, paddingHorizontal: 12, paddingVertical: 9 },

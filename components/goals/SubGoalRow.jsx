@@ -1,5 +1,6 @@
 import { memo } from "react";
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
+import { selectSubGoal } from "../../redux/selectors/goals";
 import {
   deleteSubGoal,
   renameSubGoal,
@@ -12,14 +13,13 @@ import Icon from "../ui/Icon";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 
-const SubGoalRow = ({
-  subGoal: { id, title, done },
-  isReadOnly,
-  onAllDone,
-}) => {
+const SubGoalRow = ({ id, isReadOnly, onAllDone }) => {
   const dispatch = useDispatch();
   const ask = useDialog();
   const { t } = useLocale();
+  const subGoal = useSelector((state) => selectSubGoal(state, id));
+  if (!subGoal) return null;
+  const { title, done } = subGoal;
 
   const edit = async () => {
     const answer = await ask(TextDialog, {

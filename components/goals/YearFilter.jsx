@@ -1,20 +1,17 @@
 import { useState } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
-import DropDownPicker from "react-native-dropdown-picker";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { TARGET } from "../../constants/theme";
 import { selectYear, selectYears } from "../../redux/selectors/goals";
 import { filterChanged } from "../../redux/slices/filter";
 import { useLocale, useTheme } from "../providers/contexts";
 import Icon from "../ui/Icon";
+import Label from "../ui/Label";
+import { layout } from "../ui/layout";
+import Tap from "../ui/Tap";
 
-const ARROWS = {
-  ArrowDownIconComponent: () => <Icon name="chevron-down" size={16} />,
-  ArrowUpIconComponent: () => <Icon name="chevron-up" size={16} />,
-  TickIconComponent: () => <Icon name="checkmark" size={16} tone="primary" />,
-};
-
-const YearFilter = () => {
+/** Until `Dropdown` has loaded, a button that looks the same stands in for it. */
+const YearFilter = ({ Dropdown }) => {
   const dispatch = useDispatch();
   const colors = useTheme();
   const { t, format } = useLocale();
@@ -22,43 +19,48 @@ const YearFilter = () => {
   const year = useSelector(selectYear);
   const years = useSelector(selectYears);
   const [isOpen, setIsOpen] = useState(false);
+  const shown = format.digits(year);
+  const label = `${t("common.year")} ${shown}`;
+  const button = {
+    testID: "year-filter",
+    style: [styles.box, { backgroundColor: colors.tint }],
+  };
 
   return (
-    <DropDownPicker
-      testID="year-filter"
-      open={isOpen}
-      setOpen={setIsOpen}
-      value={year}
-      setValue={(update) => dispatch(filterChanged({ year: update(year) }))}
-      items={years.map((value) => ({ value, label: format.digits(value) }))}
-      placeholder={format.digits(year)}
-      listMode="SCROLLVIEW"
-      dropDownDirection="BOTTOM"
-      maxHeight={6.5 * TARGET}
-      props={{
-        role: "button",
-        "aria-label": `${t("common.year")} ${format.digits(year)}`,
-        "aria-expanded": isOpen,
-      }}
-      itemProps={{ role: "button" }}
-      containerStyle={{ width: 52 + 42 * fontScale }}
-      style={[styles.box, { backgroundColor: colors.tint }]}
-      dropDownContainerStyle={[
-        styles.list,
-        { backgroundColor: colors.raised, borderColor: colors.outline },
-      ]}
-      listItemContainerStyle={styles.item}
-      textStyle={[styles.text, { color: colors.text }]}
-      {...ARROWS}
-    />
+    <View style={{ width: 52 + 42 * fontScale }}>
+      {Dropdown ? (
+        <Dropdown
+          label={label}
+          placeholder={shown}
+          open={isOpen}
+          setOpen={setIsOpen}
+          value={year}
+          onChange={(picked) => dispatch(filterChanged({ year: picked }))}
+          items={years.map((value) => ({ value, label: format.digits(value) }))}
+          {...button}
+        />
+      ) : (
+        <Tap aria-label={label} onPress={() => setIsOpen(true)} {...button}>
+          <Label kind="strong" centered style={layout.fill}>
+            {shown}
+          </Label>
+          <Icon name="chevron-down" size={16} />
+        </Tap>
+      )}
+    </View>
   );
 };
 
 export default YearFilter;
 
 const styles = StyleSheet.create({
-  box: { minHeight: TARGET, borderWidth: 0, borderRadius: 10 },
-  list: { borderRadius: 10 },
-  item: { height: TARGET },
-  text: { fontSize: 15, fontWeight: "700", textAlign: "center" },
+  box: {
+    minHeight: TARGET,
+    paddingHorizontal: 10,
+    borderWidth: 0,
+    borderRadius: 10,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 5,
+  },
 });

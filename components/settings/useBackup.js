@@ -1,12 +1,14 @@
 import { useDispatch } from "react-redux";
 import { backUp } from "../../redux/thunks/backup";
 import ConfirmDialog from "../dialogs/ConfirmDialog";
+import { useWeekStart } from "../hooks/useWeekStart";
 import { useDialog, useLocale } from "../providers/contexts";
 
 export const useBackup = () => {
   const dispatch = useDispatch();
   const ask = useDialog();
-  const { t, say, weekStart } = useLocale();
+  const { t, say } = useLocale();
+  const weekStart = useWeekStart();
   const confirmPartial = (parts) =>
     ask(ConfirmDialog, {
       title: t("backup.partialTitle"),

@@ -1,4 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 import { useLocale, useTheme } from "../providers/contexts";
 import { layout } from "./layout";
 
@@ -19,4 +20,4 @@ const Icon = ({ name, size = 22, tone = "text", color, ...rest }) => {
   );
 };
 
-export default Icon;
+export default memo(Icon);

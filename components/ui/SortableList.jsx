@@ -4,10 +4,10 @@ import { moved } from "../../rules/lists";
 import { useStableCallback } from "../hooks/useStableCallback";
 import SortableRow from "./SortableRow";
 
-const keyOf = ({ id }) => id;
+const keyOf = (item) => item.id ?? item;
 
 /**
- * A list whose rows can be moved: `onMove(item, target)` saves the move. It is a plain
+ * A list of records or ids that can be moved: `onMove(item, target)` saves the move. It is a plain
  * list until it is given `DragList`, so it can show before that library has loaded.
  */
 const SortableList = ({ data, renderRow, onMove, DragList, ...rest }) => {

@@ -5,11 +5,17 @@ import { checkInRows } from "../../rules/checkIns";
 import { dayNumber } from "../../rules/days";
 import { checkInsOf } from "../../rules/goals";
 import { newestFirst } from "../../rules/lists";
-import { bestStreak, checkedDays, currentStreak } from "../../rules/streaks";
+import {
+  bestStreak,
+  checkedDays,
+  currentStreak,
+  latestDays,
+} from "../../rules/streaks";
 import { selectArgument, selectRecords, selectToday } from "./basics";
 import { selectActiveGoals } from "./goals";
 
 const daysOf = weakMapMemoize(checkedDays);
+const latestOf = weakMapMemoize(latestDays);
 const current = weakMapMemoize(currentStreak);
 const best = weakMapMemoize(bestStreak);
 const sorted = weakMapMemoize(newestFirst);
@@ -20,19 +26,21 @@ const isWhole = (state) => !state.records.damaged.includes("checkIns");
 export const selectCheckedDays = (state, goalId) =>
   daysOf(checkInsOf(state.records, goalId));
 
+const selectLatestDays = (state, goalId) =>
+  latestOf(checkInsOf(state.records, goalId), state.today);
+
 export const selectHistory = (state, goalId) =>
   sorted(checkInsOf(state.records, goalId));
 
 export const selectCurrentStreak = (state, goalId) =>
-  isWhole(state)
-    ? current(selectCheckedDays(state, goalId), state.today)
-    : null;
+  isWhole(state) ? current(selectLatestDays(state, goalId), state.today) : null;
 
 export const selectBestStreak = (state, goalId) =>
   isWhole(state) ? best(selectCheckedDays(state, goalId)) : null;
 
+/** For a day in the window. */
 export const selectIsChecked = (state, goalId, date = state.today) =>
-  selectCheckedDays(state, goalId).has(dayNumber(date));
+  selectLatestDays(state, goalId).has(dayNumber(date));
 
 export const selectCheckedTodayCount = (state) =>
   selectActiveGoals(state).filter(({ id }) => selectIsChecked(state, id))

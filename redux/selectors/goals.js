@@ -22,6 +22,9 @@ const daysByGoal = weakMapMemoize(completionDays);
 export const selectGoal = (state, goalId) =>
   byId(selectGoals(state)).get(goalId);
 
+export const selectSubGoal = (state, id) =>
+  byId(state.records.subGoals).get(id);
+
 export const selectSubGoals = (state, goalId) =>
   byGoal(state.records.subGoals).get(goalId) ?? NONE;
 
