@@ -43,7 +43,11 @@ const GoalForm = ({ navigation, route }) => {
     isDirty,
     problems: fieldProblems("goals", fields),
     thunkOf: () => saveGoal({ id, fields }),
-    exit: () => navigation.popTo("Tabs", { screen: "goals" }),
+    // In two steps: the goal's page, underneath, may have a question of its own before it closes.
+    exit: () => {
+      navigation.goBack();
+      navigation.popTo("Tabs", { screen: "goals" });
+    },
   });
 
   return (

@@ -67,6 +67,18 @@ describe("backup", () => {
     },
   );
 
+  test("shows a busy indicator until it is done", async () => {
+    let finish;
+    await openSettings({
+      canShare: new Promise((resolve) => (finish = resolve)),
+    });
+    await user.tap("backup");
+    await user.counts("busy", 1);
+    finish(true);
+    await user.reads("toast", /Backup file created/);
+    await user.counts("busy", 0);
+  });
+
   test("leaves only the latest file in the cache", async () => {
     await openSettings();
     await user.takeBackup();

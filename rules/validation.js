@@ -7,7 +7,7 @@ import { Refusal } from "./refusal";
 
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
-export const codePoints = (text) => text.replace(SURROGATE_PAIR, "_").length;
+const codePoints = (text) => text.replace(SURROGATE_PAIR, "_").length;
 
 const must =
   (test, reason = "invalid") =>

@@ -16,16 +16,14 @@ const viewOf = (name, shelves) => {
 };
 
 /** The records before anything is read. The diary stays null until it is first needed. */
-export const NO_RECORDS = Object.freeze({
+const NO_RECORDS = {
   goals: [],
   subGoals: [],
   checkIns: new Map(),
   achievements: [],
   diary: null,
   settings: DEFAULT_SETTINGS,
-  damaged: [],
-  fault: null,
-});
+};
 
 /**
  * What rules and screens read. Whatever a change left alone keeps its identity.

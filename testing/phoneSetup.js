@@ -88,7 +88,7 @@ jest.mock("expo-file-system", () => {
 // It resolves with nothing, whether the user shares or closes the sheet.
 jest.mock("expo-sharing", () => ({
   async shareAsync(uri) {
-    if (!mockDevice.canShare)
+    if (!(await mockDevice.canShare))
       throw new Error("Another share request is being processed now.");
     mockDevice.shared.push({
       name: uri.split("/").pop(),

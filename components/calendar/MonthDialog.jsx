@@ -11,17 +11,7 @@ const MonthDialog = ({ month: shown, onClose }) => {
   const { t, format } = useLocale();
   const [year, setYear] = useState(yearOf(shown));
   return (
-    <Dialog
-      title={t("calendar.jump")}
-      onDismiss={onClose}
-      buttons={
-        <PillButton
-          look="soft"
-          label={t("common.cancel")}
-          onPress={() => onClose()}
-        />
-      }
-    >
+    <Dialog title={t("calendar.jump")} onClose={onClose}>
       <YearStepper value={year} onChange={setYear} />
       <ScrollView contentContainerStyle={styles.months}>
         {monthsOf(year).map((month) => (

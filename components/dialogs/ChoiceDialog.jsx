@@ -1,25 +1,12 @@
 import { FlatList } from "react-native";
-import { useLocale } from "../providers/contexts";
 import Icon from "../ui/Icon";
-import PillButton from "../ui/PillButton";
 import Row from "../ui/Row";
 import Dialog from "./Dialog";
 
 /** Answers with the chosen option, { value, label, detail }. */
 const ChoiceDialog = ({ title, options, value, onClose }) => {
-  const { t } = useLocale();
   return (
-    <Dialog
-      title={title}
-      onDismiss={onClose}
-      buttons={
-        <PillButton
-          look="soft"
-          label={t("common.cancel")}
-          onPress={() => onClose()}
-        />
-      }
-    >
+    <Dialog title={title} onClose={onClose}>
       <FlatList
         testID="choices"
         role="radiogroup"

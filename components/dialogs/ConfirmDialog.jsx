@@ -1,5 +1,4 @@
 import { ScrollView } from "react-native";
-import { useLocale } from "../providers/contexts";
 import Label from "../ui/Label";
 import PillButton from "../ui/PillButton";
 import Dialog from "./Dialog";
@@ -14,27 +13,20 @@ const ConfirmDialog = ({
   testID = "confirm",
   onClose,
 }) => {
-  const { t } = useLocale();
   return (
     <Dialog
       title={title}
-      onDismiss={onClose}
+      onClose={onClose}
+      cancel={cancel}
       buttons={
-        <>
+        confirm && (
           <PillButton
-            look="soft"
-            label={cancel ?? t("common.cancel")}
-            onPress={() => onClose(false)}
+            testID={testID}
+            look={isDestructive ? "danger" : "primary"}
+            label={confirm}
+            onPress={() => onClose(true)}
           />
-          {confirm && (
-            <PillButton
-              testID={testID}
-              look={isDestructive ? "danger" : "primary"}
-              label={confirm}
-              onPress={() => onClose(true)}
-            />
-          )}
-        </>
+        )
       }
     >
       {body && (

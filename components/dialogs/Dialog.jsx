@@ -3,15 +3,19 @@ import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import { Modal } from "react-native-paper";
 import { useLocale, useTheme } from "../providers/contexts";
 import Label from "../ui/Label";
+import PillButton from "../ui/PillButton";
 
 /**
  * Paper's Modal, which its Dialog wraps: only here can the backdrop's spoken name be
- * translated. A tap outside, Back or Escape calls `onDismiss`.
+ * translated. The cancel button answers false. A tap outside, Back or Escape answers
+ * nothing, and is ignored while the dialog `isHeld`.
  */
-const Dialog = ({ title, onDismiss, buttons, children }) => {
+const Dialog = ({ title, onClose, cancel, isHeld, buttons, children }) => {
   const colors = useTheme();
   const { t } = useLocale();
   const box = useRef(null);
+
+  const dismiss = () => !isHeld && onClose();
 
   useEffect(() => {
     if (Platform.OS === "web" && !box.current.contains(document.activeElement))
@@ -22,7 +26,7 @@ const Dialog = ({ title, onDismiss, buttons, children }) => {
   return (
     <Modal
       visible
-      onDismiss={() => onDismiss()}
+      onDismiss={dismiss}
       overlayAccessibilityLabel={t("common.close")}
       theme={{ colors: { backdrop: colors.backdrop } }}
       style={styles.place}
@@ -36,14 +40,21 @@ const Dialog = ({ title, onDismiss, buttons, children }) => {
         role="dialog"
         aria-label={title}
         tabIndex={-1}
-        onKeyDownCapture={({ key }) => key === "Escape" && onDismiss()}
+        onKeyDownCapture={({ key }) => key === "Escape" && dismiss()}
         style={styles.box}
       >
         <Label role="heading" kind="heading">
           {title}
         </Label>
         {children}
-        <View style={styles.buttons}>{buttons}</View>
+        <View style={styles.buttons}>
+          <PillButton
+            look="soft"
+            label={cancel ?? t("common.cancel")}
+            onPress={() => onClose(false)}
+          />
+          {buttons}
+        </View>
       </View>
     </Modal>
   );

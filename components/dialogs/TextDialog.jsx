@@ -26,7 +26,8 @@ const TextDialog = ({
   return (
     <Dialog
       title={title}
-      onDismiss={() => typed === text && onClose()}
+      onClose={onClose}
+      isHeld={typed !== text}
       buttons={
         <>
           {canDelete && (
@@ -36,11 +37,7 @@ const TextDialog = ({
               onPress={() => onClose("delete")}
             />
           )}
-          <PillButton
-            look="soft"
-            label={t("common.cancel")}
-            onPress={() => onClose()}
-          />
+
           <PillButton testID="save" label={t("common.save")} onPress={submit} />
         </>
       }

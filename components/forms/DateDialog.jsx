@@ -13,20 +13,13 @@ const DateDialog = ({ title, day, onClose }) => {
   return (
     <Dialog
       title={title}
-      onDismiss={onClose}
+      onClose={onClose}
       buttons={
-        <>
-          <PillButton
-            look="soft"
-            label={t("common.cancel")}
-            onPress={() => onClose()}
-          />
-          <PillButton
-            testID="confirm"
-            label={t("common.save")}
-            onPress={() => onClose(picked)}
-          />
-        </>
+        <PillButton
+          testID="confirm"
+          label={t("common.save")}
+          onPress={() => onClose(picked)}
+        />
       }
     >
       <DateTimePicker

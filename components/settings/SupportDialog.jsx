@@ -24,14 +24,10 @@ const SupportDialog = ({ address, link, onClose }) => {
   return (
     <Dialog
       title={t("support.title")}
-      onDismiss={onClose}
+      onClose={onClose}
+      cancel={t("common.close")}
       buttons={
         <>
-          <PillButton
-            look="soft"
-            label={t("common.close")}
-            onPress={() => onClose()}
-          />
           <PillButton label={t("support.copy")} onPress={copy} />
           {link && (
             <PillButton role="link" href={link} label={t("support.open")} />

@@ -138,6 +138,18 @@ export const goalFlows = (user) => {
     await user.reads("sub-goal-input", "");
   });
 
+  test("saving an edit asks before a half-typed sub-goal is dropped", async () => {
+    await user.start({ data: oneGoal });
+    await user.openGoal("Run");
+    await user.type("sub-goal-input", "Sho");
+    await user.tap("edit-goal");
+    await user.type("goal-title-input", "Run far");
+    await user.tap("save");
+    await user.tapText("Keep editing");
+    await user.reads("sub-goal-input", "Sho");
+    await user.sees("Run far");
+  });
+
   test("the history counts days kept and reaches back to the first check-in", async () => {
     const checkIns = [
       checkIn("Run", "2026-06-10", { note: "Day one" }),
