@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import CheckInButton from "../components/goals/CheckInButton";
 import CompletedFooter from "../components/goals/CompletedFooter";
 import GoalBody from "../components/goals/GoalBody";
@@ -24,7 +25,9 @@ const GoalDetail = ({
   const scroller = useRevealInput();
   const goal = useRouteGoal();
   const { complete, offer } = useCompletion(goal, scroller);
-  if (!goal) return null;
+  // After Complete or Reopen, the top of the page and the buttons change first, and the rest follows.
+  const listedGoal = useDeferredValue(goal);
+  if (!goal || !listedGoal) return null;
 
   const isActive = !isCompleted(goal);
   const remove = () =>
@@ -69,7 +72,7 @@ const GoalDetail = ({
         )
       }
     >
-      <GoalBody goal={goal} scroller={scroller} onAllDone={offer} />
+      <GoalBody goal={listedGoal} scroller={scroller} onAllDone={offer} />
     </Screen>
   );
 };

@@ -43,6 +43,9 @@ const asRefusal = (error) =>
   );
 
 export const createDisk = (store, version) => {
+  // The latest root, while every stored page is known to be listed in it.
+  let tidyRoot = null;
+
   const storedIds = async () =>
     (await store.getAllKeys())
       .filter((key) => key.startsWith(PAGE_PREFIX))
@@ -54,7 +57,7 @@ export const createDisk = (store, version) => {
 
   // A page that fails to go stays unlisted, and a later commit removes it.
   const removePages = async (ids) =>
-    ids.length && store.multiRemove(ids.map(pageKey)).catch(ignore);
+    !ids.length || store.multiRemove(ids.map(pageKey)).then(() => true, ignore);
 
   const unlisted = (ids, root) => {
     const listed = new Set(listedIds(root));
@@ -122,8 +125,10 @@ export const createDisk = (store, version) => {
      */
     async commit(old, collections) {
       try {
-        const before = await storedIds();
-        const strayIds = old ? unlisted(before, old) : [];
+        const isTidy = old !== null && old === tidyRoot;
+        tidyRoot = null;
+        const before = isTidy ? listedIds(old) : await storedIds();
+        const strayIds = old && !isTidy ? unlisted(before, old) : [];
         // Pages with no root would read as a damaged store, so a new store's root goes first.
         if (old?.revision === 0) await writeRoot(old);
         if (strayIds.length) await settleOn(old, strayIds);
@@ -142,7 +147,7 @@ export const createDisk = (store, version) => {
           next.pages[name] = pages.map(({ id }) => id);
 
         await writeChange(old, next, fresh);
-        await removePages(unlisted(before, next));
+        if (await removePages(unlisted(before, next))) tidyRoot = next;
         return next;
       } catch (error) {
         throw asRefusal(error);

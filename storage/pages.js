@@ -32,7 +32,7 @@ export const recordsOf = (shelves) => shelfOf(pagesOf(shelves)).records;
 export const parsePage = (text) => {
   try {
     const records = JSON.parse(text);
-    return records.length && records.every(({ id }) => id) ? records : null;
+    return Array.isArray(records) && records[0].id ? records : null;
   } catch {
     return null;
   }

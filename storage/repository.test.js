@@ -72,6 +72,20 @@ test("random puts and removes leave what a Map would hold, in small pages and wi
   );
 });
 
+test("pages that a failed change left behind go with the next one", async () => {
+  for (const step of [0, 1, 2]) {
+    const store = await storeWith(DATA);
+    const repository = createRepository(store);
+    await repository.put("goals", goal("b"));
+    const count = store.entries().length;
+    store.failAt(step, "crash");
+    await reasonOf(repository.put("goals", goal("c")));
+    store.heal();
+    await repository.put("goals", goal("d"));
+    expect(store.entries()).toHaveLength(count);
+  }
+});
+
 test("list, get, put and remove work on one record", async () => {
   const repository = createRepository(createStoreStandIn());
   await repository.put("goals", goal("a"));
