@@ -1,14 +1,5 @@
-// What only a real browser shows: pointers, layout, timers, tabs and the quota.
-import { addDays } from "../rules/days";
-import {
-  backupOf,
-  checkIn,
-  checkInRun,
-  entry,
-  goal,
-  subGoal,
-  TODAY,
-} from "../testing/records";
+// What only a real browser shows: pointers, layout and timers.
+import { checkIn, goal, subGoal, TODAY } from "../testing/records";
 import { browserUser } from "./browserUser";
 
 const user = browserUser();
@@ -50,15 +41,6 @@ const storedOrder = (list, ids) =>
         .map(({ title }) => title),
     ).toEqual(ids),
   );
-
-const fillQuota = (freeShare) =>
-  user.page().evaluate((share) => {
-    const used = Object.entries(localStorage).flat().join("").length;
-    localStorage.setItem(
-      "filler",
-      "x".repeat(5 * 1024 * 1024 * (1 - share) - used),
-    );
-  }, freeShare);
 
 test("a finger drags one of 500 goals by its handle, and scrolls the list elsewhere", async () => {
   await startWithDragging({ data: { goals: goalsNamed(500) } });
@@ -144,71 +126,6 @@ test("a half-typed date is an error, not a missing date", async () => {
   await user.locate({ id: "goal-target-input" }).pressSequentially("10");
   await user.tap("save");
   await user.sees("Enter a complete, valid date.");
-});
-
-test("two tabs writing at once lose nothing", async () => {
-  await user.start({ data: { goals: goalsNamed(2) } });
-  const pages = [user.page(), await user.page().context().newPage()];
-  await pages[1].goto(pages[0].url());
-  for (const [index, page] of pages.entries())
-    await page.getByText(`Goal ${index}.`).click();
-  await Promise.all(
-    pages.map(async (page) => {
-      await page.getByTestId("check-in-today").waitFor();
-      await page
-        .locator('[data-testid^="strip-"]')
-        .evaluateAll((days) =>
-          [0, 1, 2, 3, 4].forEach(() => days.forEach((day) => day.click())),
-        );
-    }),
-  );
-  await user.hasStored(({ checkIns, damaged }) =>
-    expect([checkIns.length, damaged]).toEqual([16, []]),
-  );
-  await user.page().waitForTimeout(500);
-  await user.tap("back");
-  await user.reads("goal-streak", "8 days", "8 days");
-});
-
-test("a restore past the quota is refused with the old data whole", async () => {
-  await user.start({
-    data: { goals: [goal("Run")], checkIns: [checkIn("Run", TODAY)] },
-  });
-  const before = (await user.store()).entries().sort();
-  await user.restore(
-    backupOf({
-      diary: Array.from({ length: 1200 }, (_, day) =>
-        entry(addDays(TODAY, -day), "x".repeat(5000)),
-      ),
-    }),
-  );
-  await user.tap("replace-all");
-  await user.reads("toast", /not enough storage space/);
-  expect((await user.store()).entries().sort()).toEqual(before);
-});
-
-test("a goal that a large diary links is deleted from a store that is 95% full", async () => {
-  const diary = Array.from({ length: 300 }, (_, day) =>
-    entry(addDays(TODAY, -day), "x".repeat(4000), { goalIds: ["Run"] }),
-  );
-  await user.start({
-    data: {
-      goals: [goal("Run")],
-      checkIns: checkInRun("Run", TODAY, 3650),
-      diary,
-    },
-  });
-  await fillQuota(0.05);
-  await user.openGoal("Run");
-  await user.deleteShown();
-  await user.hasStored((stored) =>
-    expect([
-      stored.goals,
-      stored.checkIns,
-      stored.diary.flatMap(({ goalIds }) => goalIds),
-      stored.diary.length,
-    ]).toEqual([[], [], [], 300]),
-  );
 });
 
 test("support shows the address and a mail link with real spaces", async () => {

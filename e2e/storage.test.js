@@ -1,0 +1,127 @@
+// localStorage as a real browser has it: shared between tabs, and with a quota.
+import { addDays } from "../rules/days";
+import { ROOT_KEY } from "../storage/disk";
+import {
+  backupOf,
+  checkIn,
+  checkInRun,
+  entry,
+  goal,
+  TODAY,
+} from "../testing/records";
+import { browserUser } from "./browserUser";
+
+const user = browserUser();
+const goals = [0, 1].map((order) => goal(`Goal ${order}.`, { order }));
+
+const openSecondTab = async () => {
+  const page = await user.page().context().newPage();
+  await page.goto(user.page().url());
+  await page.getByText("Goal 1.").waitFor();
+  return page;
+};
+
+const fillQuota = (freeShare) =>
+  user.page().evaluate((share) => {
+    const used = Object.entries(localStorage).flat().join("").length;
+    localStorage.setItem(
+      "filler",
+      "x".repeat(5 * 1024 * 1024 * (1 - share) - used),
+    );
+  }, freeShare);
+
+test("two tabs writing at once lose nothing", async () => {
+  await user.start({
+    data: {
+      goals,
+      checkIns: goals.flatMap(({ id }) => checkInRun(id, "2027-06-02", 250)),
+    },
+  });
+  const pages = [user.page(), await openSecondTab()];
+  for (const [index, page] of pages.entries()) {
+    await page.getByText(`Goal ${index}.`).click();
+    await page.getByTestId("check-in-today").waitFor();
+  }
+  // An odd number of taps on each day, enough for the tabs to meet at the lock many times.
+  const tapAll = (days) =>
+    Array.from({ length: 15 }, () => days.forEach((day) => day.click())).length;
+  await Promise.all(
+    pages.map((page) =>
+      page.locator('[data-testid^="strip-"]').evaluateAll(tapAll),
+    ),
+  );
+  await user.eventually(async () => {
+    const { held, pending } = await user
+      .page()
+      .evaluate(() => navigator.locks.query());
+    expect(
+      [...held, ...pending].filter(({ name }) => name.endsWith("turn")),
+    ).toEqual([]);
+  });
+  await user.hasStored(({ checkIns, damaged }) =>
+    expect([checkIns.length, damaged]).toEqual([516, []]),
+  );
+  await user.tap("back");
+  await user.reads("goal-streak", "258 days", "258 days");
+});
+
+test("a tab that gets the lock before the other's writes reach it waits for them", async () => {
+  await user.start({ data: { goals } });
+  const lagging = await openSecondTab();
+  await lagging.evaluate((rootKey) => {
+    const [stale, { getItem }] = [
+      localStorage.getItem(rootKey),
+      Storage.prototype,
+    ];
+    let reads = 0;
+    Storage.prototype.getItem = (key) =>
+      key === rootKey && (reads += 1) < 30
+        ? stale
+        : getItem.call(localStorage, key);
+  }, ROOT_KEY);
+  await user.tap("goal-check");
+  await user.findsChecked("goal-check", true, false);
+  await lagging.getByTestId("goal-check").last().click();
+  await user.findsChecked("goal-check", true, true);
+});
+
+test("a restore past the quota is refused with the old data whole", async () => {
+  await user.start({
+    data: { goals: [goal("Run")], checkIns: [checkIn("Run", TODAY)] },
+  });
+  const before = (await user.store()).entries().sort();
+  await user.restore(
+    backupOf({
+      diary: Array.from({ length: 1200 }, (_, day) =>
+        entry(addDays(TODAY, -day), "x".repeat(5000)),
+      ),
+    }),
+  );
+  await user.tap("replace-all");
+  await user.reads("toast", /not enough storage space/);
+  expect((await user.store()).entries().sort()).toEqual(before);
+});
+
+test("a goal that a large diary links is deleted from a store that is 95% full", async () => {
+  const diary = Array.from({ length: 300 }, (_, day) =>
+    entry(addDays(TODAY, -day), "x".repeat(4000), { goalIds: ["Run"] }),
+  );
+  await user.start({
+    data: {
+      goals: [goal("Run")],
+      checkIns: checkInRun("Run", TODAY, 3650),
+      diary,
+    },
+  });
+  await fillQuota(0.05);
+  await user.openGoal("Run");
+  await user.deleteShown();
+  await user.hasStored((stored) =>
+    expect([
+      stored.goals,
+      stored.checkIns,
+      stored.diary.flatMap(({ goalIds }) => goalIds),
+      stored.diary.length,
+    ]).toEqual([[], [], [], 300]),
+  );
+});
