@@ -57,16 +57,20 @@ export const isDateTime = (value) =>
 export const localDayOf = (instant) => moment(instant).locale("en").format(DAY);
 
 const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
+const weekdayFormats = new Map();
 
 /**
  * The day of an instant in a named zone. Intl is asked for the weekday alone,
  * which no calendar or digit setting changes.
  */
 export const zonedDayOf = (instant, timeZone) => {
-  const weekday = new Intl.DateTimeFormat("en-US", {
-    weekday: "short",
-    timeZone,
-  }).format(instant);
+  if (!weekdayFormats.has(timeZone)) {
+    weekdayFormats.set(
+      timeZone,
+      new Intl.DateTimeFormat("en-US", { weekday: "short", timeZone }),
+    );
+  }
+  const weekday = weekdayFormats.get(timeZone).format(instant);
   const utcDay = instant.toISOString().slice(0, 10);
   return [-1, 0, 1]
     .map((offset) => addDays(utcDay, offset))

@@ -9,8 +9,7 @@ import { localDayOf, zonedDayOf } from "../rules/days";
 export const dayOnDevice = (instant) => {
   try {
     return (
-      zonedDayOf(instant, getCalendars()[0].timeZone ?? undefined) ??
-      localDayOf(instant)
+      zonedDayOf(instant, getCalendars()[0].timeZone) ?? localDayOf(instant)
     );
   } catch {
     return localDayOf(instant);

@@ -1,7 +1,8 @@
 import { StyleSheet } from "react-native";
 import DropDownPicker from "react-native-dropdown-picker";
 import { TARGET } from "../../constants/theme";
-import { useTheme } from "../providers/contexts";
+import ChoiceDialog from "../dialogs/ChoiceDialog";
+import { useDialog, useTheme } from "../providers/contexts";
 import Icon from "./Icon";
 
 const ICONS = {
@@ -10,15 +11,31 @@ const ICONS = {
   TickIconComponent: () => <Icon name="checkmark" size={16} tone="primary" />,
 };
 
-const Dropdown = ({ label, value, onChange, ...picker }) => {
+// Android cannot scroll a list that hangs outside its parent, so a longer one opens as a dialog.
+const MAX_ROWS = 6;
+
+const Dropdown = ({ label, value, onChange, setOpen, ...picker }) => {
   const colors = useTheme();
+  const ask = useDialog();
+
+  const toggle = async (isOpen) => {
+    if (!isOpen || picker.items.length <= MAX_ROWS) return setOpen(isOpen);
+    const chosen = await ask(ChoiceDialog, {
+      title: label,
+      options: picker.items,
+      value,
+    });
+    if (chosen) onChange(chosen.value);
+  };
+
   return (
     <DropDownPicker
       value={value}
       setValue={(update) => onChange(update(value))}
+      setOpen={toggle}
       listMode="SCROLLVIEW"
       dropDownDirection="BOTTOM"
-      maxHeight={6.5 * TARGET}
+      maxHeight={(MAX_ROWS + 1) * TARGET}
       props={{
         role: "button",
         "aria-label": label,

@@ -59,6 +59,18 @@ export const goalFlows = (user) => {
     await user.counts("toast", 0);
   });
 
+  test("the tenth year back can be picked", async () => {
+    const goals = Array.from({ length: 10 }, (_, ago) =>
+      goal(`Of ${2027 - ago}`, { year: 2027 - ago }),
+    );
+    await user.start({ data: { goals } });
+    await user.choose("theme", "Light");
+    await user.tap("tab-goals");
+    await user.tap("year-filter");
+    await user.tap({ text: "2018", within: "choices" });
+    await user.reads("goal-card", /Of 2018/);
+  });
+
   test("overdue shows from the day after the target", async () => {
     const goals = [
       goal("Late", { targetDate: "2027-06-09" }),
