@@ -85,6 +85,25 @@ test("a tab that gets the lock before the other's writes reach it waits for them
   await user.findsChecked("goal-check", true, true);
 });
 
+test("an entry that another tab has changed is not written over", async () => {
+  await user.start({ data: { goals, diary: [entry(TODAY, "Morning")] } });
+  const other = await openSecondTab();
+  for (const [page, text] of [
+    [user.page(), "Mine"],
+    [other, "Theirs"],
+  ]) {
+    await page.getByTestId("tab-diary").click();
+    await page.getByTestId("diary-row").click();
+    await page.getByTestId("diary-text").fill(text);
+  }
+  await other.getByTestId("save").click();
+  await user.hasStored(({ diary }) => expect(diary[0].text).toBe("Theirs"));
+  await user.tap("save");
+  await user.reads("toast", /changed in another tab/);
+  await user.reads("diary-text", "Mine");
+  expect((await user.stored()).diary[0].text).toBe("Theirs");
+});
+
 test("a restore past the quota is refused with the old data whole", async () => {
   await user.start({
     data: { goals: [goal("Run")], checkIns: [checkIn("Run", TODAY)] },

@@ -271,6 +271,8 @@ export default {
       invalidDate: "Gib ein vollständiges, gültiges Datum ein.",
       chooseGoal: "Wähle das zugehörige Ziel.",
       futureMilestone: "Ein Erfolg kann nicht in der Zukunft liegen.",
+      entryChanged:
+        "Dieser Eintrag wurde in einem anderen Tab geändert. Kopiere deinen Text und öffne den Eintrag erneut.",
       dateTaken:
         "Für dieses Datum gibt es schon einen Eintrag. Wähle ein anderes Datum.",
       futureDay: "Zukünftige Tage kannst du nicht abhaken.",

@@ -271,6 +271,8 @@ export default {
       invalidDate: "Enter a complete, valid date.",
       chooseGoal: "Choose the goal this belongs to.",
       futureMilestone: "An achievement can't be in the future.",
+      entryChanged:
+        "This entry was changed in another tab. Copy your text, then open the entry again.",
       dateTaken: "This date already has an entry. Choose another date.",
       futureDay: "You can't check in on a future day.",
       outsideWindow:

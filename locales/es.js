@@ -286,6 +286,8 @@ export default {
       invalidDate: "Escribe una fecha completa y válida.",
       chooseGoal: "Elige la meta a la que pertenece.",
       futureMilestone: "Un logro no puede tener una fecha futura.",
+      entryChanged:
+        "Esta entrada se cambió en otra pestaña. Copia tu texto y vuelve a abrirla.",
       dateTaken: "Esta fecha ya tiene una entrada. Elige otra.",
       futureDay: "No puedes registrar un día futuro.",
       outsideWindow:

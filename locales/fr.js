@@ -270,6 +270,8 @@ export default {
       invalidDate: "Saisissez une date complète et valide.",
       chooseGoal: "Choisissez l’objectif concerné.",
       futureMilestone: "Une réussite ne peut pas être dans le futur.",
+      entryChanged:
+        "Cette entrée a été modifiée dans un autre onglet. Copiez votre texte, puis rouvrez-la.",
       dateTaken:
         "Il y a déjà une entrée à cette date. Choisissez une autre date.",
       futureDay: "Vous ne pouvez pas valider un jour à venir.",

@@ -274,6 +274,8 @@ export default {
       invalidDate: "Inserisci una data completa e valida.",
       chooseGoal: "Scegli l’obiettivo a cui appartiene.",
       futureMilestone: "Un traguardo non può essere nel futuro.",
+      entryChanged:
+        "Questa voce è stata modificata in un’altra scheda. Copia il testo e riaprila.",
       dateTaken: "Questa data ha già una pagina. Scegli un’altra data.",
       futureDay: "Non puoi spuntare un giorno futuro.",
       outsideWindow:

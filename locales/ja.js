@@ -251,6 +251,8 @@ export default {
       invalidDate: "年月日を正しく入力してください。",
       chooseGoal: "対象の目標を選んでください。",
       futureMilestone: "実績に未来の日付は指定できません。",
+      entryChanged:
+        "この日記は別のタブで変更されました。文章をコピーしてから、もう一度開いてください。",
       dateTaken: "この日の日記はすでにあります。別の日付を選んでください。",
       futureDay: "未来の日付には記録できません。",
       outsideWindow: "記録を変更できるのは、今日から7日前までです。",

@@ -248,6 +248,8 @@ export default {
       invalidDate: "올바른 날짜를 끝까지 입력하세요.",
       chooseGoal: "해당하는 목표를 선택하세요.",
       futureMilestone: "미래 날짜에는 성취를 기록할 수 없어요.",
+      entryChanged:
+        "다른 탭에서 이 일기가 변경되었어요. 글을 복사한 뒤 다시 열어 주세요.",
       dateTaken: "이 날짜에는 이미 일기가 있어요. 다른 날짜를 선택하세요.",
       futureDay: "미래 날짜에는 체크할 수 없어요.",
       outsideWindow: "오늘과 이전 7일의 체크만 변경할 수 있어요.",

@@ -272,6 +272,8 @@ export default {
       invalidDate: "Informe uma data completa e válida.",
       chooseGoal: "Escolha a meta correspondente.",
       futureMilestone: "Uma conquista não pode estar no futuro.",
+      entryChanged:
+        "Esta entrada foi alterada em outra aba. Copie seu texto e abra a entrada de novo.",
       dateTaken: "Esta data já tem uma entrada. Escolha outra data.",
       futureDay: "Não é possível fazer check-in em um dia futuro.",
       outsideWindow:

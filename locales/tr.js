@@ -259,6 +259,8 @@ export default {
       invalidDate: "Eksiksiz ve geçerli bir tarih gir.",
       chooseGoal: "Bunun ait olduğu hedefi seç.",
       futureMilestone: "Başarı tarihi gelecekte olamaz.",
+      entryChanged:
+        "Bu kayıt başka bir sekmede değiştirildi. Metnini kopyala, sonra kaydı yeniden aç.",
       dateTaken: "Bu tarihte zaten bir yazı var. Başka bir tarih seç.",
       futureDay: "Gelecekteki bir günü işaretleyemezsin.",
       outsideWindow:

@@ -237,6 +237,8 @@ export default {
       invalidDate: "请输入完整、有效的日期。",
       chooseGoal: "请选择所属的目标。",
       futureMilestone: "成就的日期不能晚于今天。",
+      entryChanged:
+        "这篇日记已在另一个标签页中修改。请先复制你的文字，再重新打开。",
       dateTaken: "这一天已有日记，请选择其他日期。",
       futureDay: "不能为未来的日期打卡。",
       outsideWindow: "只能修改今天及之前 7 天的打卡。",

@@ -1,6 +1,7 @@
 import { yearOf } from "./days";
 import { activeGoals } from "./goals";
 import { indexById, inOrder } from "./lists";
+import { Refusal } from "./refusal";
 import { fieldProblems, refuseAny } from "./validation";
 
 export const entryOn = (diary, date) =>
@@ -14,11 +15,18 @@ export const entryProblems = (diary, id, fields) => {
   };
 };
 
-export const saveEntry = (records, { id, fields }, { now, newId }) => {
+/** `openedText` is the entry's text when the editor opened. Text written since, in another tab, is not written over. */
+export const saveEntry = (
+  records,
+  { id, fields, openedText },
+  { now, newId },
+) => {
+  const stored = records.diary.find((entry) => entry.id === id);
+  if (stored && stored.text !== openedText) throw new Refusal("entryChanged");
   refuseAny(entryProblems(records.diary, id, fields));
   const goals = indexById(records.goals);
   const entry = {
-    ...(records.diary.find((stored) => stored.id === id) ?? {
+    ...(stored ?? {
       id: newId(),
       createdAt: now,
     }),

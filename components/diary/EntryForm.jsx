@@ -40,7 +40,7 @@ const EntryForm = ({ entry, date, draft, onOpenDate }) => {
   const form = useFormScreen({
     isDirty,
     problems: entryProblems(diary, id, fields),
-    thunkOf: () => saveEntry({ id, fields }),
+    thunkOf: () => saveEntry({ id, fields, openedText: entry?.text }),
     onDiscard: () => dispatch(keepDraft(null)),
   });
 

@@ -17,8 +17,11 @@ export const useFormScreen = ({
   const navigation = useNavigation();
   const release = useDiscardGuard(isDirty, onDiscard);
   const [attempts, setAttempts] = useState(0);
+  // While a saved form slides away, its own record would count against it.
+  const [hasLeft, setHasLeft] = useState(false);
 
   const leave = () => {
+    setHasLeft(true);
     release();
     if (navigation.isFocused()) (exit ?? navigation.goBack)();
   };
@@ -30,7 +33,7 @@ export const useFormScreen = ({
   }, leave);
 
   const problemOf = (name) =>
-    attempts || !UNFINISHED.includes(problems[name]?.reason)
+    !hasLeft && (attempts || !UNFINISHED.includes(problems[name]?.reason))
       ? problems[name]
       : undefined;
 
