@@ -20,7 +20,6 @@ export const createFormats = (tag, { momentLocale, patterns }) => {
   const day = (date, style) =>
     withDigits(formatDay(date, momentLocale, styles[style]));
   return {
-    number: (value) => numbers.format(value),
     percent: (value) => percents.format(value / 100),
     /** A year or a day of the month, which takes no separators. */
     digits: withDigits,

@@ -1,6 +1,9 @@
 import { weakMapMemoize } from "@reduxjs/toolkit";
 
-/** `t` is i18next's. `say` is for messages from outside the screens, whose years and lists of parts are still raw. */
+/**
+ * `t` is i18next's. `say` is for messages from outside the screens, whose years and lists
+ * of parts are still raw. `explain` words a problem, and `listOf` joins texts.
+ */
 export const translators = (translate, format) => {
   // A month's grid asks for the same few texts a hundred times, and each look-up is slow.
   const lookUp = weakMapMemoize((key, json) =>
@@ -8,14 +11,16 @@ export const translators = (translate, format) => {
   );
   const t = (key, values) => lookUp(key, JSON.stringify(values));
 
+  const listOf = (texts) => texts.join(t("counts.separator"));
+
   const say = (message, { parts, year, ...values } = {}) =>
     t(message, {
       ...values,
       year: year && format.digits(year),
-      parts: parts
-        ?.map((part) => t(`parts.${part}`))
-        .join(t("counts.separator")),
+      parts: parts && listOf(parts.map((part) => t(`parts.${part}`))),
     });
 
-  return { t, say };
+  const explain = ({ reason, values }) => say(`errors.${reason}`, values);
+
+  return { t, say, explain, listOf };
 };

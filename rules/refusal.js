@@ -6,3 +6,7 @@ export class Refusal extends Error {
     this.values = values;
   }
 }
+
+/** A Refusal stays as it is, and any other error becomes one for `reason`. */
+export const refusalOf = (error, reason) =>
+  error instanceof Refusal ? error : new Refusal(reason);

@@ -9,7 +9,7 @@ import DayMarkers from "./DayMarkers";
 /** react-native-calendars' `dayComponent`. Its own idea of today is not used. */
 const DayCell = ({ date, marking: marker, onPress }) => {
   const colors = useTheme();
-  const { t, format } = useLocale();
+  const { t, format, listOf } = useLocale();
   const today = useSelector(selectToday);
   const day = date.dateString;
   const isToday = day === today;
@@ -24,7 +24,7 @@ const DayCell = ({ date, marking: marker, onPress }) => {
   return (
     <Tap
       testID={`day-${day}`}
-      aria-label={spoken.filter(Boolean).join(t("counts.separator"))}
+      aria-label={listOf(spoken.filter(Boolean))}
       onPress={() => onPress(date)}
       style={[styles.cell, isToday && { backgroundColor: colors.tint }]}
     >

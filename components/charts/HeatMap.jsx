@@ -20,7 +20,7 @@ const square = (column, row, side) =>
 /** A column a week and a row a weekday, paged back as far as `firstDay`. */
 const HeatMap = ({ days, firstDay, lastDay, color }) => {
   const colors = useTheme();
-  const { t, format, rtl } = useLocale();
+  const { t, format, rtl, listOf } = useLocale();
   const weekStart = useWeekStart();
   const width =
     Math.min(useWindowDimensions().width, MAX_WIDTH) - 2 * GUTTER - LABEL_WIDTH;
@@ -48,9 +48,7 @@ const HeatMap = ({ days, firstDay, lastDay, color }) => {
       <View
         accessible
         role="img"
-        aria-label={[range, t("counts.checkIns", { count: keptCount })].join(
-          t("counts.separator"),
-        )}
+        aria-label={listOf([range, t("counts.checkIns", { count: keptCount })])}
         style={styles.map}
       >
         <View style={styles.weekdays}>

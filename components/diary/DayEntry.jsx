@@ -9,7 +9,7 @@ import SectionTitle from "../ui/SectionTitle";
 import MoodTile from "./MoodTile";
 
 const DayEntry = ({ entry }) => {
-  const { t } = useLocale();
+  const { t, listOf } = useLocale();
   const linked = useSelector(
     (state) =>
       entry.goalIds.flatMap((id) => selectGoal(state, id)?.title ?? []),
@@ -23,9 +23,7 @@ const DayEntry = ({ entry }) => {
         <View style={layout.fill}>
           <Label selectable>{entry.text}</Label>
           {linked.length > 0 && (
-            <Notice icon="link-outline">
-              {linked.join(t("counts.separator"))}
-            </Notice>
+            <Notice icon="link-outline">{listOf(linked)}</Notice>
           )}
         </View>
       </View>

@@ -5,7 +5,7 @@ import Notice from "../ui/Notice";
 
 /** A label above an input, and its error or warning below. */
 const Field = ({ label, problem, warning, children }) => {
-  const { say } = useLocale();
+  const { explain } = useLocale();
   return (
     <View style={styles.field}>
       <Label kind="alert" tone="muted">
@@ -13,9 +13,7 @@ const Field = ({ label, problem, warning, children }) => {
       </Label>
       {children}
       {problem ? (
-        <Notice isError>
-          {say(`errors.${problem.reason}`, problem.values)}
-        </Notice>
+        <Notice isError>{explain(problem)}</Notice>
       ) : (
         warning && <Notice icon="warning-outline">{warning}</Notice>
       )}

@@ -9,10 +9,10 @@ import { inputBox } from "./inputStyle";
 /** Looks like an input, and opens a picker. */
 const PickerButton = ({ label, text, placeholder, icon, problem, ...tap }) => {
   const colors = useTheme();
-  const { t } = useLocale();
+  const { listOf } = useLocale();
   return (
     <Tap
-      aria-label={[label, text ?? placeholder].join(t("counts.separator"))}
+      aria-label={listOf([label, text ?? placeholder])}
       style={[inputBox(colors, problem), styles.button]}
       {...tap}
     >

@@ -19,7 +19,7 @@ const LATEST = 3;
 
 const GoalHistory = ({ goal }) => {
   const navigation = useNavigation();
-  const { t, format } = useLocale();
+  const { t, format, listOf } = useLocale();
   const days = useSelector((state) => selectCheckedDays(state, goal.id));
   const history = useSelector((state) => selectHistory(state, goal.id));
   const lastDay = useSelector(
@@ -37,10 +37,10 @@ const GoalHistory = ({ goal }) => {
         style={styles.summary}
       >
         {total
-          ? [
+          ? listOf([
               t("counts.checkIns", { count: total }),
               t("history.kept", { percent: format.percent(keptPercent) }),
-            ].join(t("counts.separator"))
+            ])
           : t("history.empty")}
       </Label>
       <HeatMap

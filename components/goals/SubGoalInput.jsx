@@ -13,7 +13,7 @@ import Notice from "../ui/Notice";
 const SubGoalInput = ({ goalId }) => {
   const dispatch = useDispatch();
   const colors = useTheme();
-  const { t, say } = useLocale();
+  const { t, explain } = useLocale();
   const input = useRef(null);
   const [title, setTitle] = useState("");
   const problem = fieldProblems("subGoals", { title }).title;
@@ -58,11 +58,7 @@ const SubGoalInput = ({ goalId }) => {
           style={styles.input}
         />
       </View>
-      {problem && !isBlank && (
-        <Notice isError>
-          {say(`errors.${problem.reason}`, problem.values)}
-        </Notice>
-      )}
+      {problem && !isBlank && <Notice isError>{explain(problem)}</Notice>}
     </View>
   );
 };

@@ -7,7 +7,7 @@ export const DialogContext = createContext(null);
 /** The palette in force. */
 export const useTheme = () => use(ThemeContext);
 
-/** { t, say, format, tag, code, rtl } */
+/** { t, say, explain, listOf, format, tag, code, rtl } */
 export const useLocale = () => use(LocaleContext);
 
 /** `ask(Dialog, props)` shows a dialog and resolves with what it passes to `onClose`. */

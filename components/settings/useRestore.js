@@ -10,7 +10,7 @@ const COUNTED = ["goals", "diary", "subGoals", "checkIns", "achievements"];
 export const useRestore = () => {
   const dispatch = useDispatch();
   const ask = useDialog();
-  const { t, say } = useLocale();
+  const { t, explain, listOf } = useLocale();
   const [problem, setProblem] = useState(null);
 
   const restore = async () => {
@@ -18,9 +18,11 @@ export const useRestore = () => {
     const picked = await dispatch(pickBackup());
     setProblem(picked.problem);
     if (!picked.records) return;
-    const counts = COUNTED.map((list) =>
-      t(`counts.${list}`, { count: picked.records[list].length }),
-    ).join(t("counts.separator"));
+    const counts = listOf(
+      COUNTED.map((list) =>
+        t(`counts.${list}`, { count: picked.records[list].length }),
+      ),
+    );
     const isConfirmed = await ask(ConfirmDialog, {
       testID: "replace-all",
       title: t("restore.confirmTitle"),
@@ -33,8 +35,6 @@ export const useRestore = () => {
 
   return {
     restore,
-    refusal:
-      problem &&
-      `${t("restore.invalid")}\n${say(`errors.${problem.reason}`, problem.values)}`,
+    refusal: problem && `${t("restore.invalid")}\n${explain(problem)}`,
   };
 };

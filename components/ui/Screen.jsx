@@ -12,7 +12,7 @@ import Notice from "./Notice";
 /** A header, a body and pinned buttons. A tab has a large title, and any other screen a way back. */
 const Screen = ({ title, isTab, actions, footer, children }) => {
   const navigation = useNavigation();
-  const { t, say } = useLocale();
+  const { t, explain } = useLocale();
   const insets = useSafeAreaInsets();
   const damage = useSelector(selectDamage);
 
@@ -45,7 +45,7 @@ const Screen = ({ title, isTab, actions, footer, children }) => {
       </View>
       {damage && (
         <Notice isError style={styles.damage}>
-          {say(`errors.${damage.reason}`, damage.values)}
+          {explain(damage)}
         </Notice>
       )}
       <View style={styles.body}>{children}</View>

@@ -1,6 +1,6 @@
 import { MAX_BACKUP_BYTES, MAX_BACKUP_MB } from "../../constants/limits";
 import { RECORD_LISTS, restorableRecords } from "../../rules/integrity";
-import { Refusal } from "../../rules/refusal";
+import { Refusal, refusalOf } from "../../rules/refusal";
 import { backupName, readBackup, writeBackup } from "../../storage/backupFile";
 import { busyChanged, toastShown } from "../slices/feedback";
 import { filterChanged } from "../slices/filter";
@@ -57,10 +57,9 @@ export const backUp =
       dispatch(toastShown({ message: "backup.done" }));
     } catch (error) {
       dispatch(
-        failureShown(
-          error instanceof Refusal ? error : new Refusal("backupFailed"),
-          { retry: backUp(options) },
-        ),
+        failureShown(refusalOf(error, "backupFailed"), {
+          retry: backUp(options),
+        }),
       );
     }
   };
@@ -85,8 +84,7 @@ export const pickBackup =
       }
     } catch (error) {
       return {
-        problem:
-          error instanceof Refusal ? error : new Refusal("backupUnreadable"),
+        problem: refusalOf(error, "backupUnreadable"),
       };
     }
   };

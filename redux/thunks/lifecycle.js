@@ -9,10 +9,10 @@ export const followRecords =
   (dispatch, getState, { repository }) =>
     repository.onRecords((records) => {
       if (records === getState().records) return;
-      const known = JSON.stringify(selectDamage(getState()));
+      const known = selectDamage(getState());
       dispatch(recordsReceived(records));
       const damage = selectDamage(getState());
-      if (damage && JSON.stringify(damage) !== known)
+      if (damage && damage !== known)
         dispatch(failureShown(new Refusal(damage.reason, damage.values)));
     });
 

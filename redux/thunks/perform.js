@@ -1,4 +1,4 @@
-import { Refusal } from "../../rules/refusal";
+import { refusalOf } from "../../rules/refusal";
 import { requireValid } from "../../rules/validation";
 import { failureCleared, toastShown } from "../slices/feedback";
 import { dayTurned } from "../slices/today";
@@ -15,8 +15,7 @@ export const readToday =
 
 /** The error toast for a Refusal. Anything else counts as a failed save. */
 export const failureShown = (error, { retry, topic } = {}) => {
-  const { reason, values } =
-    error instanceof Refusal ? error : new Refusal("saveFailed");
+  const { reason, values } = refusalOf(error, "saveFailed");
   return toastShown({
     message: `errors.${reason}`,
     values,
