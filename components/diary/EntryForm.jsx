@@ -1,5 +1,5 @@
 import { useEffect, useRef } from "react";
-import { shallowEqual, useDispatch, useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import { MOOD_FACES } from "../../constants/choices";
 import { selectDiary, selectLinkableGoals } from "../../redux/selectors/diary";
 import { deleteEntry, keepDraft, saveEntry } from "../../redux/thunks/diary";
@@ -28,13 +28,13 @@ const EntryForm = ({ entry, date, draft, onOpenDate }) => {
     goalIds: entry?.goalIds ?? [],
   };
   const { fields, field, isDirty } = useFields(stored, draft?.fields);
-  const goals = useSelector(
-    (state) =>
-      selectLinkableGoals(state, fields.date || date, [
-        ...stored.goalIds,
-        ...fields.goalIds,
-      ]),
-    shallowEqual,
+  const goals = useSelector((state) =>
+    selectLinkableGoals(
+      state,
+      fields.date || date,
+      entry?.goalIds,
+      fields.goalIds,
+    ),
   );
 
   const form = useFormScreen({

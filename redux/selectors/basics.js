@@ -1,8 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 export const selectToday = (state) => state.today;
-export const selectRecords = (state) => state.records;
 export const selectGoals = (state) => state.records.goals;
+export const selectCheckIns = (state) => state.records.checkIns;
 export const selectAchievements = (state) => state.records.achievements;
 export const selectSettings = (state) => state.records.settings;
 

@@ -3,12 +3,17 @@ import { isCompletion } from "../../rules/achievements";
 import { ownedBy } from "../../rules/goals";
 import { newestFirst } from "../../rules/lists";
 import { monthMarkers } from "../../rules/markers";
-import { selectAchievements, selectArgument, selectGoals } from "./basics";
+import {
+  selectAchievements,
+  selectArgument,
+  selectCheckIns,
+  selectGoals,
+} from "./basics";
 
 export const selectMonthMarkers = createSelector(
   [
     selectGoals,
-    (state) => state.records.checkIns,
+    selectCheckIns,
     selectAchievements,
     (state) => state.records.diary,
     selectArgument,

@@ -11,7 +11,12 @@ import {
   currentStreak,
   latestDays,
 } from "../../rules/streaks";
-import { selectArgument, selectRecords, selectToday } from "./basics";
+import {
+  selectArgument,
+  selectCheckIns,
+  selectGoals,
+  selectToday,
+} from "./basics";
 import { selectActiveGoals } from "./goals";
 
 const daysOf = weakMapMemoize(checkedDays);
@@ -47,6 +52,7 @@ export const selectCheckedTodayCount = (state) =>
     .length;
 
 export const selectCheckInRows = createSelector(
-  [selectRecords, selectArgument, selectToday],
-  checkInRows,
+  [selectGoals, selectCheckIns, selectArgument, selectToday],
+  (goals, checkIns, date, today) =>
+    checkInRows({ goals, checkIns }, date, today),
 );

@@ -1,7 +1,12 @@
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import { linkableGoals, searchForm } from "../../rules/diary";
 import { newestFirst } from "../../rules/lists";
-import { selectArgument } from "./basics";
+import {
+  selectArgument,
+  selectCheckIns,
+  selectGoals,
+  selectToday,
+} from "./basics";
 
 const sorted = weakMapMemoize(newestFirst);
 const searchTextOf = weakMapMemoize((entry) => searchForm(entry.text));
@@ -20,5 +25,21 @@ export const selectMatchingEntries = createSelector(
   },
 );
 
-export const selectLinkableGoals = (state, date, linkedIds) =>
-  linkableGoals(state.records, date, linkedIds, state.today);
+/** Takes a day, then the ids linked when the editor opened and those linked now. */
+export const selectLinkableGoals = createSelector(
+  [
+    selectGoals,
+    selectCheckIns,
+    selectToday,
+    selectArgument,
+    (_state, _date, storedIds) => storedIds,
+    (_state, _date, _storedIds, chosenIds) => chosenIds,
+  ],
+  (goals, checkIns, today, date, storedIds = [], chosenIds) =>
+    linkableGoals(
+      { goals, checkIns },
+      date,
+      [...storedIds, ...chosenIds],
+      today,
+    ),
+);

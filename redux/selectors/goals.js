@@ -7,6 +7,7 @@ import { progressPercent } from "../../rules/progress";
 import {
   selectAchievements,
   selectArgument,
+  selectCheckIns,
   selectGoals,
   selectToday,
 } from "./basics";
@@ -42,7 +43,7 @@ export const selectYears = createSelector(
 );
 
 export const selectActiveGoals = createSelector(
-  [selectGoals, (state) => state.records.checkIns, selectYear, selectToday],
+  [selectGoals, selectCheckIns, selectYear, selectToday],
   (goals, checkIns, year, today) =>
     activeGoals({ goals, checkIns }, year, today),
 );
