@@ -11,9 +11,11 @@ import Notice from "../components/ui/Notice";
 import PillButton from "../components/ui/PillButton";
 import Screen from "../components/ui/Screen";
 import SectionTitle from "../components/ui/SectionTitle";
+import { selectToday } from "../redux/selectors/basics";
 import { selectAchievementsIn } from "../redux/selectors/calendar";
 import { selectCheckInRows } from "../redux/selectors/checkIns";
 import { isCompletion } from "../rules/achievements";
+import { dayProblem } from "../rules/checkIns";
 import { entryOn } from "../rules/diary";
 
 const DayDetail = ({
@@ -22,7 +24,8 @@ const DayDetail = ({
     params: { date },
   },
 }) => {
-  const { t, format } = useLocale();
+  const { t, format, explain } = useLocale();
+  const problem = dayProblem(date, useSelector(selectToday));
   const rows = useSelector((state) => selectCheckInRows(state, date));
   const achievements = useSelector((state) =>
     selectAchievementsIn(state, date),
@@ -34,7 +37,7 @@ const DayDetail = ({
     if (!isCompletion(achievement)) {
       return {
         trailing: <Icon name="create-outline" size={20} tone="muted" />,
-        onPress: () => navigation.navigate("MilestoneForm", { id }),
+        onPress: () => navigation.navigate("AchievementForm", { id }),
       };
     }
     return (
@@ -66,6 +69,7 @@ const DayDetail = ({
         contentContainerStyle={layout.page}
         ListHeaderComponent={
           <>
+            {problem && <Notice testID="day-closed">{explain(problem)}</Notice>}
             {achievements.length > 0 && (
               <SectionTitle>{t("day.achievements")}</SectionTitle>
             )}

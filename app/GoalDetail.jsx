@@ -1,10 +1,11 @@
-import { useDeferredValue } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { useDelete } from "../components/dialogs/questions";
+import Celebration from "../components/goals/Celebration";
 import CheckInButton from "../components/goals/CheckInButton";
-import CompletedFooter from "../components/goals/CompletedFooter";
 import GoalBody from "../components/goals/GoalBody";
 import { useCompletion } from "../components/goals/useCompletion";
 import { useRouteGoal } from "../components/goals/useRouteGoal";
-import { useConfirmDelete } from "../components/hooks/useConfirmDelete";
 import { useRevealInput } from "../components/hooks/useRevealInput";
 import { useLocale } from "../components/providers/contexts";
 import IconButton from "../components/ui/IconButton";
@@ -14,67 +15,72 @@ import Screen from "../components/ui/Screen";
 import { deleteGoal } from "../redux/thunks/goals";
 import { isCompleted } from "../rules/progress";
 
-const GoalDetail = ({
-  navigation,
-  route: {
-    params: { id },
-  },
-}) => {
+const GoalPage = ({ goal }) => {
+  const navigation = useNavigation();
   const { t } = useLocale();
-  const confirmDelete = useConfirmDelete();
   const scroller = useRevealInput();
-  const goal = useRouteGoal();
-  const { complete, offer } = useCompletion(goal, scroller);
-  // After Complete or Reopen, the top of the page and the buttons change first, and the rest follows.
-  const listedGoal = useDeferredValue(goal);
-  if (!goal || !listedGoal) return null;
-
-  const isActive = !isCompleted(goal);
-  const remove = () =>
-    confirmDelete(deleteGoal({ id }), {
+  const { complete, offer, stay, isCelebrating } = useCompletion(
+    goal,
+    scroller,
+  );
+  const remove = useDelete(() => deleteGoal(goal), { about: goal.title });
+  const askToDelete = () =>
+    remove({
       title: t("goal.deleteTitle"),
+      subject: goal.title,
       body: t("goal.deleteBody"),
     });
 
   return (
-    <Screen
-      title={goal.title}
-      actions={
-        <>
-          <IconButton
-            testID="edit-goal"
-            icon="create-outline"
-            label={t("goal.edit")}
-            onPress={() => navigation.navigate("GoalForm", { id })}
-          />
-          <IconButton
-            testID="delete"
-            icon="trash-outline"
-            label={t("goal.delete")}
-            onPress={remove}
-          />
-        </>
-      }
-      footer={
-        isActive ? (
+    <View
+      style={layout.fill}
+      onStartShouldSetResponderCapture={stay}
+      onWheel={stay}
+      onKeyDownCapture={stay}
+    >
+      <Screen
+        title={goal.title}
+        actions={
           <>
-            <CheckInButton goalId={id} />
-            <PillButton
-              testID="mark-complete"
-              look="soft"
-              label={t("completion.mark")}
-              onPress={complete}
-              style={layout.fill}
+            <IconButton
+              testID="edit-goal"
+              icon="create-outline"
+              label={t("goal.edit")}
+              onPress={() => navigation.navigate("GoalForm", { id: goal.id })}
+            />
+            <IconButton
+              testID="delete"
+              icon="trash-outline"
+              label={t("goal.delete")}
+              onPress={askToDelete}
             />
           </>
-        ) : (
-          <CompletedFooter />
-        )
-      }
-    >
-      <GoalBody goal={listedGoal} scroller={scroller} onAllDone={offer} />
-    </Screen>
+        }
+        footer={
+          !isCompleted(goal) && (
+            <>
+              <CheckInButton goal={goal} />
+              <PillButton
+                testID="mark-complete"
+                look="soft"
+                label={t("completion.mark")}
+                onPress={complete}
+                style={layout.fill}
+              />
+            </>
+          )
+        }
+      >
+        <GoalBody goal={goal} scroller={scroller} onAllDone={offer} />
+      </Screen>
+      {isCelebrating && <Celebration />}
+    </View>
   );
+};
+
+const GoalDetail = () => {
+  const goal = useRouteGoal();
+  return goal && <GoalPage goal={goal} />;
 };
 
 export default GoalDetail;

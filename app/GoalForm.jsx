@@ -6,17 +6,16 @@ import Field from "../components/forms/Field";
 import FormScreen from "../components/forms/FormScreen";
 import { inputBox } from "../components/forms/inputStyle";
 import TextField from "../components/forms/TextField";
+import { useFields, useForm } from "../components/forms/useForm";
 import YearStepper from "../components/forms/YearStepper";
 import ColourField from "../components/goals/ColourField";
-import { useFields } from "../components/hooks/useFields";
-import { useFormScreen } from "../components/hooks/useFormScreen";
 import { useLocale, useTheme } from "../components/providers/contexts";
 import { CATEGORIES, CATEGORY_ICONS, GOAL_COLORS } from "../constants/choices";
 import { selectGoals } from "../redux/selectors/basics";
 import { selectGoal, selectYear } from "../redux/selectors/goals";
 import { saveGoal } from "../redux/thunks/goals";
-import { isTargetOutsideYear } from "../rules/goals";
 import { fieldProblems } from "../rules/validation";
+import { isTargetOutsideYear } from "../rules/years";
 
 const COLORS = Object.values(GOAL_COLORS);
 
@@ -25,29 +24,28 @@ const GoalForm = ({ navigation, route }) => {
   const { t, say } = useLocale();
   const id = route.params?.id;
   const goal = useSelector((state) => selectGoal(state, id));
-  const year = useSelector(selectYear);
+  const filterYear = useSelector(selectYear);
   // New goals take the colours in turn, so that their dots differ on the calendar.
   const color = useSelector(
     (state) => COLORS[selectGoals(state).length % COLORS.length],
   );
 
-  const { fields, field, isDirty } = useFields({
+  // A new goal has no year of its own until the user steps to one.
+  const { fields, field, changed } = useFields({
     title: goal?.title ?? "",
     description: goal?.description ?? "",
     targetDate: goal?.targetDate ?? null,
-    year: goal?.year ?? year,
     color: goal?.color ?? color,
     category: goal?.category ?? null,
+    ...(goal && { year: goal.year }),
   });
-  const form = useFormScreen({
-    isDirty,
-    problems: fieldProblems("goals", fields),
-    thunkOf: () => saveGoal({ id, fields }),
-    // In two steps: the goal's page, underneath, may have a question of its own before it closes.
-    exit: () => {
-      navigation.goBack();
-      navigation.popTo("Tabs", { screen: "goals" });
-    },
+  const year = fields.year ?? filterYear;
+  const saved = id ? changed : fields;
+  const form = useForm({
+    changed,
+    problems: fieldProblems("goals", saved),
+    thunkOf: () => saveGoal({ id, fields: saved }),
+    exit: () => navigation.popTo("Tabs", { screen: "goals" }),
   });
 
   return (
@@ -73,14 +71,14 @@ const GoalForm = ({ navigation, route }) => {
         isOptional
         problem={form.problemOf("targetDate")}
         warning={
-          isTargetOutsideYear(fields) &&
-          say("goal.outsideYear", { year: fields.year })
+          isTargetOutsideYear({ ...fields, year }) &&
+          say("goal.outsideYear", { year })
         }
         {...field("targetDate")}
       />
       <Field label={t("common.year")}>
         <View style={[inputBox(colors), styles.year]}>
-          <YearStepper {...field("year")} />
+          <YearStepper {...field("year")} value={year} />
         </View>
       </Field>
       <ColourField {...field("color")} />

@@ -1,22 +1,27 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useEffect, useMemo } from "react";
 import { useLocale, useTheme } from "../components/providers/contexts";
-import Loading from "../components/ui/Loading";
-import { deferred, loadDeferred } from "./deferred";
+import AchievementForm from "./AchievementForm";
+import CheckInHistory from "./CheckInHistory";
+import CompletedGoals from "./CompletedGoals";
+import DayDetail from "./DayDetail";
+import DiaryEditor from "./DiaryEditor";
+import GoalDetail from "./GoalDetail";
+import GoalForm from "./GoalForm";
 import TabNavigator from "./tabs/TabNavigator";
 
 const Stack = createNativeStackNavigator();
 
-const SCREENS = [
-  "GoalDetail",
-  "GoalForm",
-  "CheckInHistory",
-  "CompletedGoals",
-  "DayDetail",
-  "MilestoneForm",
-  "DiaryEditor",
-].map((name) => ({ name, component: deferred(name, <Loading />) }));
+// Metro runs a module when it is first used, so a screen's code waits for its first visit.
+const SCREENS = {
+  GoalDetail: () => GoalDetail,
+  GoalForm: () => GoalForm,
+  CheckInHistory: () => CheckInHistory,
+  CompletedGoals: () => CompletedGoals,
+  DayDetail: () => DayDetail,
+  AchievementForm: () => AchievementForm,
+  DiaryEditor: () => DiaryEditor,
+};
 
 // A screen is known by its parameters, so a double tap opens it once.
 const getId = ({ params }) => JSON.stringify(params ?? {});
@@ -24,25 +29,17 @@ const getId = ({ params }) => JSON.stringify(params ?? {});
 const Navigator = () => {
   const colors = useTheme();
   const { rtl } = useLocale();
-  const theme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: colors.scheme === "dark",
-      colors: {
-        ...DefaultTheme.colors,
-        primary: colors.primary,
-        background: colors.ground,
-        card: colors.ground,
-        text: colors.text,
-      },
-    }),
-    [colors],
-  );
-
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => setTimeout(loadDeferred));
-    return () => cancelAnimationFrame(frame);
-  }, []);
+  const theme = {
+    ...DefaultTheme,
+    dark: colors.scheme === "dark",
+    colors: {
+      ...DefaultTheme.colors,
+      primary: colors.primary,
+      background: colors.ground,
+      card: colors.ground,
+      text: colors.text,
+    },
+  };
 
   return (
     <NavigationContainer
@@ -52,11 +49,11 @@ const Navigator = () => {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {SCREENS.map(({ name, component }) => (
+        {Object.entries(SCREENS).map(([name, getComponent]) => (
           <Stack.Screen
             key={name}
             name={name}
-            component={component}
+            getComponent={getComponent}
             getId={getId}
           />
         ))}

@@ -9,8 +9,5 @@ export const MAX_LENGTH = {
 /** How many days before today a check-in can still be added, edited or undone. */
 export const WINDOW_DAYS = 7;
 
-/** An earlier year's goal stays on this year's list this long after a check-in. */
-export const CARRY_OVER_DAYS = 30;
-
 export const MAX_BACKUP_MB = 100;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1024 * 1024;

@@ -7,8 +7,10 @@ import {
 } from "../testing/chromium";
 import { createStoreStandIn } from "../testing/storeStandIn";
 import { userOf } from "../testing/user";
+import { fingerOn } from "./finger";
+import { breakLocalStorage, describeAll, shiftClock } from "./inPage";
 
-const PATIENCE_MS = 15_000;
+const PATIENCE_MS = Number(process.env.PATIENCE ?? 15_000);
 
 const eventually = async (assertion) => {
   for (
@@ -30,31 +32,6 @@ const hexOf = (rgb) =>
     .slice(0, 3)
     .map((part) => Number(part).toString(16).padStart(2, "0"))
     .join("")}`.toUpperCase();
-
-const describeAll = (elements) =>
-  elements.map((element) => ({
-    // Icons are glyphs from a font's private range.
-    text: (element.value || element.textContent).replace(
-      /[\uE000-\uF8FF]/g,
-      "",
-    ),
-    label: element.getAttribute("aria-label"),
-    checked: element.getAttribute("aria-checked") === "true",
-    path: element.getAttribute("d"),
-    color: getComputedStyle(element).color,
-  }));
-
-const breakLocalStorage = (kind) => {
-  window.working ??= {
-    getItem: Storage.prototype.getItem,
-    setItem: Storage.prototype.setItem,
-  };
-  Object.assign(Storage.prototype, window.working);
-  if (!kind) return;
-  Storage.prototype[kind === "reads" ? "getItem" : "setItem"] = () => {
-    throw new Error("broken");
-  };
-};
 
 /** A user of the web build. Any console error, or request to another origin, fails the test. */
 export const browserUser = () => {
@@ -83,6 +60,15 @@ export const browserUser = () => {
     return index === undefined ? shown : shown.nth(index);
   };
   const one = (query) => locate(query).first();
+  const { press, doubleTap } = fingerOn(() => page, one);
+  // A phone has the whole app installed. A browser has it once the gestures have come.
+  const untilLoaded = async () => {
+    await page
+      .locator('[style*="touch-action"]')
+      .first()
+      .waitFor({ state: "attached" });
+    await page.evaluate(() => document.fonts.ready);
+  };
   const isMirrored = async () =>
     (await page
       .locator("[dir]:has([data-testid])")
@@ -94,6 +80,7 @@ export const browserUser = () => {
     eventually,
     locate: one,
     page: () => page,
+    untilLoaded,
     async launch({
       store,
       now,
@@ -106,6 +93,7 @@ export const browserUser = () => {
       problems = [];
       context = await browser.newContext({
         ...PHONE_PAGE,
+        hasTouch: true,
         locale: language,
         timezoneId: zone,
         reducedMotion: reduceMotion ? "reduce" : "no-preference",
@@ -126,7 +114,7 @@ export const browserUser = () => {
         );
         context.on("weberror", (error) => problems.push(error.error().stack));
       }
-      await context.clock.install({ time: new Date(now) });
+      await context.addInitScript(shiftClock, Date.parse(now) - Date.now());
       page = await context.newPage();
       await fillStore(page, site.origin, store);
       await page.goto(site.origin);
@@ -137,12 +125,22 @@ export const browserUser = () => {
         ...found,
         color: hexOf(found.color),
       })),
-    press: (query) => one(query).click(),
+    press,
+    doubleTap,
+    leaveApp: () =>
+      page.evaluate(() => {
+        Object.defineProperty(document, "visibilityState", { value: "hidden" });
+        document.dispatchEvent(new Event("visibilitychange"));
+      }),
     type: (id, text) => one({ id }).fill(text),
     pickDate: (id, day) => one({ id }).fill(day),
     enter: (id) => one({ id }).press("Enter"),
     moveDown: (label) => one({ label }).press("ArrowDown"),
     async swipeMonth(distance) {
+      await page
+        .locator('[style*="pan-y"] [data-testid^="day-"]')
+        .first()
+        .waitFor();
       await page.mouse.move(195, 260);
       await page.mouse.down();
       await page.mouse.move(195 + distance, 262, { steps: 8 });
@@ -166,17 +164,15 @@ export const browserUser = () => {
     },
     turnDark: () => page.emulateMedia({ colorScheme: "dark" }),
     async returnAt(time) {
-      await context.clock.setSystemTime(new Date(time));
+      const shift = Date.parse(time) - Date.now();
+      await context.addInitScript(shiftClock, shift);
+      await page.evaluate(shiftClock, shift);
       await page.evaluate(() =>
         document.dispatchEvent(new Event("visibilitychange")),
       );
     },
     async offline(work) {
-      // A phone has the whole app installed. A browser has it once a second tab has shown.
-      await one({ id: "tab-settings" }).click();
-      await one({ id: "backup" }).waitFor();
-      await one({ id: "tab-goals" }).click();
-      await page.evaluate(() => document.fonts.ready);
+      await untilLoaded();
       await context.setOffline(true);
       await work();
       await context.setOffline(false);
@@ -184,7 +180,7 @@ export const browserUser = () => {
     async takeBackup(meanwhile) {
       const [download] = await Promise.all([
         page.waitForEvent("download"),
-        one({ id: "backup" }).click().then(meanwhile),
+        press({ id: "backup" }).then(meanwhile),
       ]);
       return {
         name: download.suggestedFilename(),
@@ -194,7 +190,7 @@ export const browserUser = () => {
     async pickFile(buffer, mimeType) {
       const [chooser] = await Promise.all([
         page.waitForEvent("filechooser"),
-        one({ id: "restore" }).click(),
+        press({ id: "restore" }),
       ]);
       await chooser.setFiles({ name: "picked", mimeType, buffer });
     },

@@ -100,8 +100,42 @@ test("an entry that another tab has changed is not written over", async () => {
   await user.hasStored(({ diary }) => expect(diary[0].text).toBe("Theirs"));
   await user.tap("save");
   await user.reads("toast", /changed in another tab/);
-  await user.reads("diary-text", "Mine");
+  await user.reads("diary-text", "Theirs\n\nMine");
   expect((await user.stored()).diary[0].text).toBe("Theirs");
+});
+
+test("saving a title keeps what another tab did to the goal's other fields", async () => {
+  await user.start({ data: { goals } });
+  const other = await openSecondTab();
+  for (const page of [user.page(), other]) {
+    await page.getByText("Goal 0.").click();
+    await page.getByTestId("edit-goal").click();
+  }
+  await other.getByTestId("goal-description-input").fill("Theirs");
+  await other.getByTestId("save").click();
+  await user.hasStored((stored) =>
+    expect(stored.goals[0].description).toBe("Theirs"),
+  );
+  await user.type("goal-title-input", "Mine");
+  await user.tap("save");
+  await user.hasStored((stored) =>
+    expect(stored.goals[0]).toMatchObject({
+      title: "Mine",
+      description: "Theirs",
+    }),
+  );
+});
+
+test("a question about a goal closes with its page when another tab deletes the goal", async () => {
+  await user.start({ data: { goals } });
+  const other = await openSecondTab();
+  for (const page of [user.page(), other]) {
+    await page.getByText("Goal 0.").click();
+    await page.getByTestId("delete").click();
+  }
+  await other.getByTestId("confirm").click();
+  await user.reads("goal-card", /Goal 1/);
+  await user.counts("confirm", 0);
 });
 
 test("a restore past the quota is refused with the old data whole", async () => {

@@ -46,6 +46,7 @@ export default {
       previousYear: "Previous year",
       nextYear: "Next year",
       working: "Working…",
+      outOf: "{{done, number}} of {{total, number}}",
       days_one: "{{count, number}} day",
       days_other: "{{count, number}} days",
     },
@@ -117,7 +118,7 @@ export default {
       add: "Add sub-goal",
       edit: "Edit sub-goal",
       editNamed: "Rename or delete: {{title}}",
-      deleted: "Sub-goal deleted",
+      deleted: "Sub-goal deleted: {{title}}",
     },
     checkIn: {
       today: "Check in today",
@@ -127,7 +128,8 @@ export default {
       note: "Check-in note",
       noteNamed: "Note: {{title}}",
       addNote: "Add a note",
-      undone: "Check-in and its note removed",
+      removed: "Check-in removed: {{date}}",
+      removedWithNote: "Check-in and its note removed: {{date}}",
     },
     history: {
       title: "Check-in history",
@@ -161,6 +163,7 @@ export default {
       goal: "Goal",
       chooseGoal: "Choose a goal",
       noteExample: "First 5k without a stop",
+      needsGoal: "An achievement belongs to a goal.",
       saved: "Achievement saved",
       deleteTitle: "Delete this achievement?",
     },
@@ -192,8 +195,12 @@ export default {
       deleteTitle: "Delete this entry?",
       deleteBody: "This cannot be undone.",
       draftRestored: "Your unsaved text is back.",
-      draftTitle: "Unsaved entry",
-      draftBody: "You have unsaved text for {{date}}.",
+      draft: "Unsaved text for {{date}}",
+      merged:
+        "This entry was changed in another tab. Its text now stands above yours.",
+      futureDate: "This day is still to come.",
+      moveTo: "Move to another day",
+      move: "Move",
     },
     moods: { 1: "Very bad", 2: "Bad", 3: "Okay", 4: "Good", 5: "Great" },
     settings: {
@@ -269,10 +276,12 @@ export default {
       tooLong: "Too long: use at most {{max, number}} characters.",
       invalid: "This value is not valid.",
       invalidDate: "Enter a complete, valid date.",
+      earlyDate: "Check the year: write all four digits.",
+      unexpected: "Something went wrong: {{where}}",
       chooseGoal: "Choose the goal this belongs to.",
       futureMilestone: "An achievement can't be in the future.",
       entryChanged:
-        "This entry was changed in another tab. Copy your text, then open the entry again.",
+        "This entry was changed in another tab. Check both texts, then save again.",
       dateTaken: "This date already has an entry. Choose another date.",
       futureDay: "You can't check in on a future day.",
       outsideWindow:

@@ -1,7 +1,7 @@
 import { weakMapMemoize } from "@reduxjs/toolkit";
 
 /**
- * `t` is i18next's. `say` is for messages from outside the screens, whose years and lists
+ * `t` is i18next's. `say` is for messages from outside the screens, whose years, days and lists
  * of parts are still raw. `explain` words a problem, and `listOf` joins texts.
  */
 export const translators = (translate, format) => {
@@ -13,10 +13,11 @@ export const translators = (translate, format) => {
 
   const listOf = (texts) => texts.join(t("counts.separator"));
 
-  const say = (message, { parts, year, ...values } = {}) =>
+  const say = (message, { parts, year, day, ...values } = {}) =>
     t(message, {
       ...values,
       year: year && format.digits(year),
+      date: day && format.day(day, "medium"),
       parts: parts && listOf(parts.map((part) => t(`parts.${part}`))),
     });
 

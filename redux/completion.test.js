@@ -3,7 +3,11 @@ import { addDays, monthOf } from "../rules/days";
 import { goal, readBack, storeWith, subGoal, TODAY } from "../testing/records";
 import { openApp } from "../testing/storeHarness";
 import { selectMonthMarkers } from "./selectors/calendar";
-import { completeGoal, reopenGoal, saveMilestone } from "./thunks/achievements";
+import {
+  completeGoal,
+  reopenGoal,
+  saveAchievement,
+} from "./thunks/achievements";
 import { toggleCheckIn } from "./thunks/checkIns";
 import { deleteGoal } from "./thunks/goals";
 import { toggleSubGoal } from "./thunks/subGoals";
@@ -27,7 +31,7 @@ const ACTIONS = {
   ],
   reopen: (id) => [reopenGoal({ id }), (it) => (it.doneOn = null)],
   milestone: (id, date) => [
-    saveMilestone({ fields: { goalId: id, date, note: "" } }),
+    saveAchievement({ fields: { goalId: id, date, note: "" } }),
     (it) => it.milestones.push(date),
   ],
   delete: (id) => [deleteGoal({ id }), (_it, model) => model.delete(id)],
@@ -127,7 +131,7 @@ test("stars, records and markers agree after every step of a random life", () =>
             disk.restart();
             app = await openApp(disk, { today, idPrefix: `run${index}` });
           } else if (kind === "undo") {
-            if (offered && (await app.run(offered.thunk)))
+            if (offered && !(await app.run(offered.thunk)).error)
               offered.it.doneOn = offered.doneOn;
           } else {
             const [thunk, apply] = ACTIONS[kind](
@@ -138,10 +142,11 @@ test("stars, records and markers agree after every step of a random life", () =>
             const it = model.get(id);
             const doneOn = it?.doneOn;
             if (failsAt !== null) disk.failAt(failsAt, "reject");
-            if ((await app.run(thunk)) && it) apply(it, model);
+            const { error, toast } = await app.run(thunk);
+            if (!error && it) apply(it, model);
             disk.heal();
             if (it && it.doneOn !== doneOn)
-              undo = { thunk: app.toast().undo, it, doneOn };
+              undo = { thunk: toast.undo, it, doneOn };
           }
           await expectAgreement(app, disk, model);
         }
@@ -153,7 +158,9 @@ test("stars, records and markers agree after every step of a random life", () =>
 test("three quick taps on Mark complete make one star and one celebration", async () => {
   const disk = await storeWith({ goals: [goal("a")] });
   const app = await openApp(disk);
-  await Promise.all([1, 2, 3].map(() => app.run(completeGoal({ id: "a" }))));
+  const outcomes = await Promise.all(
+    [1, 2, 3].map(() => app.run(completeGoal({ id: "a" }))),
+  );
   expect((await readBack(disk)).achievements).toMatchObject([{ date: TODAY }]);
-  expect(app.getState().feedback.celebrations).toBe(1);
+  expect(outcomes.filter(({ toast }) => toast)).toHaveLength(1);
 });

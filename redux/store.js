@@ -1,20 +1,13 @@
-import { configureStore } from "@reduxjs/toolkit";
-import { feedbackSlice } from "./slices/feedback";
-import { filterSlice } from "./slices/filter";
-import { recordsSlice } from "./slices/records";
+import { combineSlices, configureStore } from "@reduxjs/toolkit";
+import { recordsReceived, recordsSlice } from "./slices/records";
 import { todaySlice } from "./slices/today";
-import { followRecords } from "./thunks/lifecycle";
+import { viewSlice } from "./slices/view";
 
 export const createStore = (services) => {
   const store = configureStore({
-    reducer: {
-      records: recordsSlice.reducer,
-      today: todaySlice.reducer,
-      filter: filterSlice.reducer,
-      feedback: feedbackSlice.reducer,
-    },
+    reducer: combineSlices(recordsSlice, todaySlice, viewSlice),
     preloadedState: { today: services.clock.today() },
-    // Both checks walk every record on every action, and the state holds a Map and thunks.
+    // Both checks walk every record on every action, and the check-ins are in a Map.
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: services },
@@ -23,6 +16,8 @@ export const createStore = (services) => {
       }),
     devTools: false,
   });
-  store.dispatch(followRecords());
+  services.repository.onRecords((records) =>
+    store.dispatch(recordsReceived(records)),
+  );
   return store;
 };

@@ -1,5 +1,5 @@
 import { yearOf } from "./days";
-import { ownedBy, requireGoal } from "./goals";
+import { ownedBy, requireGoal, requireRecord } from "./goals";
 import { descending } from "./lists";
 import { isCompleted } from "./progress";
 import { fieldProblems, refuseAny, tidyText } from "./validation";
@@ -74,28 +74,22 @@ export const completedGoals = (goals, days, year) =>
         descending(a.goal.completedAt, b.goal.completedAt),
     );
 
-/** A stored milestone may keep the missing goal or future date that it came with. */
-export const milestoneProblems = (fields, stored, today) => ({
-  ...(fields.date > today &&
-    fields.date !== stored?.date && { date: { reason: "futureMilestone" } }),
+/** Only the fields being saved are judged: a stored star keeps a missing goal or an odd date that it came with. */
+export const achievementProblems = (fields, today) => ({
+  ...(fields.date > today && { date: { reason: "futureMilestone" } }),
   ...fieldProblems("achievements", fields),
-  ...(!fields.goalId &&
-    (!stored || stored.goalId) && { goalId: { reason: "chooseGoal" } }),
+  ...(fields.goalId === null && { goalId: { reason: "chooseGoal" } }),
 });
 
-export const saveMilestone = (records, { id, fields }, { today, newId }) => {
-  const stored = records.achievements.find(
-    (achievement) => achievement.id === id,
-  );
-  refuseAny(milestoneProblems(fields, stored, today));
-  if (fields.goalId) requireGoal(records, fields.goalId);
-  const milestone = {
-    id: id ?? newId(),
-    type: "milestone",
-    ...fields,
-    note: tidyText(fields.note),
-  };
-  return { put: { achievements: [milestone] } };
+/** With no `id`, a new milestone. */
+export const saveAchievement = (records, { id, fields }, { today, newId }) => {
+  refuseAny(achievementProblems(fields, today));
+  const stored = id
+    ? requireRecord(records.achievements, id)
+    : { id: newId(), type: "milestone" };
+  const star = { ...stored, ...fields };
+  if (star.goalId) requireGoal(records, star.goalId);
+  return { put: { achievements: [{ ...star, note: tidyText(star.note) }] } };
 };
 
 export const deleteMilestone = (records, { id }) => ({

@@ -1,10 +1,11 @@
 import { WINDOW_DAYS } from "../constants/limits";
 import { addDays, yearOf } from "./days";
-import { activeGoals, checkInsOf, requireActiveGoal } from "./goals";
+import { checkInsOf, requireGoal } from "./goals";
 import { inOrder } from "./lists";
 import { isCompleted } from "./progress";
 import { Refusal } from "./refusal";
 import { refuseAny, tidyText } from "./validation";
+import { activeGoals } from "./years";
 
 /** The days open to check-ins, oldest first. */
 export const windowDays = (today) =>
@@ -12,56 +13,67 @@ export const windowDays = (today) =>
     addDays(today, index - WINDOW_DAYS),
   );
 
-/** Why a goal's check-in on `date` cannot be added, edited or undone, or null. */
-export const checkInProblem = (goal, date, today) => {
-  if (isCompleted(goal)) return { reason: "goalCompleted" };
+/** Why a day takes no check-ins, or null. */
+export const dayProblem = (date, today) => {
   if (date > today) return { reason: "futureDay" };
   return date < addDays(today, -WINDOW_DAYS)
     ? { reason: "outsideWindow" }
     : null;
 };
 
+/** Why a goal's check-in on `date` cannot be added or edited, or null. */
+export const checkInProblem = (goal, date, today) =>
+  isCompleted(goal) ? { reason: "goalCompleted" } : dayProblem(date, today);
+
+/** Why one cannot be removed, or null. One that a wrong clock put in the future can be. */
+export const removalProblem = (goal, date, today) =>
+  date > today ? null : checkInProblem(goal, date, today);
+
 export const findCheckIn = (records, goalId, date) =>
   checkInsOf(records, goalId).find((checkIn) => checkIn.date === date);
 
-const findEditable = (records, goalId, date, today) => {
-  refuseAny([checkInProblem(requireActiveGoal(records, goalId), date, today)]);
-  return findCheckIn(records, goalId, date);
-};
+const put = (checkIn) => ({ put: { checkIns: [checkIn] } });
 
-/** `undone` is a check-in that was removed, to bring back whole. */
-export const addCheckIn = (
+/** The tap reverses what was `shown`, which another browser tab may have done already. */
+export const toggleCheckIn = (
   records,
-  { goalId, date, undone },
-  { today, now, newId },
+  { goalId, date },
+  { today, now, newId, shown },
 ) => {
-  const existing = findEditable(records, goalId, date, today);
-  if (existing && (existing.note || !undone)) return {};
-  const checkIn = existing
-    ? { ...existing, note: undone.note }
-    : (undone ?? { id: newId(), goalId, date, createdAt: now });
-  return { put: { checkIns: [checkIn] } };
+  const goal = requireGoal(records, goalId);
+  const stored = findCheckIn(records, goalId, date);
+  if (findCheckIn(shown, goalId, date)) {
+    refuseAny([removalProblem(goal, date, today)]);
+    return stored ? { remove: { checkIns: [stored] } } : {};
+  }
+  refuseAny([checkInProblem(goal, date, today)]);
+  return stored ? {} : put({ id: newId(), goalId, date, createdAt: now });
 };
 
-export const removeCheckIn = (records, { goalId, date }, { today }) => {
-  const existing = findEditable(records, goalId, date, today);
-  return existing ? { remove: { checkIns: [existing] } } : {};
+/** Undo. If the day was checked again meanwhile, only the note comes back. */
+export const restoreCheckIn = (records, undone) => {
+  requireGoal(records, undone.goalId);
+  const stored = findCheckIn(records, undone.goalId, undone.date);
+  if (!stored) return put(undone);
+  return stored.note ? {} : put({ ...stored, note: undone.note });
 };
 
 export const setCheckInNote = (records, { goalId, date, note }, { today }) => {
-  const existing = findEditable(records, goalId, date, today);
-  if (!existing) throw new Refusal("gone");
-  return { put: { checkIns: [{ ...existing, note: tidyText(note) }] } };
+  refuseAny([checkInProblem(requireGoal(records, goalId), date, today)]);
+  const stored = findCheckIn(records, goalId, date);
+  if (!stored) throw new Refusal("gone");
+  return put({ ...stored, note: tidyText(note) });
 };
 
 /** A day's rows: every goal checked on it, the active goals of its year and today's Active list. */
-export const checkInRows = (records, date, today) => {
-  const running = new Set(activeGoals(records, yearOf(today), today));
+export const checkInRows = (records, date, today, held = []) => {
+  const running = new Set(activeGoals(records, yearOf(today), today, held));
   return inOrder(records.goals)
     .map((goal) => ({ goal, checkIn: findCheckIn(records, goal.id, date) }))
     .filter(
       ({ goal, checkIn }) =>
         checkIn ||
+        held.some((row) => row.goalId === goal.id && row.date === date) ||
         running.has(goal) ||
         (!isCompleted(goal) && goal.year === yearOf(date)),
     );

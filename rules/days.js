@@ -54,7 +54,15 @@ export const isDateTime = (value) =>
   isDay(value.slice(0, 10));
 
 /** The day of an instant in the JavaScript engine's time zone. */
-export const localDayOf = (instant) => moment(instant).locale("en").format(DAY);
+export const localDayOf = (instant) => {
+  const time = new Date(instant);
+  // ISO 8601 has forms that only moment reads.
+  if (Number.isNaN(time.getTime()))
+    return moment(instant).locale("en").format(DAY);
+  return dayFromNumber(
+    (time.getTime() - time.getTimezoneOffset() * 60_000) / MS_PER_DAY,
+  );
+};
 
 const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
 const weekdayFormats = new Map();

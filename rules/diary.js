@@ -1,45 +1,45 @@
 import { yearOf } from "./days";
-import { activeGoals } from "./goals";
 import { indexById, inOrder } from "./lists";
 import { Refusal } from "./refusal";
-import { fieldProblems, refuseAny } from "./validation";
+import { changedFields, fieldProblems, refuseAny } from "./validation";
+import { activeGoals } from "./years";
 
 export const entryOn = (diary, date) =>
   diary.find((entry) => entry.date === date);
 
-export const entryProblems = (diary, id, fields) => {
-  const rival = entryOn(diary, fields.date);
-  return {
-    ...fieldProblems("diary", fields),
-    ...(rival && rival.id !== id && { date: { reason: "dateTaken" } }),
-  };
-};
-
-/** `openedText` is the entry's text when the editor opened. Text written since, in another tab, is not written over. */
-export const saveEntry = (
-  records,
-  { id, fields, openedText },
-  { now, newId },
-) => {
-  const stored = records.diary.find((entry) => entry.id === id);
-  if (stored && stored.text !== openedText) throw new Refusal("entryChanged");
-  refuseAny(entryProblems(records.diary, id, fields));
+/** Saves the editor (see drafts.js) to its own day. Text that it did not open, from another tab, is not written over. */
+export const saveEntry = (records, { opened, fields }, { now, newId }) => {
+  const stored = entryOn(records.diary, fields.date);
+  const changed = stored ? changedFields(opened, fields) : fields;
+  if (stored && "text" in changed && stored.text !== opened.text)
+    throw new Refusal("entryChanged");
+  refuseAny(fieldProblems("diary", changed));
   const goals = indexById(records.goals);
   const entry = {
-    ...(stored ?? {
-      id: newId(),
-      createdAt: now,
-    }),
-    ...fields,
-    text: fields.text.trim(),
-    goalIds: fields.goalIds.filter((goalId) => goals.has(goalId)),
+    ...(stored ?? { id: newId(), createdAt: now }),
+    ...changed,
     updatedAt: now,
   };
+  entry.text = entry.text.trim();
+  if (changed.goalIds)
+    entry.goalIds = changed.goalIds.filter((goalId) => goals.has(goalId));
   return { put: { diary: [entry] } };
 };
 
-export const deleteEntry = (records, { id }) => ({
-  remove: { diary: records.diary.filter((entry) => entry.id === id) },
+/** Why the entry of `from` cannot move to `to`, or undefined. */
+export const moveProblem = (diary, { from, to }) =>
+  fieldProblems("diary", { date: to }).date ??
+  (to !== from && entryOn(diary, to) ? { reason: "dateTaken" } : undefined);
+
+export const moveEntry = (records, { from, to }, { now }) => {
+  const entry = entryOn(records.diary, from);
+  if (!entry) throw new Refusal("gone");
+  refuseAny([moveProblem(records.diary, { from, to })]);
+  return { put: { diary: [{ ...entry, date: to, updatedAt: now }] } };
+};
+
+export const deleteEntry = (records, { date }) => ({
+  remove: { diary: records.diary.filter((entry) => entry.date === date) },
 });
 
 /**
@@ -75,27 +75,3 @@ export const firstLine = (text) =>
     .trimStart()
     .slice(0, 200)
     .split(/[\r\n]/)[0];
-
-// Latin, Greek and Cyrillic accents, Hebrew points, Arabic vowel marks and tatweel.
-const ACCENTS =
-  /[\u0300-\u036F\u0591-\u05BD\u05BF\u05C1\u05C2\u05C7\u0640\u064B-\u065F\u0670]/g;
-const PLAIN_LETTERS = {
-  ı: "i",
-  ß: "ss",
-  ς: "σ",
-  ø: "o",
-  ł: "l",
-  đ: "d",
-  œ: "oe",
-  æ: "ae",
-  "’": "'",
-};
-
-/** Text as search compares it: without case or accents. */
-export const searchForm = (text) =>
-  text
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(ACCENTS, "")
-    .replace(/[ıßςøłđœæ’]/g, (letter) => PLAIN_LETTERS[letter])
-    .normalize("NFC");

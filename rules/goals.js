@@ -1,9 +1,8 @@
 // A rule that changes data takes the stored `records`, what the user asked for and
-// the `moment` ({ today, now, newId }). It returns a change, { put, remove }, each
+// a `context` ({ today, now, newId, shown }). It returns a change, { put, remove }, each
 // a list of records by collection. An empty change means that nothing is left to do.
-import { CARRY_OVER_DAYS } from "../constants/limits";
-import { addDays, yearOf } from "./days";
-import { inOrder, nextOrder, reordered } from "./lists";
+import { yearOf } from "./days";
+import { nextOrder, reordered } from "./lists";
 import { isCompleted } from "./progress";
 import { Refusal } from "./refusal";
 import { tidyText } from "./validation";
@@ -16,11 +15,14 @@ export const checkInsOf = (records, goalId) =>
 export const ownedBy = (children, goalId) =>
   children.filter((child) => child.goalId === goalId);
 
-export const requireGoal = (records, goalId) => {
-  const goal = records.goals.find(({ id }) => id === goalId);
-  if (!goal) throw new Refusal("gone");
-  return goal;
+export const requireRecord = (list, id) => {
+  const record = list.find((candidate) => candidate.id === id);
+  if (!record) throw new Refusal("gone");
+  return record;
 };
+
+export const requireGoal = (records, goalId) =>
+  requireRecord(records.goals, goalId);
 
 export const requireActiveGoal = (records, goalId) => {
   const goal = requireGoal(records, goalId);
@@ -28,8 +30,9 @@ export const requireActiveGoal = (records, goalId) => {
   return goal;
 };
 
-export const saveGoal = (records, { id, fields }, { now, newId }) => {
-  const goal = id
+/** With no `id`, a new goal, which is this year's unless `fields` name another. */
+export const saveGoal = (records, { id, fields }, { today, now, newId }) => {
+  const stored = id
     ? requireGoal(records, id)
     : {
         id: newId(),
@@ -38,15 +41,16 @@ export const saveGoal = (records, { id, fields }, { now, newId }) => {
         order: nextOrder(records.goals),
         createdAt: now,
       };
-  const edited = {
+  const goal = { ...stored, ...fields };
+  const tidied = {
     ...goal,
-    ...fields,
-    title: fields.title.trim(),
-    description: tidyText(fields.description),
-    category: fields.category ?? "other",
+    year: goal.year ?? yearOf(today),
+    title: goal.title.trim(),
+    description: tidyText(goal.description),
+    category: goal.category ?? "other",
     updatedAt: now,
   };
-  return { put: { goals: [edited] } };
+  return { put: { goals: [tidied] } };
 };
 
 export const moveGoal = (records, { id, targetId }) => ({
@@ -62,36 +66,3 @@ export const deleteGoal = (records, { id }) => ({
     achievements: ownedBy(records.achievements, id),
   },
 });
-
-const isStillRunning = (goal, checkIns, today) => {
-  if (goal.targetDate && yearOf(goal.targetDate) >= yearOf(today)) return true;
-  const since = addDays(today, -CARRY_OVER_DAYS);
-  return checkIns.some(({ date }) => date >= since);
-};
-
-/** A year's Active list: its own goals, then, in the current year, older ones still running. */
-export const activeGoals = (records, year, today) => {
-  const active = inOrder(records.goals.filter((goal) => !isCompleted(goal)));
-  const carried =
-    year === yearOf(today)
-      ? active.filter(
-          (goal) =>
-            goal.year < year &&
-            isStillRunning(goal, checkInsOf(records, goal.id), today),
-        )
-      : [];
-  return [...active.filter((goal) => goal.year === year), ...carried];
-};
-
-export const filterYears = (goals, today, shownYear) =>
-  [
-    ...new Set([
-      yearOf(today),
-      yearOf(today) + 1,
-      shownYear,
-      ...goals.map(({ year }) => year),
-    ]),
-  ].sort((a, b) => b - a);
-
-export const isTargetOutsideYear = ({ targetDate, year }) =>
-  Boolean(targetDate) && yearOf(targetDate) !== year;

@@ -6,7 +6,7 @@ const DOTS_BESIDE_MORE = 7;
 const MAX_STARS = 2;
 
 /** A month's markers by day: { dots: colours in the goals' order, stars: a count, pen }. */
-export const monthMarkers = (records, month) => {
+export const monthMarkers = (records, month, today) => {
   const [first, last] = [`${month}-01`, `${month}-31`];
   const markers = {};
   const mark = (dated, apply) => {
@@ -16,8 +16,9 @@ export const monthMarkers = (records, month) => {
     }
   };
   for (const goal of inOrder(records.goals)) {
-    mark(checkInsOf(records, goal.id), (marker) =>
-      marker.dots.push(goal.color),
+    mark(
+      checkInsOf(records, goal.id).filter(({ date }) => date <= today),
+      (marker) => marker.dots.push(goal.color),
     );
   }
   mark(records.achievements, (marker) => (marker.stars += 1));

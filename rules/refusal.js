@@ -1,12 +1,13 @@
 /** An expected "no". `reason` names its message under `errors` in the locale files. */
 export class Refusal extends Error {
-  constructor(reason, values = {}) {
+  constructor(reason, values = {}, cause = undefined) {
     super(reason);
-    this.reason = reason;
-    this.values = values;
+    Object.assign(this, { reason, values, cause });
   }
 }
 
-/** A Refusal stays as it is, and any other error becomes one for `reason`. */
-export const refusalOf = (error, reason) =>
-  error instanceof Refusal ? error : new Refusal(reason);
+/** A Refusal stays as it is. Any other error becomes the cause of one, and by default is quoted in it. */
+export const refusalOf = (error, reason = "unexpected") =>
+  error instanceof Refusal
+    ? error
+    : new Refusal(reason, { where: String(error) }, error);

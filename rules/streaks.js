@@ -50,7 +50,11 @@ export const historySummary = (days, lastDay) => {
   return {
     firstDay: dayFromNumber(first),
     total: days.size,
-    keptPercent: span ? Math.round((kept * 100) / span) : 0,
+    keptPercent:
+      kept &&
+      (kept === span
+        ? 100
+        : Math.min(99, Math.max(1, Math.round((kept * 100) / span)))),
   };
 };
 

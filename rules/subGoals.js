@@ -1,10 +1,8 @@
-import { ownedBy, requireActiveGoal } from "./goals";
+import { ownedBy, requireActiveGoal, requireRecord } from "./goals";
 import { nextOrder, reordered } from "./lists";
-import { Refusal } from "./refusal";
 
 const requireEditable = (records, id) => {
-  const subGoal = records.subGoals.find((candidate) => candidate.id === id);
-  if (!subGoal) throw new Refusal("gone");
+  const subGoal = requireRecord(records.subGoals, id);
   requireActiveGoal(records, subGoal.goalId);
   return subGoal;
 };
@@ -27,7 +25,9 @@ export const addSubGoal = (records, { goalId, title }, { newId }) => {
 export const renameSubGoal = (records, { id, title }) =>
   put({ ...requireEditable(records, id), title: title.trim() });
 
-export const tickSubGoal = (records, { id, done }, { now }) => {
+/** As with a check-in, the tap reverses what was `shown`. */
+export const toggleSubGoal = (records, { id }, { now, shown }) => {
+  const done = !requireRecord(shown.subGoals, id).done;
   const subGoal = requireEditable(records, id);
   return subGoal.done === done
     ? {}

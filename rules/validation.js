@@ -7,7 +7,7 @@ import { Refusal } from "./refusal";
 
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
-const codePoints = (text) => text.replace(SURROGATE_PAIR, "_").length;
+export const codePoints = (text) => text.replace(SURROGATE_PAIR, "_").length;
 
 const must =
   (test, reason = "invalid") =>
@@ -87,30 +87,49 @@ export const SHAPES = {
   },
 };
 
-/** What a form stores for typed text: trimmed, and null when blank. */
-export const tidyText = (value) => value?.trim() || null;
+// Spaces, joiners, direction marks, variation selectors, fillers and the blank braille cell.
+const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+/** A typed year before this is a slip: "27" in a browser's date field is the year 27. */
+const FIRST_TYPED_DAY = "1900-01-01";
+
+/** What a form stores for typed text: trimmed, and null when nothing in it is visible. */
+export const tidyText = (value) =>
+  value && VISIBLE.test(value) ? value.trim() : null;
+
+const typedProblem = (rule, field, value) => {
+  if (typeof value !== "string") return rule(value);
+  return /date$/i.test(field) && isDay(value) && value < FIRST_TYPED_DAY
+    ? { reason: "earlyDate" }
+    : rule(tidyText(value) ?? "");
+};
 
 /** The problems of a form's fields, by field, judged as they would be stored. */
 export const fieldProblems = (collection, fields) => {
   const problems = {};
   for (const [field, value] of Object.entries(fields)) {
-    const problem = SHAPES[collection][field](
-      typeof value === "string" ? value.trim() : value,
-    );
+    const problem = typedProblem(SHAPES[collection][field], field, value);
     if (problem) problems[field] = problem;
   }
   return problems;
 };
+
+export const changedFields = (opened, fields) =>
+  Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(opened[name]),
+    ),
+  );
 
 export const refuseAny = (problems) => {
   const [problem] = Object.values(problems);
   if (problem) throw new Refusal(problem.reason, problem.values);
 };
 
-/** Every record passes here before it is saved, so whatever is stored can be restored. */
+/** Each record that a rule puts passes here, so that a user's change can always be restored. */
 export const requireValid = (change) => {
   for (const [collection, records] of Object.entries(change.put ?? {})) {
-    for (const [field, rule] of Object.entries(SHAPES[collection])) {
+    for (const [field, rule] of Object.entries(SHAPES[collection] ?? {})) {
       for (const record of records) refuseAny([rule(record[field])]);
     }
   }

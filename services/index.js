@@ -7,6 +7,7 @@ import { clock } from "./clock";
 import { applyDirection } from "./direction";
 import { files } from "./files";
 import { haptics } from "./haptics";
+import { logFault } from "./log";
 
 /** Everything that thunks need of the device. */
 export const createServices = () => ({
@@ -15,6 +16,7 @@ export const createServices = () => ({
   clock,
   files,
   haptics,
+  log: logFault,
   applyDirection,
   // Hermes has no global `crypto` for uuid to draw from.
   newId: () => v4({ random: getRandomValues(new Uint8Array(16)) }),

@@ -12,6 +12,7 @@ const FIRST_LIST = [
   "checkIns",
   "achievements",
   "settings",
+  "local",
 ];
 
 /**

@@ -27,5 +27,8 @@ export const resetDevice = (platform, state) =>
     mails: [],
     clipboard: null,
     haptics: [],
+    hasScreenReader: false,
+    spoken: [],
+    logged: [],
     ...state,
   });

@@ -155,6 +155,10 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+jest.mock("../services/log", () => ({
+  logFault: (error) => mockDevice.logged.push(error),
+}));
+
 // As on Hermes.
 delete Intl.PluralRules;
 
@@ -163,6 +167,10 @@ beforeEach(() => {
   I18nManager.isRTL = false;
   I18nManager.forceRTL = (isForced) => (mockDevice.isRtlForced = isForced);
   AccessibilityInfo.isReduceMotionEnabled = async () => mockDevice.reduceMotion;
+  AccessibilityInfo.isScreenReaderEnabled = async () =>
+    mockDevice.hasScreenReader;
+  AccessibilityInfo.announceForAccessibility = (text) =>
+    mockDevice.spoken.push(text);
   AppState.addEventListener = (_event, listener) => {
     mockDevice.listeners.appState.add(listener);
     return { remove: () => mockDevice.listeners.appState.delete(listener) };

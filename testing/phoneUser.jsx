@@ -1,11 +1,4 @@
-import {
-  act,
-  fireEvent,
-  render,
-  screen,
-  waitFor,
-  within,
-} from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { I18nManager, Platform, StyleSheet } from "react-native";
 import { State } from "react-native-gesture-handler";
 import {
@@ -14,8 +7,17 @@ import {
 } from "react-native-gesture-handler/jest-utils";
 import App from "../App";
 // Compiled here, so that a cold cache does not use up the first test's patience.
-import "../app/deferredParts";
+import "../components/ui/gestures";
 import { device } from "./device";
+import {
+  ancestors,
+  eventually,
+  isHost,
+  locate,
+  one,
+  settle,
+  textOf,
+} from "./phoneScreen";
 import { userOf } from "./user";
 
 const REAL = [
@@ -32,58 +34,6 @@ const REAL = [
   "requestAnimationFrame",
   "cancelAnimationFrame",
 ];
-
-const eventually = (assertion) =>
-  waitFor(assertion, {
-    timeout: 15_000,
-    interval: 20,
-    onTimeout: (error) => error,
-  });
-const settle = () =>
-  act(() => new Promise((resolve) => setTimeout(resolve, 10)));
-
-const isHost = (node) => typeof node.type === "string";
-const ancestors = (node) =>
-  node.parent ? [node.parent, ...ancestors(node.parent)] : [];
-
-// Icons and markers are hidden from screen readers but in view. Covered screens are neither.
-const isCovered = (node) =>
-  ancestors(node).some(
-    ({ props, type }) =>
-      props.inert ||
-      (props.focused === false && "header" in props) ||
-      (type === "RNSScreen" && props["aria-hidden"]),
-  );
-
-const textOf = (node) =>
-  typeof node === "string"
-    ? node.replace(/[\uE000-\uF8FF]/g, "")
-    : (node.props.value ?? node.children.map(textOf).join(""));
-
-const locate = ({ id, text, label, within: parent, index }) => {
-  const all = { includeHiddenElements: true };
-  const scopes = parent
-    ? screen.queryAllByTestId(parent, all).map(within)
-    : [screen];
-  const found = scopes
-    .flatMap((scope) =>
-      id
-        ? scope.queryAllByTestId(id, all)
-        : text
-          ? scope.queryAllByText(text, all)
-          : scope.queryAllByLabelText(label, all),
-    )
-    .filter((node) => !isCovered(node));
-  return index === undefined ? found : found.slice(index, index + 1);
-};
-
-const one = (query) =>
-  eventually(() => {
-    const [node] = locate(query);
-    if (!node)
-      throw new Error(`Nothing on screen matches ${JSON.stringify(query)}`);
-    return node;
-  });
 
 const fire = async (query, ...event) => {
   fireEvent(await one(query), ...event);
@@ -142,12 +92,31 @@ export const phoneUser = () => {
     },
     restart,
     press,
+    /** The second tap lands where the first did, on `uncovered`: there is no layout here to say what that is. */
+    async doubleTap(first, uncovered) {
+      const start = performance.now();
+      for (const [query, timeStamp] of [
+        [first, start],
+        [uncovered, start + 200],
+      ]) {
+        const event = { timeStamp, nativeEvent: { pageX: start, pageY: 0 } };
+        for (const { props, type } of ancestors(await one(query)).reverse())
+          if (typeof type === "string")
+            props.onStartShouldSetResponderCapture?.(event);
+        await fire(query, "press", event);
+      }
+    },
+    leaveApp: () =>
+      act(async () =>
+        device.listeners.appState.forEach((listener) => listener("background")),
+      ),
     find: async (query) =>
       locate(query).map((node) => ({
         text: textOf(node),
         label: node.props.accessibilityLabel,
         checked: node.props.accessibilityState?.checked,
         path: node.props.d,
+        forcedDirection: StyleSheet.flatten(node.props.style)?.writingDirection,
         color: StyleSheet.flatten(node.props.style)?.color,
       })),
     type: (id, text) => fire({ id }, "changeText", text),

@@ -6,13 +6,15 @@ import { TODAY } from "./records";
 /** The real Redux store and repository over a stand-in, with a clock and files that a test sets. */
 export const openApp = async (
   disk,
-  { today = TODAY, idPrefix = "id" } = {},
+  { today = TODAY, idPrefix = "id", ...options } = {},
 ) => {
   let ids = 0;
-  const world = { today, shared: null, toPick: null };
-  const repository = createRepository(disk);
+  const world = { today, shared: null, toPick: null, logged: [] };
+  const log = (error) => world.logged.push(error);
+  const repository = createRepository(disk, { log, ...options });
   const store = createStore({
     repository,
+    log,
     clock: {
       today: () => world.today,
       now: () => `${world.today}T12:00:00.000Z`,
@@ -33,12 +35,11 @@ export const openApp = async (
     ...store,
     world,
     repository,
-    toast: () => store.getState().feedback.toast,
-    /** Dispatches, and waits too for the work that follows a save. */
+    /** Dispatches, and waits too for the work that follows a save. Gives the outcome, or its `error`. */
     async run(thunk) {
-      const result = await store.dispatch(thunk);
+      const outcome = await store.dispatch(thunk).catch((error) => ({ error }));
       await new Promise((resolve) => setImmediate(resolve));
-      return result;
+      return outcome ?? {};
     },
   };
 };

@@ -19,6 +19,8 @@ export const userOf = (driver) => {
       });
     },
     tap: (query) => driver.press(asQuery(query)),
+    doubleTap: (query, uncovered) =>
+      driver.doubleTap(asQuery(query), asQuery(uncovered)),
     tapText: (text) => driver.press({ text }),
     tapLabel: (label) => driver.press({ label }),
     sees: (text) =>

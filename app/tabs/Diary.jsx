@@ -1,6 +1,6 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import EntryRow from "../../components/diary/EntryRow";
 import Input from "../../components/forms/Input";
 import { inputBox } from "../../components/forms/inputStyle";
@@ -9,19 +9,49 @@ import { useLocale, useTheme } from "../../components/providers/contexts";
 import AddButton from "../../components/ui/AddButton";
 import EmptyState from "../../components/ui/EmptyState";
 import { layout } from "../../components/ui/layout";
+import LinkRow from "../../components/ui/LinkRow";
 import Loading from "../../components/ui/Loading";
 import Screen from "../../components/ui/Screen";
 import { GUTTER } from "../../constants/theme";
-import { selectMatchingEntries } from "../../redux/selectors/diary";
+import { selectDrafts, selectEntries } from "../../redux/selectors/diary";
+import { viewChanged } from "../../redux/slices/view";
+import { searchEntries } from "../../rules/search";
+
+const ENTRIES_PER_STEP = 150;
+
+/** An entry's first search is the slow one, so a long diary joins in step by step, between keys. */
+const useSearch = (entries, query) => {
+  const [reach, setReach] = useState(ENTRIES_PER_STEP);
+  const isSearching = !entries || (query !== "" && reach < entries.length);
+  useEffect(() => {
+    if (!entries || !isSearching) return undefined;
+    const timer = setTimeout(() => setReach(reach + ENTRIES_PER_STEP));
+    return () => clearTimeout(timer);
+  }, [entries, isSearching, reach]);
+  const reached = isSearching ? (entries?.slice(0, reach) ?? []) : entries;
+  return { found: searchEntries(reached, query), isSearching };
+};
 
 const renderEntry = ({ item }) => <EntryRow entry={item} />;
 
 const Diary = ({ navigation }) => {
+  const dispatch = useDispatch();
   const colors = useTheme();
-  const { t } = useLocale();
+  const { t, say } = useLocale();
   const diary = useDiary();
-  const [query, setQuery] = useState("");
-  const entries = useSelector((state) => selectMatchingEntries(state, query));
+  const drafts = useSelector(selectDrafts);
+  const query = useSelector((state) => state.view.query);
+  const { found, isSearching } = useSearch(useSelector(selectEntries), query);
+
+  const nothing = diary?.length ? (
+    <EmptyState icon="search-outline" title={t("diary.noMatches")} />
+  ) : (
+    <EmptyState
+      icon="book-outline"
+      title={t("diary.empty")}
+      hint={t("diary.emptyHint")}
+    />
+  );
 
   return (
     <Screen isTab title={t("tabs.diary")}>
@@ -30,34 +60,33 @@ const Diary = ({ navigation }) => {
         label={t("diary.search")}
         placeholder={t("diary.search")}
         value={query}
-        onChange={setQuery}
+        onChange={(typed) => dispatch(viewChanged({ query: typed }))}
         inputMode="search"
         autoCorrect={false}
         style={[inputBox(colors), styles.search]}
       />
-      {diary ? (
-        <FlatList
-          data={entries}
-          keyExtractor={({ id }) => id}
-          renderItem={renderEntry}
-          windowSize={3}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={layout.pageWithAddButton}
-          ListEmptyComponent={
-            diary.length ? (
-              <EmptyState icon="search-outline" title={t("diary.noMatches")} />
-            ) : (
-              <EmptyState
-                icon="book-outline"
-                title={t("diary.empty")}
-                hint={t("diary.emptyHint")}
+      <FlatList
+        data={found}
+        keyExtractor={({ id }) => id}
+        renderItem={renderEntry}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={layout.pageWithAddButton}
+        ListHeaderComponent={
+          <>
+            {drafts?.map(({ id, date }) => (
+              <LinkRow
+                key={id}
+                testID="draft-row"
+                icon="create-outline"
+                title={say("diary.draft", { day: date })}
+                onPress={() => navigation.navigate("DiaryEditor", { date })}
               />
-            )
-          }
-        />
-      ) : (
-        <Loading />
-      )}
+            ))}
+          </>
+        }
+        ListEmptyComponent={isSearching ? <Loading /> : nothing}
+      />
       <AddButton
         testID="add-entry"
         label={t("diary.write")}

@@ -10,16 +10,13 @@ import { layout } from "../../components/ui/layout";
 import Screen from "../../components/ui/Screen";
 import Toggle from "../../components/ui/Toggle";
 import { selectYear } from "../../redux/selectors/goals";
-import { filterChanged } from "../../redux/slices/filter";
-import { useDeferred } from "../deferred";
+import { viewChanged } from "../../redux/slices/view";
 
 const Goals = ({ navigation }) => {
   const dispatch = useDispatch();
   const { t } = useLocale();
   const year = useSelector(selectYear);
-  const status = useSelector((state) => state.filter.status);
-  const DragList = useDeferred("DragList");
-  const Dropdown = useDeferred("Dropdown");
+  const status = useSelector((state) => state.view.status);
   const add = () => navigation.navigate("GoalForm");
   const filters = ["active", "completed"].map((value) => ({
     value,
@@ -28,21 +25,17 @@ const Goals = ({ navigation }) => {
   }));
 
   return (
-    <Screen
-      isTab
-      title={t("tabs.goals")}
-      actions={<YearFilter Dropdown={Dropdown} />}
-    >
+    <Screen isTab title={t("tabs.goals")} overlay={<YearFilter />}>
       <View style={[layout.gutter, styles.top]}>
         <TodayBanner />
         <Toggle
           options={filters}
           value={status}
-          onChange={(value) => dispatch(filterChanged({ status: value }))}
+          onChange={(value) => dispatch(viewChanged({ status: value }))}
         />
       </View>
       {status === "active" ? (
-        <ActiveList DragList={DragList} onAdd={add} />
+        <ActiveList onAdd={add} />
       ) : (
         <CompletedList year={year} />
       )}

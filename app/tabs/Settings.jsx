@@ -1,4 +1,4 @@
-import { Fragment } from "react";
+import { useEffect, useState } from "react";
 import { ScrollView } from "react-native";
 import { useSelector } from "react-redux";
 import ConfirmDialog from "../../components/dialogs/ConfirmDialog";
@@ -18,9 +18,15 @@ import { appInfo } from "../../services/appInfo";
 
 const Settings = ({ navigation }) => {
   const ask = useDialog();
-  const { t, format } = useLocale();
+  const { t, format, explain } = useLocale();
   const { lastBackupAt } = useSelector(selectSettings);
-  const { restore, refusal } = useRestore();
+  const restore = useRestore();
+  const [refusal, setRefusal] = useState(null);
+
+  useEffect(
+    () => navigation.addListener("blur", () => setRefusal(null)),
+    [navigation],
+  );
 
   const showAbout = () => {
     const { name, version } = appInfo();
@@ -36,7 +42,7 @@ const Settings = ({ navigation }) => {
     {
       icon: "star-outline",
       title: t("milestone.mark"),
-      onPress: () => navigation.navigate("MilestoneForm", {}),
+      onPress: () => navigation.navigate("AchievementForm", {}),
     },
     {
       icon: "trophy-outline",
@@ -63,8 +69,10 @@ const Settings = ({ navigation }) => {
       testID: "restore",
       icon: "download-outline",
       title: t("restore.title"),
-      onPress: restore,
-      error: refusal,
+      onPress: () => {
+        setRefusal(null);
+        restore().then(setRefusal);
+      },
     },
     { icon: "mail-outline", title: t("support.title"), onPress: useSupport() },
     {
@@ -75,17 +83,20 @@ const Settings = ({ navigation }) => {
   ];
 
   return (
-    <Screen isTab title={t("tabs.settings")}>
+    <Screen
+      isTab
+      title={t("tabs.settings")}
+      footer={
+        refusal && (
+          <Notice isError testID="restore-error" style={layout.fill}>
+            {`${t("restore.invalid")}\n${explain(refusal)}`}
+          </Notice>
+        )
+      }
+    >
       <ScrollView contentContainerStyle={layout.page}>
-        {rows.map(({ error, ...row }) => (
-          <Fragment key={row.icon}>
-            <LinkRow {...row} />
-            {error && (
-              <Notice isError testID="restore-error">
-                {error}
-              </Notice>
-            )}
-          </Fragment>
+        {rows.map((row) => (
+          <LinkRow key={row.icon} {...row} />
         ))}
       </ScrollView>
     </Screen>

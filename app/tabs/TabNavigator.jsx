@@ -3,30 +3,21 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLocale, useTheme } from "../../components/providers/contexts";
 import Icon from "../../components/ui/Icon";
-import Loading from "../../components/ui/Loading";
+
+import Tap from "../../components/ui/Tap";
 import { TAB_BAR_HEIGHT } from "../../constants/theme";
-import { deferred } from "../deferred";
+import Calendar from "./Calendar";
+import Diary from "./Diary";
 import Goals from "./Goals";
+import Settings from "./Settings";
 
 const Tabs = createBottomTabNavigator();
 
 const TABS = [
-  { name: "goals", icon: "flag-outline", component: Goals },
-  {
-    name: "calendar",
-    icon: "calendar-outline",
-    component: deferred("Calendar", <Loading />),
-  },
-  {
-    name: "diary",
-    icon: "book-outline",
-    component: deferred("Diary", <Loading />),
-  },
-  {
-    name: "settings",
-    icon: "settings-outline",
-    component: deferred("Settings", <Loading />),
-  },
+  { name: "goals", icon: "flag-outline", getComponent: () => Goals },
+  { name: "calendar", icon: "calendar-outline", getComponent: () => Calendar },
+  { name: "diary", icon: "book-outline", getComponent: () => Diary },
+  { name: "settings", icon: "settings-outline", getComponent: () => Settings },
 ];
 
 const TabNavigator = () => {
@@ -40,6 +31,9 @@ const TabNavigator = () => {
         headerShown: false,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.text,
+        tabBarButton: ({ href, hoverEffect, pressOpacity, ...tap }) => (
+          <Tap {...tap} />
+        ),
         tabBarHideOnKeyboard: true,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: "below-icon",
@@ -47,11 +41,11 @@ const TabNavigator = () => {
         tabBarLabelStyle: styles.label,
       }}
     >
-      {TABS.map(({ name, icon, component }) => (
+      {TABS.map(({ name, icon, getComponent }) => (
         <Tabs.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={{
             title: t(`tabs.${name}`),
             tabBarAccessibilityLabel: t(`tabs.${name}`),

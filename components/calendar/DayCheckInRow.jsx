@@ -1,24 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { selectToday } from "../../redux/selectors/basics";
-import { toggleCheckIn } from "../../redux/thunks/checkIns";
-import { checkInProblem } from "../../rules/checkIns";
+import { checkInProblem, removalProblem } from "../../rules/checkIns";
 import GoalTile from "../goals/GoalTile";
-import { useNoteEditor } from "../hooks/useNoteEditor";
+import { useCheckIn, useNoteEditor } from "../goals/useCheckIn";
 import { useLocale } from "../providers/contexts";
 import CheckCircle from "../ui/CheckCircle";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 
 const DayCheckInRow = ({ goal, checkIn, date }) => {
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const { t } = useLocale();
+  const today = useSelector(selectToday);
   const editNote = useNoteEditor();
-  const isLocked = Boolean(
-    checkInProblem(goal, date, useSelector(selectToday)),
-  );
+  const toggle = useCheckIn(goal);
+  const problemOf = checkIn ? removalProblem : checkInProblem;
   const { id, title } = goal;
 
   return (
@@ -29,7 +26,7 @@ const DayCheckInRow = ({ goal, checkIn, date }) => {
       onPress={() => navigation.navigate("GoalDetail", { id })}
       controls={
         <>
-          {checkIn && !isLocked && (
+          {checkIn && !checkInProblem(goal, date, today) && (
             <IconButton
               icon="create-outline"
               size={20}
@@ -40,10 +37,11 @@ const DayCheckInRow = ({ goal, checkIn, date }) => {
           )}
           <CheckCircle
             testID="day-check"
+            color={goal.color}
             checked={Boolean(checkIn)}
-            isLocked={isLocked}
+            isLocked={Boolean(problemOf(goal, date, today))}
             label={t("checkIn.named", { title })}
-            onPress={() => dispatch(toggleCheckIn({ goalId: id, date }))}
+            onPress={() => toggle(date)}
           />
         </>
       }
@@ -51,4 +49,4 @@ const DayCheckInRow = ({ goal, checkIn, date }) => {
   );
 };
 
-export default memo(DayCheckInRow);
+export default DayCheckInRow;

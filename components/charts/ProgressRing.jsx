@@ -1,42 +1,28 @@
-import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, {
-  useAnimatedProps,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
-import Svg, { Circle, Path } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 import { useLocale, useTheme } from "../providers/contexts";
 import Label from "../ui/Label";
 
-const SIZE = 136;
-const THICKNESS = 20;
-const CENTRE = SIZE / 2;
-const RADIUS = CENTRE - THICKNESS / 2;
-const LENGTH = 2 * Math.PI * RADIUS;
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
-
-/** A full circle from the top, clockwise or against it. */
-const circleFromTop = (isClockwise) => {
-  const half = `a ${RADIUS} ${RADIUS} 0 0 ${Number(isClockwise)} 0`;
-  return `M ${CENTRE} ${CENTRE - RADIUS} ${half} ${2 * RADIUS} ${half} ${-2 * RADIUS}`;
+const SIZES = {
+  large: { size: 136, thickness: 16, kind: "figure" },
+  small: { size: 46, thickness: 4, kind: "tiny" },
 };
 
-const ProgressRing = ({ percent, color, caption }) => {
+/** It runs the way the language does. `above` and `caption` stand inside a large one. A null `percent` is unknown. */
+const ProgressRing = ({ percent, color, isSmall, above, caption }) => {
   const colors = useTheme();
   const { t, format, rtl } = useLocale();
-  const drawn = useSharedValue(percent);
-  const arc = useAnimatedProps(() => ({
-    strokeDashoffset: LENGTH * (1 - drawn.get() / 100),
-  }));
+  const { size, thickness, kind } = SIZES[isSmall ? "small" : "large"];
+  const radius = (size - thickness) / 2;
+  const length = 2 * Math.PI * radius;
+  const half = `a${radius} ${radius} 0 0 ${rtl ? 0 : 1} 0`;
+  const circle = {
+    d: `M${size / 2} ${thickness / 2}${half} ${2 * radius}${half} ${-2 * radius}`,
+    stroke: color,
+    strokeWidth: thickness,
+    fill: "none",
+  };
 
-  // withTiming jumps straight to the end under the system's reduce-motion setting.
-  useEffect(() => {
-    drawn.set(withTiming(percent, { duration: 450 }));
-  }, [drawn, percent]);
-
-  const stroke = { strokeWidth: THICKNESS, fill: "none" };
   return (
     <View
       accessible
@@ -44,29 +30,25 @@ const ProgressRing = ({ percent, color, caption }) => {
       aria-label={t("goal.progress")}
       aria-valuemin={0}
       aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.ring}
+      aria-valuenow={percent ?? undefined}
+      style={[styles.ring, { width: size, height: size }]}
     >
-      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
-        <Circle
-          cx={CENTRE}
-          cy={CENTRE}
-          r={RADIUS}
-          stroke={color}
+      <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
+        <Path
+          {...circle}
           strokeOpacity={colors.scheme === "dark" ? 0.22 : 0.15}
-          {...stroke}
         />
-        <AnimatedPath
-          d={circleFromTop(!rtl)}
-          stroke={color}
-          strokeDasharray={[LENGTH, LENGTH]}
-          animatedProps={arc}
-          {...stroke}
-        />
+        {percent > 0 && (
+          <Path
+            {...circle}
+            strokeDasharray={[(length * percent) / 100, length]}
+          />
+        )}
       </Svg>
+      {above}
       <Label
         testID="ring-percent"
-        kind="figure"
+        kind={kind}
         centered
         maxFontSizeMultiplier={1.1}
       >
@@ -74,11 +56,11 @@ const ProgressRing = ({ percent, color, caption }) => {
       </Label>
       {caption && (
         <Label
-          kind="tiny"
+          kind="detail"
           tone="muted"
           centered
-          maxFontSizeMultiplier={1.2}
-          style={styles.caption}
+          maxFontSizeMultiplier={1.1}
+          style={{ maxWidth: size - 2 * thickness - 12 }}
         >
           {caption}
         </Label>
@@ -90,11 +72,5 @@ const ProgressRing = ({ percent, color, caption }) => {
 export default ProgressRing;
 
 const styles = StyleSheet.create({
-  ring: {
-    width: SIZE,
-    height: SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-  },
-  caption: { maxWidth: SIZE - 2 * THICKNESS - 16 },
+  ring: { alignItems: "center", justifyContent: "center" },
 });

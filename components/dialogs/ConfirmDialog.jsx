@@ -1,4 +1,4 @@
-import { ScrollView } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import Label from "../ui/Label";
 import PillButton from "../ui/PillButton";
 import Dialog from "./Dialog";
@@ -6,6 +6,7 @@ import Dialog from "./Dialog";
 /** Answers true, false for the cancel button, or nothing when dismissed. With no `confirm` it only informs. */
 const ConfirmDialog = ({
   title,
+  subject,
   body,
   confirm,
   cancel,
@@ -29,13 +30,14 @@ const ConfirmDialog = ({
         )
       }
     >
-      {body && (
-        <ScrollView>
-          <Label tone="muted">{body}</Label>
-        </ScrollView>
-      )}
+      <ScrollView contentContainerStyle={styles.texts}>
+        {subject && <Label kind="title">{subject}</Label>}
+        {body && <Label tone="muted">{body}</Label>}
+      </ScrollView>
     </Dialog>
   );
 };
 
 export default ConfirmDialog;
+
+const styles = StyleSheet.create({ texts: { gap: 8 } });

@@ -4,6 +4,7 @@ import { Modal } from "react-native-paper";
 import { useLocale, useTheme } from "../providers/contexts";
 import Label from "../ui/Label";
 import PillButton from "../ui/PillButton";
+import { admitsTap } from "../ui/taps";
 
 /**
  * Paper's Modal, which its Dialog wraps: only here can the backdrop's spoken name be
@@ -26,7 +27,7 @@ const Dialog = ({ title, onClose, cancel, isHeld, buttons, children }) => {
   return (
     <Modal
       visible
-      onDismiss={dismiss}
+      onDismiss={(event) => (!event || admitsTap(box, event)) && dismiss()}
       overlayAccessibilityLabel={t("common.close")}
       theme={{ colors: { backdrop: colors.backdrop } }}
       style={styles.place}
@@ -37,6 +38,7 @@ const Dialog = ({ title, onClose, cancel, isHeld, buttons, children }) => {
     >
       <View
         ref={box}
+        testID="dialog"
         role="dialog"
         aria-label={title}
         tabIndex={-1}

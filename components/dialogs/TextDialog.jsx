@@ -2,7 +2,7 @@ import { useState } from "react";
 import { ScrollView } from "react-native";
 import { fieldProblems } from "../../rules/validation";
 import TextField from "../forms/TextField";
-import { useSubmit } from "../hooks/useSubmit";
+import { useSubmit } from "../hooks/useAction";
 import { useLocale } from "../providers/contexts";
 import PillButton from "../ui/PillButton";
 import Dialog from "./Dialog";
@@ -21,7 +21,9 @@ const TextDialog = ({
   const { t } = useLocale();
   const [typed, setTyped] = useState(text);
   const problem = fieldProblems(collection, { [field]: typed })[field];
-  const submit = useSubmit(() => !problem && thunkOf(typed), onClose);
+  const submit = useSubmit(() => !problem && thunkOf(typed), {
+    onDone: () => onClose(),
+  });
 
   return (
     <Dialog

@@ -21,7 +21,9 @@ const DayEntry = ({ entry }) => {
       <View style={styles.entry}>
         <MoodTile mood={entry.mood} />
         <View style={layout.fill}>
-          <Label selectable>{entry.text}</Label>
+          <Label testID="day-text" selectable>
+            {entry.text}
+          </Label>
           {linked.length > 0 && (
             <Notice icon="link-outline">{listOf(linked)}</Notice>
           )}

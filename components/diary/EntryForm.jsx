@@ -1,89 +1,105 @@
-import { useEffect, useRef } from "react";
-import { useDispatch, useSelector } from "react-redux";
+import { useState } from "react";
+import { useSelector } from "react-redux";
 import { MOOD_FACES } from "../../constants/choices";
-import { selectDiary, selectLinkableGoals } from "../../redux/selectors/diary";
-import { deleteEntry, keepDraft, saveEntry } from "../../redux/thunks/diary";
-import { entryOn, entryProblems } from "../../rules/diary";
+import { MAX_LENGTH } from "../../constants/limits";
+import { selectToday } from "../../redux/selectors/basics";
+import { selectLinkableGoals } from "../../redux/selectors/diary";
+import { deleteEntry, moveEntry, saveEntry } from "../../redux/thunks/diary";
+import { changesOf } from "../../rules/drafts";
+import { codePoints, fieldProblems } from "../../rules/validation";
+import { useDelete } from "../dialogs/questions";
 import Chips from "../forms/Chips";
 import DateField from "../forms/DateField";
 import FormScreen from "../forms/FormScreen";
 import TextField from "../forms/TextField";
-import { useConfirmDelete } from "../hooks/useConfirmDelete";
-import { useFields } from "../hooks/useFields";
-import { useFormScreen } from "../hooks/useFormScreen";
+import { useForm } from "../forms/useForm";
 import { useLocale } from "../providers/contexts";
 import Notice from "../ui/Notice";
+import MoveEntry from "./MoveEntry";
+import { useEditor } from "./useEditor";
 
-/** Edits `entry`, or a new one on `date`, starting from `draft` if there is one. */
-const EntryForm = ({ entry, date, draft, onOpenDate }) => {
-  const dispatch = useDispatch();
+const COUNTED_FROM = 0.9 * MAX_LENGTH.diary;
+
+const LinkedGoals = ({ date, openedIds, value, onChange }) => {
   const { t } = useLocale();
-  const confirmDelete = useConfirmDelete();
-  const diary = useSelector(selectDiary);
-  const id = entry?.id;
-  const stored = {
-    date: entry?.date ?? date,
-    text: entry?.text ?? "",
-    mood: entry?.mood ?? null,
-    goalIds: entry?.goalIds ?? [],
-  };
-  const { fields, field, isDirty } = useFields(stored, draft?.fields);
   const goals = useSelector((state) =>
-    selectLinkableGoals(
-      state,
-      fields.date || date,
-      entry?.goalIds,
-      fields.goalIds,
-    ),
+    selectLinkableGoals(state, date, openedIds, value),
   );
-
-  const form = useFormScreen({
-    isDirty,
-    problems: entryProblems(diary, id, fields),
-    thunkOf: () => saveEntry({ id, fields, openedText: entry?.text }),
-    onDiscard: () => dispatch(keepDraft(null)),
-  });
-
-  const kept = useRef(fields);
-  useEffect(() => {
-    if (kept.current === fields) return;
-    kept.current = fields;
-    dispatch(keepDraft(isDirty ? { entryId: id, fields } : null));
-  }, [dispatch, fields, id, isDirty]);
-
-  // With nothing written yet, choosing a date that has an entry opens that entry.
-  const changeDate = (picked) =>
-    !entry && !fields.text && entryOn(diary, picked)
-      ? onOpenDate(picked)
-      : field("date").onChange(picked);
-
-  const remove = async () => {
-    if (
-      await confirmDelete(deleteEntry({ id }), {
-        title: t("diary.deleteTitle"),
-        body: t("diary.deleteBody"),
-      })
+  return (
+    goals.length > 0 && (
+      <Chips
+        label={t("diary.linked")}
+        options={goals.map((goal) => ({ value: goal.id, label: goal.title }))}
+        value={value}
+        onChange={(goalIds) => onChange({ goalIds })}
+      />
     )
-      form.leave();
+  );
+};
+
+const EntryForm = ({ date, goalId }) => {
+  const { t, format } = useLocale();
+  const today = useSelector(selectToday);
+  const { editor, isSafe, change, chooseDate, close, resume, discard } =
+    useEditor(date, goalId);
+  const { opened, fields } = editor;
+  // A date that is not one yet stays in its field, and opens nothing.
+  const [badDate, setBadDate] = useState(null);
+  const length = codePoints(fields.text.trim());
+
+  const form = useForm({
+    changed: changesOf(editor),
+    problems: fieldProblems("diary", { text: fields.text, ...badDate }),
+    thunkOf: () => close(saveEntry(editor)),
+    onFailed: resume,
+    onDiscard: discard,
+  });
+  const outcomes = { onDone: form.leave, onFailed: resume };
+  const remove = useDelete(() => close(deleteEntry(fields)), outcomes);
+  const askToDelete = () =>
+    remove({
+      title: t("diary.deleteTitle"),
+      subject: format.day(fields.date, "full"),
+      body: t("diary.deleteBody"),
+    });
+
+  const changeDate = (typed) => {
+    const isBad = fieldProblems("diary", { date: typed }).date;
+    setBadDate(isBad ? { date: typed } : null);
+    if (!isBad) chooseDate(typed);
   };
 
   return (
-    <FormScreen title={t("diary.entry")} form={form} onDelete={entry && remove}>
-      {draft && <Notice>{t("diary.draftRestored")}</Notice>}
+    <FormScreen
+      title={t("diary.entry")}
+      form={form}
+      onDelete={opened.text ? askToDelete : undefined}
+    >
       <DateField
         testID="diary-date"
         label={t("common.date")}
-        value={fields.date}
+        value={(badDate ?? fields).date}
         onChange={changeDate}
         problem={form.problemOf("date")}
+        warning={fields.date > today && t("diary.futureDate")}
       />
+      {(editor.isMerged || editor.isRestored) && (
+        <Notice>
+          {t(editor.isMerged ? "diary.merged" : "diary.draftRestored")}
+        </Notice>
+      )}
       <TextField
         testID="diary-text"
         label={t("diary.text")}
         lines={8}
+        value={fields.text}
+        onChange={(text) => change({ text })}
         problem={form.problemOf("text")}
-        {...field("text")}
+        count={
+          length >= COUNTED_FROM && { done: length, total: MAX_LENGTH.diary }
+        }
       />
+      {!isSafe && <Notice isError>{t("errors.draftFailed")}</Notice>}
       <Chips
         label={t("diary.mood")}
         options={MOOD_FACES.map((label, index) => ({
@@ -91,13 +107,20 @@ const EntryForm = ({ entry, date, draft, onOpenDate }) => {
           value: index + 1,
           spoken: t(`moods.${index + 1}`),
         }))}
-        {...field("mood")}
+        value={fields.mood}
+        onChange={(mood) => change({ mood })}
       />
-      {goals.length > 0 && (
-        <Chips
-          label={t("diary.linked")}
-          options={goals.map((goal) => ({ value: goal.id, label: goal.title }))}
-          {...field("goalIds")}
+      <LinkedGoals
+        date={fields.date}
+        openedIds={opened.goalIds}
+        value={fields.goalIds}
+        onChange={change}
+      />
+      {Boolean(opened.text) && (
+        <MoveEntry
+          from={fields.date}
+          thunkOf={(to) => close(moveEntry(editor, to))}
+          {...outcomes}
         />
       )}
     </FormScreen>

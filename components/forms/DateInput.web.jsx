@@ -1,12 +1,25 @@
+import { useRef, useState } from "react";
 import { useTheme } from "../providers/contexts";
 import { inputBox } from "./inputStyle";
 
-/** A half-typed date is reported as "", which is invalid, so it is never saved as "no date". */
+/**
+ * A picked date is reported at once, and a typed one on Enter or on leaving the field,
+ * since "15" passes through the 1st. A half-typed date is reported as "", which is
+ * invalid, so it is never saved as "no date".
+ */
 const DateInput = ({ label, value, onChange, problem, testID }) => {
   const colors = useTheme();
   const { paddingHorizontal, ...box } = inputBox(colors, problem);
-  const report = ({ target }) =>
-    onChange(target.value || (target.validity.badInput ? "" : null));
+  const [typed, setTyped] = useState(null);
+  const isKeyDown = useRef(false);
+
+  const report = ({ target }) => {
+    isKeyDown.current = false;
+    setTyped(null);
+    const day = target.value || (target.validity.badInput ? "" : null);
+    if (day !== value) onChange(day);
+  };
+
   return (
     <input
       type="date"
@@ -14,9 +27,16 @@ const DateInput = ({ label, value, onChange, problem, testID }) => {
       aria-label={label}
       aria-invalid={Boolean(problem)}
       data-testid={testID}
-      value={value ?? ""}
-      onChange={report}
-      onKeyUp={report}
+      value={typed ?? value ?? ""}
+      onKeyDown={(event) => {
+        isKeyDown.current = true;
+        if (event.key === "Enter") report(event);
+      }}
+      onKeyUp={() => (isKeyDown.current = false)}
+      onChange={(event) =>
+        isKeyDown.current ? setTyped(event.target.value) : report(event)
+      }
+      onBlur={report}
       style={{
         ...box,
         paddingInline: paddingHorizontal,

@@ -7,7 +7,7 @@ import { layout } from "../ui/layout";
 import PillButton from "../ui/PillButton";
 import Screen from "../ui/Screen";
 
-/** `form` comes from `useFormScreen`. Fields that can be wrong go first: a refused Save scrolls up to them. */
+/** `form` comes from `useForm`. Fields that can be wrong go first: a refused Save scrolls up to them. */
 const FormScreen = ({ title, form, onDelete, children }) => {
   const { t } = useLocale();
   const scroller = useRevealInput();

@@ -1,27 +1,45 @@
-import { useTheme } from "../providers/contexts";
+import { Platform, StyleSheet } from "react-native";
+import { useLocale, useTheme } from "../providers/contexts";
+import Label from "../ui/Label";
 import Field from "./Field";
 import Input from "./Input";
 import { inputBox } from "./inputStyle";
 
 const LINE_HEIGHT = 22;
 
-const TextField = ({ problem, lines = 1, onSubmitEditing, ...input }) => {
+/** With several `lines` it grows with its text. `count` ({ done, total }) shows how much of a limit is used. */
+const TextField = ({
+  problem,
+  lines = 1,
+  count,
+  onSubmitEditing,
+  ...input
+}) => {
   const colors = useTheme();
-  const height = {
-    minHeight: 20 + lines * LINE_HEIGHT,
-    maxHeight: 20 + 10 * LINE_HEIGHT,
-    textAlignVertical: "top",
-  };
+  const { t } = useLocale();
+  const tall = [styles.growing, { minHeight: 20 + lines * LINE_HEIGHT }];
   return (
     <Field label={input.label} problem={problem}>
       <Input
         aria-invalid={Boolean(problem)}
-        style={[inputBox(colors, problem), lines > 1 && height]}
+        style={[inputBox(colors, problem), lines > 1 && tall]}
         {...(lines > 1 ? { multiline: true } : { onSubmitEditing })}
         {...input}
       />
+      {count && (
+        <Label testID="text-count" kind="detail" tone="muted">
+          {t("common.outOf", count)}
+        </Label>
+      )}
     </Field>
   );
 };
 
 export default TextField;
+
+const styles = StyleSheet.create({
+  growing: {
+    textAlignVertical: "top",
+    ...Platform.select({ web: { fieldSizing: "content", width: "100%" } }),
+  },
+});

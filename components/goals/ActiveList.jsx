@@ -1,9 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
-import { useCallback } from "react";
-import { shallowEqual, useDispatch, useSelector } from "react-redux";
+import { shallowEqual, useSelector } from "react-redux";
 import { selectGoals } from "../../redux/selectors/basics";
 import { selectActiveGoals, selectYear } from "../../redux/selectors/goals";
 import { moveGoal } from "../../redux/thunks/goals";
+import { useAction } from "../hooks/useAction";
 import { useLocale } from "../providers/contexts";
 import EmptyState from "../ui/EmptyState";
 import { layout } from "../ui/layout";
@@ -12,45 +11,40 @@ import SectionTitle from "../ui/SectionTitle";
 import SortableList from "../ui/SortableList";
 import GoalCard from "./GoalCard";
 
-const ActiveList = ({ onAdd, ...list }) => {
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
+const ActiveList = ({ onAdd }) => {
   const { t, say } = useLocale();
   const year = useSelector(selectYear);
   const goals = useSelector(selectActiveGoals, shallowEqual);
   const isFirst = useSelector((state) => selectGoals(state).length === 0);
-  const open = useCallback(
-    (id) => navigation.navigate("GoalDetail", { id }),
-    [navigation],
-  );
-  const isCarried = (goal) => goal?.year < year;
+  const revealed = useSelector((state) => state.view.revealed);
+  const ids = goals.map(({ id }) => id);
+  const carried = goals.filter((goal) => goal.year < year).map(({ id }) => id);
+  const isCarried = (id) => carried.includes(id);
 
   // A goal dropped past the heading stops at the edge of its own section.
-  const move = (goal, target) => {
-    const section = goals.filter(
-      (other) => isCarried(other) === isCarried(goal),
-    );
-    const edge = section[isCarried(goal) ? 0 : section.length - 1];
-    return dispatch(
-      moveGoal({
-        id: goal.id,
-        targetId: (isCarried(target) === isCarried(goal) ? target : edge).id,
-      }),
-    );
-  };
+  const move = useAction((id, targetId) => {
+    const edge = isCarried(id)
+      ? carried[0]
+      : ids[ids.length - carried.length - 1];
+    return moveGoal({
+      id,
+      targetId: isCarried(targetId) === isCarried(id) ? targetId : edge,
+    });
+  });
 
   return (
     <SortableList
-      data={goals}
+      ids={ids}
+      revealed={revealed}
       onMove={move}
       initialNumToRender={8}
       contentContainerStyle={layout.pageWithAddButton}
-      renderRow={(goal, above) => (
+      renderRow={(id, above) => (
         <>
-          {isCarried(goal) && !isCarried(above) && (
+          {isCarried(id) && !isCarried(above) && (
             <SectionTitle>{t("goals.carried")}</SectionTitle>
           )}
-          <GoalCard goal={goal} onOpen={open} />
+          <GoalCard goal={goals[ids.indexOf(id)]} />
         </>
       )}
       ListEmptyComponent={
@@ -62,7 +56,6 @@ const ActiveList = ({ onAdd, ...list }) => {
           <PillButton label={t("common.add")} onPress={onAdd} />
         </EmptyState>
       }
-      {...list}
     />
   );
 };

@@ -7,40 +7,40 @@ import {
   View,
 } from "react-native";
 import ConfettiCannon from "react-native-confetti-cannon";
-import { useSelector } from "react-redux";
+
 import { GOAL_COLORS } from "../../constants/choices";
 import { PALETTES } from "../../constants/theme";
 
+import { CELEBRATION_MS } from "./useCompletion";
+
+const BURST_MS = 350;
 const COLORS = [...Object.values(GOAL_COLORS), PALETTES.dark.star];
 
-/** Confetti over the whole app after each completion. It takes no taps, and none falls under reduce-motion. */
+/** Confetti over the goal's page. It takes no taps, and none falls under reduce-motion. */
 const Celebration = () => {
   const { width } = useWindowDimensions();
-  const celebrations = useSelector((state) => state.feedback.celebrations);
-  const [playing, setPlaying] = useState(0);
+  const [isFalling, setIsFalling] = useState(false);
 
   useEffect(() => {
-    if (celebrations)
-      AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
-        setPlaying(isReduced ? 0 : celebrations),
-      );
-  }, [celebrations]);
+    AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
+      setIsFalling(!isReduced),
+    );
+  }, []);
 
   return (
-    playing > 0 && (
+    isFalling && (
       <View
         testID="celebration"
         aria-hidden
         style={[StyleSheet.absoluteFill, styles.sky]}
       >
         <ConfettiCannon
-          key={playing}
           count={70}
           colors={COLORS}
           origin={{ x: width / 2, y: -20 }}
-          fallSpeed={2200}
+          explosionSpeed={BURST_MS}
+          fallSpeed={CELEBRATION_MS - BURST_MS}
           fadeOut
-          onAnimationEnd={() => setPlaying(0)}
         />
       </View>
     )

@@ -1,14 +1,14 @@
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { selectIsChecked } from "../../redux/selectors/checkIns";
-import { toggleCheckIn } from "../../redux/thunks/checkIns";
+import { useCheckIn } from "./useCheckIn";
 import { useLocale } from "../providers/contexts";
 import { layout } from "../ui/layout";
 import PillButton from "../ui/PillButton";
 
-const CheckInButton = ({ goalId }) => {
-  const dispatch = useDispatch();
+const CheckInButton = ({ goal }) => {
+  const toggle = useCheckIn(goal);
   const { t } = useLocale();
-  const isChecked = useSelector((state) => selectIsChecked(state, goalId));
+  const isChecked = useSelector((state) => selectIsChecked(state, goal.id));
   const look = isChecked
     ? {
         look: "soft",
@@ -20,7 +20,7 @@ const CheckInButton = ({ goalId }) => {
   return (
     <PillButton
       testID="check-in-today"
-      onPress={() => dispatch(toggleCheckIn({ goalId }))}
+      onPress={() => toggle()}
       style={layout.fill}
       {...look}
     />

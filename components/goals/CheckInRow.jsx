@@ -2,7 +2,7 @@ import { memo } from "react";
 import { useSelector } from "react-redux";
 import { selectToday } from "../../redux/selectors/basics";
 import { checkInProblem } from "../../rules/checkIns";
-import { useNoteEditor } from "../hooks/useNoteEditor";
+import { useNoteEditor } from "./useCheckIn";
 import { useLocale } from "../providers/contexts";
 import Icon from "../ui/Icon";
 import Row from "../ui/Row";

@@ -1,15 +1,16 @@
 import { StyleSheet, View } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { selectCompletionDay } from "../../redux/selectors/goals";
 import { reopenGoal } from "../../redux/thunks/achievements";
 import StarTile from "../calendar/StarTile";
+import { useAction } from "../hooks/useAction";
 import { useLocale } from "../providers/contexts";
 import Label from "../ui/Label";
 import PillButton from "../ui/PillButton";
 
 /** Reopen stands at the top, far from "Mark complete", where a second tap cannot land on it. */
 const CompletedBanner = ({ goalId }) => {
-  const dispatch = useDispatch();
+  const reopen = useAction(reopenGoal);
   const { t, format } = useLocale();
   const date = useSelector((state) => selectCompletionDay(state, goalId));
   return (
@@ -24,7 +25,7 @@ const CompletedBanner = ({ goalId }) => {
         testID="reopen"
         look="soft"
         label={t("completion.reopen")}
-        onPress={() => dispatch(reopenGoal({ id: goalId }))}
+        onPress={() => reopen({ id: goalId })}
       />
     </View>
   );

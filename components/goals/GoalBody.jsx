@@ -1,9 +1,9 @@
-import { memo, useDeferredValue } from "react";
-import { shallowEqual, useDispatch, useSelector } from "react-redux";
+import { useState } from "react";
+import { shallowEqual, useSelector } from "react-redux";
 import { selectSubGoals } from "../../redux/selectors/goals";
 import { moveSubGoal } from "../../redux/thunks/subGoals";
 import { isCompleted } from "../../rules/progress";
-import DragList from "../ui/DragList";
+import { useAction } from "../hooks/useAction";
 import { layout } from "../ui/layout";
 import SortableList from "../ui/SortableList";
 import GoalHistory from "./GoalHistory";
@@ -14,25 +14,28 @@ import SubGoalRow from "./SubGoalRow";
 
 /** A goal's page. It is one list, of sub-goals, so that hundreds of them scroll and drag. */
 const GoalBody = ({ goal, scroller, onAllDone }) => {
-  const dispatch = useDispatch();
+  const [revealed, setRevealed] = useState(null);
+  const run = useAction((thunk) => thunk, {
+    onDone: (outcome) => outcome?.finished && onAllDone(),
+  });
   // Ids alone, so that a tick redraws its own row and the ring, and not the list.
   const ids = useSelector(
     (state) => selectSubGoals(state, goal.id).map(({ id }) => id),
     shallowEqual,
   );
-  // The history is drawn after the top of the page.
-  const showsHistory = useDeferredValue(true, false);
+
   const isActive = !isCompleted(goal);
 
   return (
     <SortableList
       ref={scroller}
-      DragList={DragList}
-      data={ids}
-      onMove={(id, targetId) => dispatch(moveSubGoal({ id, targetId }))}
+      ids={ids}
+      revealed={revealed}
+      onMove={(id, targetId) => run(moveSubGoal({ id, targetId }))}
       renderRow={(id) => (
-        <SubGoalRow id={id} isReadOnly={!isActive} onAllDone={onAllDone} />
+        <SubGoalRow id={id} isReadOnly={!isActive} run={run} />
       )}
+
       initialNumToRender={8}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={layout.page}
@@ -41,13 +44,18 @@ const GoalBody = ({ goal, scroller, onAllDone }) => {
       }
       ListFooterComponent={
         <>
-          {isActive && <SubGoalInput goalId={goal.id} />}
-          {showsHistory && <GoalHistory goal={goal} />}
-          {showsHistory && <GoalMilestones goalId={goal.id} />}
+          {isActive && (
+            <SubGoalInput
+              goalId={goal.id}
+              onAdded={({ addedId }) => setRevealed({ id: addedId })}
+            />
+          )}
+          <GoalHistory goal={goal} />
+          <GoalMilestones goalId={goal.id} />
         </>
       }
     />
   );
 };
 
-export default memo(GoalBody);
+export default GoalBody;

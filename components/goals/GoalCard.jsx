@@ -1,28 +1,31 @@
+import { useNavigation } from "@react-navigation/native";
 import { memo, use } from "react";
 import { StyleSheet, View } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { selectToday } from "../../redux/selectors/basics";
 import {
   selectCurrentStreak,
   selectIsChecked,
 } from "../../redux/selectors/checkIns";
 import { selectPercent } from "../../redux/selectors/goals";
-import { toggleCheckIn } from "../../redux/thunks/checkIns";
+
 import { isOverdue } from "../../rules/progress";
 import ProgressBar from "../charts/ProgressBar";
 import { useLocale } from "../providers/contexts";
 import CheckCircle from "../ui/CheckCircle";
-import DragHandle from "../ui/DragHandle";
+
 import Icon from "../ui/Icon";
 import Label from "../ui/Label";
 import { layout } from "../ui/layout";
 import Row from "../ui/Row";
-import { SortContext } from "../ui/sortContext";
+import { DragHandle, SortContext } from "../ui/SortableList";
+import { useCheckIn } from "./useCheckIn";
 import GoalTile from "./GoalTile";
 import { streakText } from "./streakText";
 
-const GoalCard = ({ goal, onOpen }) => {
-  const dispatch = useDispatch();
+const GoalCard = ({ goal }) => {
+  const navigation = useNavigation();
+  const toggle = useCheckIn(goal);
   const { t, format } = useLocale();
   const { drag } = use(SortContext);
   const today = useSelector(selectToday);
@@ -38,7 +41,7 @@ const GoalCard = ({ goal, onOpen }) => {
       <Row
         leading={<GoalTile goal={goal} />}
         title={goal.title}
-        onPress={() => onOpen(goal.id)}
+        onPress={() => navigation.navigate("GoalDetail", { id: goal.id })}
         onLongPress={drag}
         controls={
           <>
@@ -46,7 +49,7 @@ const GoalCard = ({ goal, onOpen }) => {
               testID="goal-check"
               checked={isChecked}
               label={t("checkIn.named", { title: goal.title })}
-              onPress={() => dispatch(toggleCheckIn({ goalId: goal.id }))}
+              onPress={() => toggle()}
               style={styles.check}
             />
             <DragHandle title={goal.title} />

@@ -25,13 +25,13 @@ const GoalMilestones = ({ goalId }) => {
           title={note || t("milestone.name")}
           titleLines={0}
           detail={format.nearDay(date, today)}
-          onPress={() => navigation.navigate("MilestoneForm", { id })}
+          onPress={() => navigation.navigate("AchievementForm", { id })}
         />
       ))}
       <LinkRow
         icon="star-outline"
         title={t("milestone.mark")}
-        onPress={() => navigation.navigate("MilestoneForm", { goalId })}
+        onPress={() => navigation.navigate("AchievementForm", { goalId })}
       />
     </View>
   );

@@ -19,7 +19,7 @@ const GoalTop = ({ goalId, hasSubGoals }) => {
     <>
       {!isActive && <CompletedBanner goalId={goalId} />}
       <GoalSummary goal={goal} />
-      {isActive && <WeekStrip goalId={goalId} />}
+      {isActive && <WeekStrip goal={goal} />}
       {(isActive || hasSubGoals) && (
         <SectionTitle>{t("subGoals.title")}</SectionTitle>
       )}

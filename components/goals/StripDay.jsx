@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { selectIsChecked } from "../../redux/selectors/checkIns";
-import { toggleCheckIn } from "../../redux/thunks/checkIns";
+import { useCheckIn } from "./useCheckIn";
 import { useLocale, useTheme } from "../providers/contexts";
 import Label from "../ui/Label";
 import Tap from "../ui/Tap";
@@ -9,12 +9,12 @@ import Tap from "../ui/Tap";
 /** A longer word for today does not fit the column, and the weekday stands in. */
 const COLUMN_CHARS = 5;
 
-const StripDay = ({ goalId, date, isToday }) => {
-  const dispatch = useDispatch();
+const StripDay = ({ goal, date, isToday }) => {
+  const toggle = useCheckIn(goal);
   const colors = useTheme();
   const { t, format } = useLocale();
   const isChecked = useSelector((state) =>
-    selectIsChecked(state, goalId, date),
+    selectIsChecked(state, goal.id, date),
   );
   const paint = isChecked
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
@@ -26,7 +26,7 @@ const StripDay = ({ goalId, date, isToday }) => {
       role="checkbox"
       aria-checked={isChecked}
       aria-label={format.day(date, "full")}
-      onPress={() => dispatch(toggleCheckIn({ goalId, date }))}
+      onPress={() => toggle(date)}
       style={styles.day}
     >
       <Label

@@ -1,37 +1,28 @@
-import { memo, useRef, useState } from "react";
+import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import { TARGET } from "../../constants/theme";
-import { addSubGoal } from "../../redux/thunks/subGoals";
+import { selectTypedSubGoal, subGoalTyped } from "../../redux/slices/view";
+import { addTypedSubGoal } from "../../redux/thunks/subGoals";
 import { fieldProblems } from "../../rules/validation";
 import Input from "../forms/Input";
-import { useDiscardGuard } from "../hooks/useDiscardGuard";
+import { useAction } from "../hooks/useAction";
 import { useLocale, useTheme } from "../providers/contexts";
 import IconButton from "../ui/IconButton";
 import Notice from "../ui/Notice";
 
-const SubGoalInput = ({ goalId }) => {
+/** Its text outlasts the page, so leaving needs no question. */
+const SubGoalInput = ({ goalId, onAdded, children }) => {
   const dispatch = useDispatch();
   const colors = useTheme();
   const { t, explain } = useLocale();
   const input = useRef(null);
-  const [title, setTitle] = useState("");
+  const title = useSelector((state) => selectTypedSubGoal(state, goalId));
   const problem = fieldProblems("subGoals", { title }).title;
-  const isBlank = problem?.reason === "required";
-  useDiscardGuard(!isBlank);
-
-  // The box empties at once, ready for the next one. A failed save hands the text back until Retry saves it.
-  const add = async () => {
-    if (problem) return input.current.focus();
-    setTitle("");
-    let hasFailed = false;
-    const clearReturnedText = () =>
-      hasFailed && setTitle((typed) => (typed === title ? "" : typed));
-    hasFailed = !(await dispatch(
-      addSubGoal({ goalId, title }, clearReturnedText),
-    ));
-    if (hasFailed) setTitle((typed) => typed || title);
-  };
+  const add = useAction(
+    () => (problem ? input.current.focus() : addTypedSubGoal(goalId)),
+    { onDone: onAdded },
+  );
 
   return (
     <View>
@@ -50,23 +41,31 @@ const SubGoalInput = ({ goalId }) => {
           placeholder={t("subGoals.add")}
           placeholderTextColor={colors.primary}
           value={title}
-          onChange={setTitle}
-          onSubmitEditing={add}
+          onChange={(text) => dispatch(subGoalTyped({ goalId, text }))}
+          onSubmitEditing={() => add()}
           submitBehavior="submit"
           blurOnSubmit={false}
           returnKeyType="done"
           style={styles.input}
         />
+        {children}
       </View>
-      {problem && !isBlank && <Notice isError>{explain(problem)}</Notice>}
+      {problem && problem.reason !== "required" && (
+        <Notice isError>{explain(problem)}</Notice>
+      )}
     </View>
   );
 };
 
-export default memo(SubGoalInput);
+export default SubGoalInput;
 
 const styles = StyleSheet.create({
-  line: { flexDirection: "row", alignItems: "center", marginTop: 2 },
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    marginTop: 2,
+  },
   add: { marginStart: -11 },
-  input: { flex: 1, minWidth: 0, minHeight: TARGET },
+  input: { flexGrow: 1, flexBasis: 120, minWidth: 0, minHeight: TARGET },
 });

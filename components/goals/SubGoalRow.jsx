@@ -1,20 +1,19 @@
-import { memo } from "react";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { selectSubGoal } from "../../redux/selectors/goals";
 import {
-  deleteSubGoal,
   renameSubGoal,
   toggleSubGoal,
+  deleteSubGoal,
 } from "../../redux/thunks/subGoals";
 import TextDialog from "../dialogs/TextDialog";
 import { useDialog, useLocale } from "../providers/contexts";
-import DragHandle from "../ui/DragHandle";
 import Icon from "../ui/Icon";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
+import { DragHandle } from "../ui/SortableList";
 
-const SubGoalRow = ({ id, isReadOnly, onAllDone }) => {
-  const dispatch = useDispatch();
+/** `run` takes its changes: the page, which outlives a deleted row, may offer to complete the goal. */
+const SubGoalRow = ({ id, color, isReadOnly, run }) => {
   const ask = useDialog();
   const { t } = useLocale();
   const subGoal = useSelector((state) => selectSubGoal(state, id));
@@ -30,7 +29,7 @@ const SubGoalRow = ({ id, isReadOnly, onAllDone }) => {
       canDelete: true,
       thunkOf: (typed) => renameSubGoal({ id, title: typed }),
     });
-    if (answer === "delete") dispatch(deleteSubGoal({ id }));
+    if (answer === "delete") run(deleteSubGoal({ id }));
   };
 
   return (
@@ -43,13 +42,14 @@ const SubGoalRow = ({ id, isReadOnly, onAllDone }) => {
       leading={
         <Icon
           name={done ? "checkbox" : "square-outline"}
-          tone={done && !isReadOnly ? "primary" : "muted"}
+          tone="muted"
+          color={done ? color : undefined}
         />
       }
       title={title}
       titleKind="body"
       titleLines={0}
-      onPress={() => dispatch(toggleSubGoal({ id }, onAllDone))}
+      onPress={() => run(toggleSubGoal({ id }))}
       controls={
         !isReadOnly && (
           <>
@@ -68,4 +68,4 @@ const SubGoalRow = ({ id, isReadOnly, onAllDone }) => {
   );
 };
 
-export default memo(SubGoalRow);
+export default SubGoalRow;

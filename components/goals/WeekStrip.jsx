@@ -6,17 +6,12 @@ import { windowDays } from "../../rules/checkIns";
 import StripDay from "./StripDay";
 
 /** Today and the seven days before, each one tap from checked. */
-const WeekStrip = ({ goalId }) => {
+const WeekStrip = ({ goal }) => {
   const today = useSelector(selectToday);
   return (
     <View style={styles.strip}>
       {windowDays(today).map((date) => (
-        <StripDay
-          key={date}
-          goalId={goalId}
-          date={date}
-          isToday={date === today}
-        />
+        <StripDay key={date} goal={goal} date={date} isToday={date === today} />
       ))}
     </View>
   );

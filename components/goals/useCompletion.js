@@ -1,51 +1,65 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
-import { useDispatch } from "react-redux";
+import { useEffect, useRef, useState } from "react";
+import { AccessibilityInfo, Platform } from "react-native";
 import { completeGoal } from "../../redux/thunks/achievements";
 import { isCompleted } from "../../rules/progress";
 import ConfirmDialog from "../dialogs/ConfirmDialog";
-import { useStableCallback } from "../hooks/useStableCallback";
+import { useAction } from "../hooks/useAction";
 import { useDialog, useLocale } from "../providers/contexts";
+import { isEcho } from "../ui/taps";
 
-/** Time to see the ring fill and the confetti rise. */
-const RETURN_DELAY_MS = 1000;
+export const CELEBRATION_MS = 2800;
 
-/** The one path to completion: `complete` at once, or `offer` it after the last tick. */
+// A browser cannot tell, and react-native-web always answers yes.
+const isScreenReaderOn = () =>
+  Platform.OS !== "web" && AccessibilityInfo.isScreenReaderEnabled();
+
+/**
+ * The one path to completion: `complete` at once, or `offer` it after the last tick. The
+ * app returns when the celebration ends, unless the page has heard a touch (`stay`).
+ */
 export const useCompletion = (goal, scroller) => {
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const ask = useDialog();
   const { t } = useLocale();
-  const timer = useRef(null);
+  const [isCelebrating, setIsCelebrating] = useState(false);
+  const isStaying = useRef(false);
+  // Undo and Reopen end it at once.
+  if (isCelebrating && !isCompleted(goal)) setIsCelebrating(false);
 
-  useEffect(() => () => clearTimeout(timer.current), []);
+  useEffect(() => {
+    if (!isCelebrating) return undefined;
+    const timer = setTimeout(async () => {
+      const stays = isStaying.current || (await isScreenReaderOn());
+      setIsCelebrating(false);
+      if (!stays && navigation.isFocused()) navigation.goBack();
+    }, CELEBRATION_MS);
+    return () => clearTimeout(timer);
+  }, [isCelebrating, navigation]);
 
-  const goBack = useStableCallback(
-    () =>
-      goal &&
-      isCompleted(goal) &&
-      navigation.isFocused() &&
-      navigation.goBack(),
-  );
-  const showThenReturn = () => {
-    scroller.current?.scrollToOffset({ offset: 0, animated: false });
-    clearTimeout(timer.current);
-    timer.current = setTimeout(goBack, RETURN_DELAY_MS);
-  };
-  const complete = () =>
-    dispatch(completeGoal({ id: goal.id }, showThenReturn));
+  const complete = useAction(() => completeGoal(goal), {
+    about: goal.title,
+    onDone: (outcome) => {
+      if (!outcome) return;
+      scroller.current?.scrollToOffset({ offset: 0, animated: false });
+      isStaying.current = false;
+      setIsCelebrating(true);
+    },
+  });
 
-  const offer = useStableCallback(async () => {
+  const offer = async () => {
     const question = {
       title: t("completion.offerTitle"),
       body: t("completion.offerBody"),
       cancel: t("completion.notYet"),
+      confirm: t("completion.mark"),
     };
-    if (
-      await ask(ConfirmDialog, { ...question, confirm: t("completion.mark") })
-    )
-      complete();
-  });
+    if (await ask(ConfirmDialog, question)) complete();
+  };
 
-  return { complete, offer };
+  const stay = () => {
+    if (!isEcho()) isStaying.current = true;
+  };
+
+  return { complete, offer, stay, isCelebrating };
 };

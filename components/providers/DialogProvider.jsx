@@ -1,32 +1,37 @@
-import { useCallback, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { useState } from "react";
+import { View } from "react-native";
+import { layout } from "../ui/layout";
 import { DialogContext } from "./contexts";
+
+const dialogsOn = (show) => {
+  let open = null;
+  let count = 0;
+  return {
+    ask: (owner, Dialog, props) =>
+      new Promise((resolve) => {
+        open?.close();
+        const close = (answer) => {
+          if (open?.close !== close) return;
+          open = null;
+          show(null);
+          resolve(answer);
+        };
+        open = { owner, close };
+        show(<Dialog key={(count += 1)} {...props} onClose={close} />);
+      }),
+    withdraw: (owner) => void (open?.owner === owner && open.close()),
+  };
+};
 
 /** Shows one dialog at a time over the whole app. `Alert` does nothing in a browser. */
 const DialogProvider = ({ children }) => {
   const [dialog, setDialog] = useState(null);
-  const open = useRef({ count: 0, close: null });
-
-  const ask = useCallback(
-    (Dialog, props) =>
-      new Promise((resolve) => {
-        open.current.close?.();
-        const key = (open.current.count += 1);
-        const onClose = (answer) => {
-          if (open.current.count === key) setDialog(null);
-          resolve(answer);
-        };
-        open.current.close = onClose;
-        setDialog(<Dialog key={key} {...props} onClose={onClose} />);
-      }),
-    [],
-  );
-
+  const [dialogs] = useState(() => dialogsOn(setDialog));
   const isCovered = dialog !== null;
   return (
-    <DialogContext value={ask}>
+    <DialogContext value={dialogs}>
       <View
-        style={styles.app}
+        style={layout.fill}
         collapsable={false}
         aria-hidden={isCovered}
         inert={isCovered}
@@ -39,5 +44,3 @@ const DialogProvider = ({ children }) => {
 };
 
 export default DialogProvider;
-
-const styles = StyleSheet.create({ app: { flex: 1 } });

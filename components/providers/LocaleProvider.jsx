@@ -5,9 +5,10 @@ import { i18n, loadLocale } from "../../locales";
 import { chooseLanguage } from "../../locales/languages";
 import { translators } from "../../locales/translators";
 import { selectSettings } from "../../redux/selectors/basics";
-import { toastShown } from "../../redux/slices/feedback";
+
 import { adoptDirection } from "../../redux/thunks/lifecycle";
 import { useDeviceLanguages } from "../../services/deviceLocale";
+import { logFault } from "../../services/log";
 import { LocaleContext } from "./contexts";
 
 const LocaleProvider = ({ children }) => {
@@ -20,11 +21,9 @@ const LocaleProvider = ({ children }) => {
   useEffect(() => {
     let isWanted = true;
     loadLocale(code, region)
-      .catch(() => {
-        dispatch(
-          toastShown({ message: "errors.languageFailed", isError: true }),
-        );
-        return loadLocale("en");
+      .catch(async (error) => {
+        logFault(error);
+        return { ...(await loadLocale("en")), isStandIn: true };
       })
       .then((loaded) => {
         if (!isWanted) return;

@@ -1,8 +1,9 @@
-import { createContext, use } from "react";
+import { createContext, use, useEffect, useId } from "react";
 
 export const ThemeContext = createContext(null);
 export const LocaleContext = createContext(null);
 export const DialogContext = createContext(null);
+export const ToastContext = createContext(null);
 
 /** The palette in force. */
 export const useTheme = () => use(ThemeContext);
@@ -10,5 +11,16 @@ export const useTheme = () => use(ThemeContext);
 /** { t, say, explain, listOf, format, tag, code, rtl } */
 export const useLocale = () => use(LocaleContext);
 
-/** `ask(Dialog, props)` shows a dialog and resolves with what it passes to `onClose`. */
-export const useDialog = () => use(DialogContext);
+/** { show, fail, settle, withdraw }: see ToastProvider. */
+export const useToasts = () => use(ToastContext);
+
+/**
+ * `ask(Dialog, props)` shows a dialog and resolves with what it passes to `onClose`.
+ * The dialog closes, unanswered, if the component that asked goes away.
+ */
+export const useDialog = () => {
+  const dialogs = use(DialogContext);
+  const owner = useId();
+  useEffect(() => () => dialogs.withdraw(owner), [dialogs, owner]);
+  return (Dialog, props) => dialogs.ask(owner, Dialog, props);
+};

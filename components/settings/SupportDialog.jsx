@@ -1,24 +1,18 @@
 import { setStringAsync } from "expo-clipboard";
-import { useDispatch } from "react-redux";
-import { toastShown } from "../../redux/slices/feedback";
+
 import Dialog from "../dialogs/Dialog";
-import { useLocale } from "../providers/contexts";
+import { useLocale, useToasts } from "../providers/contexts";
 import Label from "../ui/Label";
 import PillButton from "../ui/PillButton";
 
 const SupportDialog = ({ address, link, onClose }) => {
-  const dispatch = useDispatch();
+  const toasts = useToasts();
   const { t } = useLocale();
 
   const copy = async () => {
     const isCopied = await setStringAsync(address).catch(() => false);
-    dispatch(
-      toastShown(
-        isCopied
-          ? { message: "support.copied" }
-          : { message: "errors.copyFailed", isError: true },
-      ),
-    );
+    if (isCopied) toasts.show({ message: "support.copied" });
+    else toasts.fail({ reason: "copyFailed" });
   };
 
   return (

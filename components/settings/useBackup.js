@@ -1,11 +1,10 @@
-import { useDispatch } from "react-redux";
 import { backUp } from "../../redux/thunks/backup";
 import ConfirmDialog from "../dialogs/ConfirmDialog";
+import { useAction } from "../hooks/useAction";
 import { useWeekStart } from "../hooks/useWeekStart";
 import { useDialog, useLocale } from "../providers/contexts";
 
 export const useBackup = () => {
-  const dispatch = useDispatch();
   const ask = useDialog();
   const { t, say } = useLocale();
   const weekStart = useWeekStart();
@@ -15,12 +14,11 @@ export const useBackup = () => {
       body: say("backup.partialBody", { parts }),
       confirm: t("backup.partialConfirm"),
     });
-  return () =>
-    dispatch(
-      backUp({
-        confirmPartial,
-        weekStart,
-        recoveredTitle: t("backup.recoveredGoal"),
-      }),
-    );
+  return useAction(() =>
+    backUp({
+      confirmPartial,
+      weekStart,
+      recoveredTitle: t("backup.recoveredGoal"),
+    }),
+  );
 };

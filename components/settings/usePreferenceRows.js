@@ -1,15 +1,16 @@
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { THEMES } from "../../constants/choices";
 import { languageOf, LANGUAGES } from "../../locales/languages";
 import { selectSettings } from "../../redux/selectors/basics";
 import { changeSettings } from "../../redux/thunks/settings";
 import { sampleWeek } from "../../rules/days";
 import ChoiceDialog from "../dialogs/ChoiceDialog";
+import { useAction } from "../hooks/useAction";
 import { useDialog, useLocale } from "../providers/contexts";
 
 /** The Settings rows that each choose one value. */
 export const usePreferenceRows = () => {
-  const dispatch = useDispatch();
+  const change = useAction(changeSettings);
   const ask = useDialog();
   const { t, format } = useLocale();
   const settings = useSelector(selectSettings);
@@ -49,7 +50,7 @@ export const usePreferenceRows = () => {
     const title = t(`settings.${name}`);
     const onPress = async () => {
       const chosen = await ask(ChoiceDialog, { title, options, value });
-      if (chosen) dispatch(changeSettings({ [name]: chosen.value }));
+      if (chosen) change({ [name]: chosen.value });
     };
     return {
       testID: `setting-${name}`,

@@ -1,23 +1,20 @@
-import { useState } from "react";
 import { useDispatch } from "react-redux";
 import { pickBackup, replaceAllData } from "../../redux/thunks/backup";
 import ConfirmDialog from "../dialogs/ConfirmDialog";
+import { useAction } from "../hooks/useAction";
 import { useDialog, useLocale } from "../providers/contexts";
 
 const COUNTED = ["goals", "diary", "subGoals", "checkIns", "achievements"];
 
-/** `refusal` says why the last picked file was not restored. */
 export const useRestore = () => {
   const dispatch = useDispatch();
   const ask = useDialog();
-  const { t, explain, listOf } = useLocale();
-  const [problem, setProblem] = useState(null);
+  const { t, listOf } = useLocale();
+  const replace = useAction(replaceAllData);
 
-  const restore = async () => {
-    setProblem(null);
+  return async () => {
     const picked = await dispatch(pickBackup());
-    setProblem(picked.problem);
-    if (!picked.records) return;
+    if (!picked.records) return picked.problem;
     const counts = listOf(
       COUNTED.map((list) =>
         t(`counts.${list}`, { count: picked.records[list].length }),
@@ -30,11 +27,6 @@ export const useRestore = () => {
       confirm: t("restore.replace"),
       isDestructive: true,
     });
-    if (isConfirmed) dispatch(replaceAllData(picked.records));
-  };
-
-  return {
-    restore,
-    refusal: problem && `${t("restore.invalid")}\n${explain(problem)}`,
+    if (isConfirmed) replace(picked.records);
   };
 };

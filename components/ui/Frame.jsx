@@ -1,12 +1,18 @@
 import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
 import { useLocale, useTheme } from "../providers/contexts";
+import { layout } from "./layout";
+import Loading from "./Loading";
+import { noteTouch } from "./taps";
 
 /** The app's ground. It shrinks above the keyboard, so pinned buttons, dialogs and toasts stay in view. */
 const Frame = ({ children }) => {
   const colors = useTheme();
-  const { rtl } = useLocale();
+  const direction = useLocale().rtl ? "rtl" : "ltr";
+  const isBusy = useSelector((state) => state.view.isBusy);
+  const ground = { backgroundColor: colors.ground };
   useEffect(() => {
     hideSplash();
   }, []);
@@ -15,15 +21,28 @@ const Frame = ({ children }) => {
     <KeyboardAvoidingView
       testID="frame"
       behavior="padding"
-      style={[styles.fill, { backgroundColor: colors.ground }]}
+      onStartShouldSetResponderCapture={noteTouch}
+      style={[layout.fill, ground]}
     >
-      <View dir={rtl ? "rtl" : "ltr"} style={styles.fill}>
+      <View
+        testID="direction"
+        dir={direction}
+        style={[layout.fill, Platform.select({ native: { direction } })]}
+      >
         {children}
       </View>
+      {isBusy && (
+        <View
+          testID="busy"
+          style={[StyleSheet.absoluteFill, styles.veil, ground]}
+        >
+          <Loading />
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 };
 
 export default Frame;
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ veil: { opacity: 0.8 } });

@@ -21,7 +21,11 @@ export default Label;
 
 const styles = StyleSheet.create({
   // A phone swaps left and right in a mirrored layout by itself.
-  start: { textAlign: Platform.OS === "web" ? "start" : "left" },
+  // It also gives each paragraph its own direction, which a browser must be told to.
+  start: Platform.select({
+    web: { textAlign: "start", unicodeBidi: "plaintext" },
+    default: { textAlign: "left" },
+  }),
   centered: { textAlign: "center" },
   figure: { fontSize: 28, fontWeight: "700" },
   screen: { fontSize: 22, fontWeight: "700" },

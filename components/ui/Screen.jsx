@@ -9,8 +9,8 @@ import IconButton from "./IconButton";
 import Label from "./Label";
 import Notice from "./Notice";
 
-/** A header, a body and pinned buttons. A tab has a large title, and any other screen a way back. */
-const Screen = ({ title, isTab, actions, footer, children }) => {
+/** A header, a body and pinned buttons. A tab has a large title, and any other screen a way back. An `overlay` lies over them all. */
+const Screen = ({ title, isTab, actions, overlay, footer, children }) => {
   const navigation = useNavigation();
   const { t, explain } = useLocale();
   const insets = useSafeAreaInsets();
@@ -20,16 +20,17 @@ const Screen = ({ title, isTab, actions, footer, children }) => {
     <View
       style={[
         styles.screen,
-        { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom },
+        { marginTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom },
       ]}
     >
+      {overlay}
       <View style={[styles.header, isTab && styles.tabHeader]}>
         {!isTab && (
           <IconButton
             testID="back"
             icon="chevron-back"
             label={t("common.back")}
-            onPress={() => navigation.goBack()}
+            onPress={() => navigation.isFocused() && navigation.goBack()}
           />
         )}
         <Label
@@ -63,7 +64,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
     flexDirection: "row",
     alignItems: "center",
-    zIndex: 1,
   },
   tabHeader: { paddingHorizontal: GUTTER },
   title: { flex: 1 },

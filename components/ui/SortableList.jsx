@@ -1,44 +1,151 @@
-import { useState } from "react";
-import { FlatList } from "react-native";
+import { useFocusEffect } from "@react-navigation/native";
+import {
+  createContext,
+  use,
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { GUTTER } from "../../constants/theme";
 import { moved } from "../../rules/lists";
-import { useStableCallback } from "../hooks/useStableCallback";
-import SortableRow from "./SortableRow";
+import { useLocale, useTheme } from "../providers/contexts";
+import IconButton from "./IconButton";
+import { layout } from "./layout";
+import { useGestures } from "./useGestures";
 
-const keyOf = (item) => item.id ?? item;
+const STEPS = { up: -1, down: 1, ArrowUp: -1, ArrowDown: 1 };
 
-/**
- * A list of records or ids that can be moved: `onMove(item, target)` saves the move. It is a plain
- * list until it is given `DragList`, so it can show before that library has loaded.
- */
-const SortableList = ({ data, renderRow, onMove, DragList, ...rest }) => {
+const LAYOUT_MS = 80;
+
+/** Inside a row: `drag()` lifts it, and `step(by)` moves it. */
+export const SortContext = createContext(null);
+
+/** Moves its row by dragging, by a screen reader's actions or by the arrow keys. */
+export const DragHandle = ({ title }) => {
+  const { t } = useLocale();
+  const { drag, step } = use(SortContext);
+  const input =
+    Platform.OS === "web"
+      ? {
+          onPointerDown: drag,
+          "aria-keyshortcuts": "ArrowUp ArrowDown",
+          onKeyDown: (event) => {
+            if (!STEPS[event.key]) return;
+            event.preventDefault();
+            step(STEPS[event.key]);
+          },
+        }
+      : {
+          // A short hold, so that a thumb scrolling along the edge moves nothing.
+          delayLongPress: 120,
+          onLongPress: drag,
+          accessibilityActions: ["up", "down"].map((name) => ({
+            name,
+            label: t(`reorder.${name}`),
+          })),
+          onAccessibilityAction: ({ nativeEvent }) =>
+            step(STEPS[nativeEvent.actionName]),
+        };
+  return (
+    <IconButton
+      testID="drag-handle"
+      icon="reorder-two-outline"
+      size={20}
+      tone="muted"
+      label={t("reorder.handle", { title })}
+      style={styles.handle}
+      {...input}
+    />
+  );
+};
+
+const Cell = ({ useDrag, index, move, children }) => {
+  const colors = useTheme();
+  const controls = {
+    drag: useDrag(),
+    step: (by) => move({ from: index, to: index + by }),
+  };
+  return (
+    <SortContext value={controls}>
+      <View style={{ backgroundColor: colors.ground }}>{children}</View>
+    </SortContext>
+  );
+};
+
+/** A list of ids that can be moved: `onMove(id, targetId)` saves the move. It scrolls to each new `revealed` ({ id }). */
+const SortableList = ({ ref, ids, revealed, renderRow, onMove, ...rest }) => {
+  const { Root, List, useDrag, noteTouch } = useGestures();
+  const list = useRef(null);
+  useImperativeHandle(ref, () => list.current);
   // A dropped row waits in its new place while the move is saved.
   const [dropped, setDropped] = useState(null);
-  const rows = dropped ?? data;
+  const rows = dropped ?? ids;
 
-  const move = useStableCallback(async ({ from, to }) => {
+  const move = async ({ from, to }) => {
     if (!rows[to]) return;
     const order = moved(rows, from, to);
     setDropped(order);
     await onMove(rows[from], rows[to]);
     setDropped((current) => (current === order ? null : current));
-  });
+  };
 
-  const List = DragList ?? FlatList;
-  const Cell = DragList?.Row ?? SortableRow;
+  // A row has no place until it is laid out, so the list moves towards it and tries again.
+  const reached = useRef(revealed);
+  const [tries, setTries] = useState(0);
+  const index = revealed ? rows.indexOf(revealed.id) : -1;
+  useFocusEffect(
+    useCallback(() => {
+      if (index < 0 || reached.current === revealed) return undefined;
+      const timer = setTimeout(() => {
+        reached.current = revealed;
+        list.current.scrollToIndex({
+          index,
+          viewPosition: 0.5,
+          animated: !tries,
+        });
+      }, LAYOUT_MS);
+      return () => clearTimeout(timer);
+    }, [index, revealed, tries]),
+  );
+  const approach = ({ averageItemLength }) => {
+    const offset = averageItemLength * index;
+    list.current.scrollToOffset({ offset, animated: false });
+    reached.current = null;
+    setTries(tries + 1);
+  };
+
+  const takeOver = () => {
+    reached.current = revealed;
+    noteTouch();
+  };
+
   return (
-    <List
-      data={rows}
-      keyExtractor={keyOf}
-      onReorder={move}
-      windowSize={5}
-      renderItem={({ item, index }) => (
-        <Cell index={index} move={move}>
-          {renderRow(item, rows[index - 1])}
-        </Cell>
-      )}
-      {...rest}
-    />
+    <Root style={layout.fill} onStartShouldSetResponderCapture={takeOver}>
+      <List
+        ref={list}
+        data={rows}
+        keyExtractor={String}
+        onReorder={move}
+        onScrollToIndexFailed={approach}
+        windowSize={5}
+        renderItem={({ item, index: place }) => (
+          <Cell useDrag={useDrag} index={place} move={move}>
+            {renderRow(item, rows[place - 1])}
+          </Cell>
+        )}
+        {...rest}
+      />
+    </Root>
   );
 };
 
 export default SortableList;
+
+const styles = StyleSheet.create({
+  handle: {
+    marginEnd: 2 - GUTTER,
+    ...Platform.select({ web: { touchAction: "none", cursor: "grab" } }),
+  },
+});

@@ -1,7 +1,13 @@
+import { useId } from "react";
 import { Pressable, StyleSheet } from "react-native";
+import { admitsTap } from "./taps";
 
-/** Anything that can be tapped: it has a role, and shows that it is pressed. */
+/**
+ * Anything that can be tapped: it has a role, shows that it is pressed, and ignores the
+ * second half of another control's double tap. One that takes another's place needs its own `key`.
+ */
 const Tap = ({ role = "button", style, disabled, onPress, ...rest }) => {
+  const id = useId();
   // In a browser the space bar works only on buttons.
   const onKeyDown = (event) => {
     if (event.key !== " " || role === "button" || role === "link" || disabled)
@@ -13,7 +19,7 @@ const Tap = ({ role = "button", style, disabled, onPress, ...rest }) => {
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={onPress}
+      onPress={(event) => admitsTap(id, event) && onPress?.()}
       onKeyDown={onKeyDown}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...rest}

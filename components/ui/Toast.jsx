@@ -1,76 +1,63 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useDispatch, useSelector } from "react-redux";
-import {
-  ADD_BUTTON_ROOM,
-  GUTTER,
-  TAB_BAR_HEIGHT,
-  TARGET,
-} from "../../constants/theme";
-import { toastDismissed } from "../../redux/slices/feedback";
+import { TARGET } from "../../constants/theme";
 import { useLocale, useTheme } from "../providers/contexts";
 import Icon from "./Icon";
 import Label from "./Label";
+import { layout } from "./layout";
 import Tap from "./Tap";
 
 const BRIEF_MS = 4000;
 const LONG_MS = 9000;
 
-/** Floats clear of the add button and pinned buttons. Taps pass through all but its own button. */
-const Toast = () => {
-  const dispatch = useDispatch();
+/** It takes every tap that lands on it: its button acts, and the rest dismisses it. */
+const Toast = ({ toast, onAct, onEnd }) => {
   const colors = useTheme();
-  const { t, say } = useLocale();
-  const { bottom } = useSafeAreaInsets();
-  const toast = useSelector((state) => state.feedback.toast);
-  const text = toast && say(toast.message, toast.values);
-  const action = toast?.undo ?? toast?.retry;
+  const { t, say, listOf } = useLocale();
+  const { about, isError, undo, offer, retry } = toast;
+  const text = say(toast.message, toast.values);
+  const spoken = listOf(about ? [about, text] : [text]);
+  const action =
+    offer?.label ?? (undo && "common.undo") ?? (retry && "common.retry");
+  const duration = action || isError ? LONG_MS : BRIEF_MS;
 
   useEffect(() => {
-    if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(text);
-    const timer = setTimeout(
-      () => dispatch(toastDismissed()),
-      action || toast.isError ? LONG_MS : BRIEF_MS,
-    );
+    AccessibilityInfo.announceForAccessibility(spoken);
+    const timer = setTimeout(onEnd, duration);
     return () => clearTimeout(timer);
-  }, [toast, text, action, dispatch]);
-
-  const act = () => {
-    dispatch(toastDismissed());
-    dispatch(action);
-  };
+  }, [spoken, duration, onEnd]);
 
   return (
     <View
-      role="status"
-      style={[
-        styles.place,
-        { bottom: bottom + TAB_BAR_HEIGHT + ADD_BUTTON_ROOM - 8 },
-      ]}
+      testID="toast"
+      style={[styles.toast, { backgroundColor: colors.text }]}
     >
-      {toast && (
-        <View
-          testID="toast"
-          style={[styles.toast, { backgroundColor: colors.text }]}
-        >
-          <View style={styles.message}>
-            {toast.isError && (
-              <Icon name="alert-circle" size={20} tone="ground" />
-            )}
-            <Label tone="ground" style={styles.text}>
-              {text}
+      <Tap
+        accessibilityHint={t("common.close")}
+        onPress={onEnd}
+        style={styles.message}
+      >
+        {isError && <Icon name="alert-circle" size={20} tone="ground" />}
+        <View style={layout.fill}>
+          {about && (
+            <Label kind="strong" tone="ground" numberOfLines={1}>
+              {about}
             </Label>
-          </View>
-          {action && (
-            <Tap onPress={act} style={styles.action}>
-              <Label kind="strong" tone="banner">
-                {t(toast.undo ? "common.undo" : "common.retry")}
-              </Label>
-            </Tap>
           )}
+          <Label tone="ground" style={styles.text}>
+            {text}
+          </Label>
         </View>
+      </Tap>
+      {action && (
+        <Tap
+          onPress={() => onAct(offer?.thunkOf(text) ?? undo)}
+          style={styles.action}
+        >
+          <Label kind="strong" tone="banner">
+            {t(action)}
+          </Label>
+        </Tap>
       )}
     </View>
   );
@@ -79,33 +66,25 @@ const Toast = () => {
 export default Toast;
 
 const styles = StyleSheet.create({
-  place: {
-    position: "absolute",
-    start: GUTTER,
-    end: GUTTER,
-    alignItems: "center",
-    pointerEvents: "box-none",
-  },
   toast: {
     width: "100%",
     maxWidth: 480,
     borderRadius: 12,
     flexDirection: "row",
-    alignItems: "center",
-    pointerEvents: "box-none",
   },
   message: {
     flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: 8,
-    padding: 14,
-    pointerEvents: "none",
+    paddingHorizontal: 14,
+    paddingVertical: 12,
   },
-  text: { flex: 1, fontSize: 15 },
+  text: { fontSize: 15 },
   action: {
     minHeight: TARGET,
     minWidth: TARGET,
+    maxWidth: "45%",
     paddingHorizontal: 14,
     justifyContent: "center",
   },

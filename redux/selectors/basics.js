@@ -2,9 +2,18 @@ import { createSelector } from "@reduxjs/toolkit";
 
 export const selectToday = (state) => state.today;
 export const selectGoals = (state) => state.records.goals;
+export const selectAllSubGoals = (state) => state.records.subGoals;
 export const selectCheckIns = (state) => state.records.checkIns;
 export const selectAchievements = (state) => state.records.achievements;
 export const selectSettings = (state) => state.records.settings;
+
+export const selectHeld = (state) => state.view.held;
+
+/** What decides which goals a list has. It keeps its identity while only the diary or a setting changes. */
+export const selectGoalRecords = createSelector(
+  [selectGoals, selectAllSubGoals, selectCheckIns],
+  (goals, subGoals, checkIns) => ({ goals, subGoals, checkIns }),
+);
 
 /** For selectors that take a second argument. */
 export const selectArgument = (_state, argument) => argument;

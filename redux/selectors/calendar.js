@@ -17,9 +17,10 @@ export const selectMonthMarkers = createSelector(
     selectAchievements,
     (state) => state.records.diary,
     selectArgument,
+    (state) => state.today,
   ],
-  (goals, checkIns, achievements, diary, month) =>
-    monthMarkers({ goals, checkIns, achievements, diary }, month),
+  (goals, checkIns, achievements, diary, month, today) =>
+    monthMarkers({ goals, checkIns, achievements, diary }, month, today),
 );
 
 /** Takes a month or a day. */

@@ -13,12 +13,18 @@ import {
 } from "../../rules/streaks";
 import {
   selectArgument,
-  selectCheckIns,
-  selectGoals,
+  selectGoalRecords,
+  selectHeld,
   selectToday,
 } from "./basics";
 import { selectActiveGoals } from "./goals";
 
+// One that a wrong clock has put in the future counts for nothing until its day.
+const pastOf = weakMapMemoize((checkIns, today) =>
+  checkIns.filter(({ date }) => date <= today),
+);
+const selectPast = (state, goalId) =>
+  pastOf(checkInsOf(state.records, goalId), state.today);
 const daysOf = weakMapMemoize(checkedDays);
 const latestOf = weakMapMemoize(latestDays);
 const current = weakMapMemoize(currentStreak);
@@ -29,13 +35,13 @@ const sorted = weakMapMemoize(newestFirst);
 const isWhole = (state) => !state.records.damaged.includes("checkIns");
 
 export const selectCheckedDays = (state, goalId) =>
-  daysOf(checkInsOf(state.records, goalId));
+  daysOf(selectPast(state, goalId));
 
 const selectLatestDays = (state, goalId) =>
   latestOf(checkInsOf(state.records, goalId), state.today);
 
 export const selectHistory = (state, goalId) =>
-  sorted(checkInsOf(state.records, goalId));
+  sorted(selectPast(state, goalId));
 
 export const selectCurrentStreak = (state, goalId) =>
   isWhole(state) ? current(selectLatestDays(state, goalId), state.today) : null;
@@ -52,7 +58,6 @@ export const selectCheckedTodayCount = (state) =>
     .length;
 
 export const selectCheckInRows = createSelector(
-  [selectGoals, selectCheckIns, selectArgument, selectToday],
-  (goals, checkIns, date, today) =>
-    checkInRows({ goals, checkIns }, date, today),
+  [selectGoalRecords, selectArgument, selectToday, selectHeld],
+  checkInRows,
 );

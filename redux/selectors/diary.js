@@ -1,45 +1,32 @@
-import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
-import { linkableGoals, searchForm } from "../../rules/diary";
+import { createSelector } from "@reduxjs/toolkit";
+import { linkableGoals } from "../../rules/diary";
+import { draftsOf } from "../../rules/drafts";
 import { newestFirst } from "../../rules/lists";
-import {
-  selectArgument,
-  selectCheckIns,
-  selectGoals,
-  selectToday,
-} from "./basics";
+import { selectArgument, selectGoalRecords, selectToday } from "./basics";
 
-const sorted = weakMapMemoize(newestFirst);
-const searchTextOf = weakMapMemoize((entry) => searchForm(entry.text));
-
-/** Null until the diary has been read. */
+/** Null until the diary has been read, and so are the two lists below. */
 export const selectDiary = (state) => state.records.diary;
 
-export const selectMatchingEntries = createSelector(
-  [selectDiary, selectArgument],
-  (diary, query) => {
-    const wanted = searchForm(query.trim());
-    if (!diary) return null;
-    return wanted
-      ? sorted(diary).filter((entry) => searchTextOf(entry).includes(wanted))
-      : sorted(diary);
-  },
+export const selectEntries = createSelector(
+  [selectDiary],
+  (diary) => diary && newestFirst(diary),
+);
+
+export const selectDrafts = createSelector(
+  [(state) => state.records.local, selectDiary, selectToday],
+  (local, diary, today) =>
+    diary && newestFirst(draftsOf({ local, diary }, today)),
 );
 
 /** Takes a day, then the ids linked when the editor opened and those linked now. */
 export const selectLinkableGoals = createSelector(
   [
-    selectGoals,
-    selectCheckIns,
+    selectGoalRecords,
     selectToday,
     selectArgument,
-    (_state, _date, storedIds) => storedIds,
-    (_state, _date, _storedIds, chosenIds) => chosenIds,
+    (_state, _date, openedIds) => openedIds,
+    (_state, _date, _openedIds, chosenIds) => chosenIds,
   ],
-  (goals, checkIns, today, date, storedIds = [], chosenIds) =>
-    linkableGoals(
-      { goals, checkIns },
-      date,
-      [...storedIds, ...chosenIds],
-      today,
-    ),
+  (records, today, date, openedIds, chosenIds) =>
+    linkableGoals(records, date, [...openedIds, ...chosenIds], today),
 );

@@ -1,14 +1,16 @@
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import { completedGoals, completionDays } from "../../rules/achievements";
 import { yearOf } from "../../rules/days";
-import { activeGoals, filterYears } from "../../rules/goals";
+
 import { groupBy, indexById, inOrder } from "../../rules/lists";
 import { progressPercent } from "../../rules/progress";
+import { activeGoals, filterYears } from "../../rules/years";
 import {
   selectAchievements,
   selectArgument,
-  selectCheckIns,
+  selectGoalRecords,
   selectGoals,
+  selectHeld,
   selectToday,
 } from "./basics";
 
@@ -35,7 +37,7 @@ export const selectPercent = (state, goal) =>
 export const selectCompletionDay = (state, goalId) =>
   daysByGoal(selectAchievements(state)).get(goalId);
 
-export const selectYear = (state) => state.filter.year ?? yearOf(state.today);
+export const selectYear = (state) => state.view.year ?? yearOf(state.today);
 
 export const selectYears = createSelector(
   [selectGoals, selectToday, selectYear],
@@ -43,9 +45,8 @@ export const selectYears = createSelector(
 );
 
 export const selectActiveGoals = createSelector(
-  [selectGoals, selectCheckIns, selectYear, selectToday],
-  (goals, checkIns, year, today) =>
-    activeGoals({ goals, checkIns }, year, today),
+  [selectGoalRecords, selectYear, selectToday, selectHeld],
+  activeGoals,
 );
 
 /** Takes a year, or nothing for all years. */
@@ -59,6 +60,6 @@ export const selectCompletedGoals = createSelector(
 );
 
 export const selectListedGoalIds = (state) =>
-  state.filter.status === "active"
+  state.view.status === "active"
     ? selectActiveGoals(state).map(({ id }) => id)
     : selectCompletedGoals(state, selectYear(state)).map(({ goal }) => goal.id);

@@ -16,12 +16,14 @@ test("saving the draft derives neither the day's rows nor the linkable goals aga
   const chosen = ["linked"];
   const derive = () => [
     selectCheckInRows(app.getState(), TODAY),
-    selectLinkableGoals(app.getState(), TODAY, undefined, chosen),
+    selectLinkableGoals(app.getState(), TODAY, chosen, chosen),
   ];
 
   const [rows, linkable] = derive();
   expect(linkable.map(({ id }) => id)).toEqual(["linked", "own"]);
-  await app.run(keepDraft({ fields: { text: "a" } }));
+  await app.run(
+    keepDraft({ dates: [], editor: { opened: {}, fields: { text: "a" } } }),
+  );
   expect(derive()[0]).toBe(rows);
   expect(derive()[1]).toBe(linkable);
 });

@@ -1,61 +1,56 @@
 import * as rules from "../../rules/achievements";
 import { yearOf } from "../../rules/days";
 import { requireGoal } from "../../rules/goals";
-import { celebrated, toastShown } from "../slices/feedback";
 import { perform } from "./perform";
 
-const reopen = ({ id }, offersUndo) => {
-  let completedAt;
-  const rule = (records, input, moment) => {
-    ({ completedAt } = requireGoal(records, id));
-    return rules.reopenGoal(records, input, moment);
-  };
-  const after = ({ put, remove }, { dispatch, getState }) => {
-    const { year } = put.goals[0];
-    const earlier = { completedAt, star: remove.achievements[0] };
-    dispatch(
-      toastShown({
-        message:
-          year === yearOf(getState().today)
-            ? "completion.reopened"
-            : "completion.reopenedIn",
-        values: { year },
-        undo: offersUndo
-          ? perform(rules.completeGoal, { id, earlier })
-          : undefined,
-      }),
-    );
-  };
-  return perform(rule, { id }, { after });
-};
-
-export const reopenGoal = (input) => reopen(input, true);
-
-export const completeGoal = ({ id }, onCompleted) =>
+export const completeGoal = ({ id }) =>
   perform(
     rules.completeGoal,
     { id },
     {
-      after: (_, { dispatch, haptics }) => {
+      after: (_, { haptics, titleOf }) => {
         haptics.success();
-        dispatch(celebrated());
-        // The toast after this Undo has none of its own, or a double tap would cancel itself out.
-        dispatch(
-          toastShown({
+        const undo = perform(rules.reopenGoal, { id });
+        return {
+          toast: {
             message: "completion.celebration",
-            undo: reopen({ id }, false),
-          }),
-        );
-        onCompleted?.();
+            about: titleOf(id),
+            undo,
+          },
+        };
       },
     },
   );
 
-export const saveMilestone = (input) =>
-  perform(rules.saveMilestone, input, {
-    after: (_, { dispatch, haptics }) => {
+export const reopenGoal = ({ id }) =>
+  perform(
+    rules.reopenGoal,
+    { id },
+    {
+      after: ({ remove }, { before, getState }) => {
+        const { title, year, completedAt } = requireGoal(before, id);
+        const earlier = { completedAt, star: remove.achievements[0] };
+        const isThisYears = year === yearOf(getState().today);
+        return {
+          toast: {
+            message: isThisYears
+              ? "completion.reopened"
+              : "completion.reopenedIn",
+            values: { year },
+            about: title,
+            undo: perform(rules.completeGoal, { id, earlier }),
+          },
+        };
+      },
+    },
+  );
+
+export const saveAchievement = (input) =>
+  perform(rules.saveAchievement, input, {
+    after: ({ put }, { haptics, titleOf }) => {
       haptics.success();
-      dispatch(toastShown({ message: "milestone.saved" }));
+      const about = titleOf(put.achievements[0].goalId);
+      return { toast: { message: "milestone.saved", about } };
     },
   });
 

@@ -2,21 +2,20 @@ import { MAX_BACKUP_BYTES, MAX_BACKUP_MB } from "../../constants/limits";
 import { RECORD_LISTS, restorableRecords } from "../../rules/integrity";
 import { Refusal, refusalOf } from "../../rules/refusal";
 import { backupName, readBackup, writeBackup } from "../../storage/backupFile";
-import { busyChanged, toastShown } from "../slices/feedback";
-import { filterChanged } from "../slices/filter";
-import { failureShown, readToday } from "./perform";
+import { viewChanged, viewReset } from "../slices/view";
+import { readToday } from "./perform";
 import { changeSettings } from "./settings";
 
 /** Long enough for the indicator to be drawn before the work holds the thread. */
 const PAINT_MS = 40;
 
 const whileBusy = async (dispatch, work) => {
-  dispatch(busyChanged(true));
+  dispatch(viewChanged({ isBusy: true }));
   try {
     await new Promise((resolve) => setTimeout(resolve, PAINT_MS));
     return await work();
   } finally {
-    dispatch(busyChanged(false));
+    dispatch(viewChanged({ isBusy: false }));
   }
 };
 
@@ -27,7 +26,7 @@ const whileBusy = async (dispatch, work) => {
 export const backUp =
   (options) =>
   async (dispatch, getState, { repository, files, clock }) => {
-    if (getState().feedback.isBusy) return;
+    if (getState().view.isBusy) return;
     const { confirmPartial, recoveredTitle, weekStart } = options;
     const [today, now] = [dispatch(readToday()), clock.now()];
     try {
@@ -53,14 +52,10 @@ export const backUp =
       if (size > MAX_BACKUP_BYTES)
         throw new Refusal("backupOverLimit", { max: MAX_BACKUP_MB });
       // The file matters more than its date: a store that takes no writes still gets its backup.
-      await dispatch(changeSettings({ lastBackupAt: now }));
-      dispatch(toastShown({ message: "backup.done" }));
+      await dispatch(changeSettings({ lastBackupAt: now })).catch(() => {});
+      return { toast: { message: "backup.done" } };
     } catch (error) {
-      dispatch(
-        failureShown(refusalOf(error, "backupFailed"), {
-          retry: backUp(options),
-        }),
-      );
+      throw refusalOf(error, "backupFailed");
     }
   };
 
@@ -94,11 +89,11 @@ export const replaceAllData =
   async (dispatch, _getState, { repository }) => {
     try {
       await whileBusy(dispatch, () => repository.replaceAll(records));
-      dispatch(filterChanged({ year: null, status: "active" }));
-      dispatch(toastShown({ message: "restore.done" }));
+      dispatch(viewReset());
+      return { toast: { message: "restore.done" } };
     } catch (error) {
-      const cause =
-        error.reason === "storeFull" ? new Refusal("restoreTooLarge") : error;
-      dispatch(failureShown(cause, { retry: replaceAllData(records) }));
+      throw error.reason === "storeFull"
+        ? new Refusal("restoreTooLarge")
+        : error;
     }
   };

@@ -1,30 +1,28 @@
 import * as rules from "../../rules/checkIns";
-import { toastShown } from "../slices/feedback";
+import { rowHeld } from "../slices/view";
 import { perform } from "./perform";
 
-const after = ({ remove }, { dispatch, haptics }) => {
+const after = ({ remove }, { getState, haptics, titleOf }) => {
   haptics.tick();
   const undone = remove?.checkIns[0];
-  if (!undone?.note) return;
-  const undo = perform(rules.addCheckIn, {
-    goalId: undone.goalId,
-    date: undone.date,
-    undone,
-  });
-  dispatch(toastShown({ message: "checkIn.undone", undo }));
+  // Today's check shows its state, and one more tap brings it back.
+  if (!undone || (undone.date === getState().today && !undone.note))
+    return undefined;
+  return {
+    toast: {
+      message: undone.note ? "checkIn.removedWithNote" : "checkIn.removed",
+      values: { day: undone.date },
+      about: titleOf(undone.goalId),
+      undo: perform(rules.restoreCheckIn, undone),
+    },
+  };
 };
 
-/** With no `date`, today's. The first turn settles what the tap meant, and Retry repeats just that. */
-export const toggleCheckIn = ({ goalId, date }) => {
-  let day, rule;
-  const toggle = (records, _input, moment) => {
-    day ??= date ?? moment.today;
-    rule ??= rules.findCheckIn(moment.shown, goalId, day)
-      ? rules.removeCheckIn
-      : rules.addCheckIn;
-    return rule(records, { goalId, date: day }, moment);
-  };
-  return perform(toggle, { goalId }, { after });
+export const toggleCheckIn = (input) => (dispatch, getState) => {
+  const { goalId, date } = input;
+  if (rules.findCheckIn(getState().records, goalId, date))
+    dispatch(rowHeld({ goalId, date }));
+  return dispatch(perform(rules.toggleCheckIn, input, { after }));
 };
 
 export const setCheckInNote = (input) => perform(rules.setCheckInNote, input);

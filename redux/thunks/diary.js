@@ -1,43 +1,50 @@
 import * as rules from "../../rules/diary";
-import { Refusal } from "../../rules/refusal";
-import { failureShown, perform } from "./perform";
+import { replaceDrafts } from "../../rules/drafts";
 
-const DRAFT = "draft";
+import { searchEntries } from "../../rules/search";
+import { viewChanged } from "../slices/view";
+import { perform } from "./perform";
 
-/** The draft goes in the same change as its entry, so a kill cannot leave it behind. */
-const closingDraft = (rule) => (input) =>
-  perform(
-    (records, ...rest) => {
-      const { put, remove } = rule(records, ...rest);
-      return {
-        put,
-        remove: {
-          ...remove,
-          local: records.local.filter(({ id }) => id === DRAFT),
-        },
-      };
-    },
-    input,
-    { needs: ["diary", "local"] },
-  );
+const needs = ["diary"];
 
-export const saveEntry = closingDraft(rules.saveEntry);
+/** A saved entry is never hidden by an old search. */
+const after = ({ put }, { dispatch, getState }) => {
+  if (put && !searchEntries(put.diary, getState().view.query).length)
+    dispatch(viewChanged({ query: "" }));
+};
 
-export const deleteEntry = closingDraft(rules.deleteEntry);
-
-/** Reads the diary, then resolves with the unsaved { entryId, fields }, if any. */
-export const readDraft =
-  () =>
-  async (_dispatch, _getState, { repository }) => {
-    await repository.open(["diary"]);
-    return repository.get("local", DRAFT);
+/** The day's draft goes in the same change as its entry, so a kill cannot leave it behind. */
+const closingDraft = (rule, input, date) => {
+  const both = (records, _input, context) => {
+    const { put, remove } = rule(records, input, context);
+    const drafts = replaceDrafts(records, { dates: [date] }, context);
+    return { put, remove: { ...remove, ...drafts.remove } };
   };
+  return perform(both, input, { needs, after });
+};
 
-/** Keeps the draft, or drops it when given null. */
+export const saveEntry = (editor) =>
+  closingDraft(rules.saveEntry, editor, editor.fields.date);
+
+export const deleteEntry = ({ date }) =>
+  closingDraft(rules.deleteEntry, { date }, date);
+
+/** Moves a saved entry, and saves the editor's changes with it. */
+export const moveEntry = (editor, to) => {
+  const from = editor.fields.date;
+  const saveAndMove = (records, _input, context) => {
+    const [saved] = rules.saveEntry(records, editor, context).put.diary;
+    const diary = [saved, ...records.diary];
+    return rules.moveEntry({ diary }, { from, to }, context);
+  };
+  return closingDraft(saveAndMove, editor, from);
+};
+
+/** Drops the drafts of `dates`, and keeps `editor` as one if it has changes. Resolves with whether it could. */
 export const keepDraft =
-  (draft) =>
-  (dispatch, _getState, { repository }) =>
-    (draft
-      ? repository.put("local", { ...draft, id: DRAFT })
-      : repository.remove("local", DRAFT)
-    ).catch(() => dispatch(failureShown(new Refusal("draftFailed"))));
+  (input) =>
+  (dispatch, _getState, { log }) =>
+    dispatch(perform(replaceDrafts, input, { needs })).then(
+      () => true,
+      (error) => (log(error.cause ?? error), false),
+    );

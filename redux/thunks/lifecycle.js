@@ -1,20 +1,4 @@
-import { Refusal } from "../../rules/refusal";
-import { selectDamage } from "../selectors/basics";
-import { recordsReceived } from "../slices/records";
-import { failureShown, readToday } from "./perform";
-
-/** Keeps Redux equal to the repository, and says so when something turns out unreadable. */
-export const followRecords =
-  () =>
-  (dispatch, getState, { repository }) =>
-    repository.onRecords((records) => {
-      if (records === getState().records) return;
-      const known = selectDamage(getState());
-      dispatch(recordsReceived(records));
-      const damage = selectDamage(getState());
-      if (damage && damage !== known)
-        dispatch(failureShown(new Refusal(damage.reason, damage.values)));
-    });
+import { readToday } from "./perform";
 
 export const openRecords =
   (needs) =>

@@ -1,40 +1,63 @@
+import { localDayOf } from "../../rules/days";
 import * as rules from "../../rules/subGoals";
-import { selectSubGoals } from "../selectors/goals";
-import { toastShown } from "../slices/feedback";
+import { selectSubGoal, selectSubGoals } from "../selectors/goals";
+import { rowHeld, selectTypedSubGoal, subGoalTyped } from "../slices/view";
 import { perform } from "./perform";
 
-export const addSubGoal = (input, onSaved) =>
-  perform(rules.addSubGoal, input, { after: onSaved });
+/** The box empties at once, ready for the next one. A failed save hands the text back. */
+export const addTypedSubGoal = (goalId) => async (dispatch, getState) => {
+  const title = selectTypedSubGoal(getState(), goalId);
+  dispatch(subGoalTyped({ goalId, text: "" }));
+  try {
+    return await dispatch(addSubGoal({ goalId, title }));
+  } catch (error) {
+    const since = selectTypedSubGoal(getState(), goalId);
+    dispatch(
+      subGoalTyped({ goalId, text: since ? `${title} ${since}` : title }),
+    );
+    throw error;
+  }
+};
+
+export const addSubGoal = (input) =>
+  perform(rules.addSubGoal, input, {
+    after: ({ put }) => ({ addedId: put.subGoals[0].id }),
+  });
 
 export const renameSubGoal = (input) => perform(rules.renameSubGoal, input);
 
 export const moveSubGoal = (input) => perform(rules.moveSubGoal, input);
 
-/** `onAllDone` hears when this tick was the goal's last. As with a check-in, Retry never toggles twice. */
-export const toggleSubGoal = ({ id }, onAllDone) => {
-  let done;
-  const toggle = (records, _input, moment) => {
-    done ??= !moment.shown.subGoals.find((subGoal) => subGoal.id === id)?.done;
-    return rules.tickSubGoal(records, { id, done }, moment);
-  };
-  const after = ({ put }, { getState, haptics }) => {
-    haptics.tick();
-    if (
-      selectSubGoals(getState(), put.subGoals[0].goalId).every(
-        (subGoal) => subGoal.done,
-      )
-    )
-      onAllDone?.();
-  };
-  return perform(toggle, { id }, { after });
+const isAllDone = (state, goalId) => {
+  const subGoals = selectSubGoals(state, goalId);
+  return subGoals.length > 0 && subGoals.every(({ done }) => done);
 };
+
+/** Its outcome, like a delete's, says whether it `finished` the goal's sub-goals. */
+export const toggleSubGoal =
+  ({ id }) =>
+  (dispatch, getState) => {
+    const { goalId, doneAt } = selectSubGoal(getState(), id) ?? {};
+    if (doneAt) dispatch(rowHeld({ goalId, date: localDayOf(doneAt) }));
+    const after = (_, { haptics }) => {
+      haptics.tick();
+      return { finished: isAllDone(getState(), goalId) };
+    };
+    return dispatch(perform(rules.toggleSubGoal, { id }, { after }));
+  };
 
 export const deleteSubGoal = (input) =>
   perform(rules.deleteSubGoal, input, {
-    after: ({ remove }, { dispatch }) => {
-      const undo = perform(rules.undeleteSubGoal, {
-        subGoal: remove.subGoals[0],
-      });
-      dispatch(toastShown({ message: "subGoals.deleted", undo }));
+    after: ({ remove }, { getState, titleOf }) => {
+      const [subGoal] = remove.subGoals;
+      return {
+        finished: !subGoal.done && isAllDone(getState(), subGoal.goalId),
+        toast: {
+          message: "subGoals.deleted",
+          values: { title: subGoal.title },
+          about: titleOf(subGoal.goalId),
+          undo: perform(rules.undeleteSubGoal, { subGoal }),
+        },
+      };
     },
   });

@@ -42,31 +42,79 @@ export const diaryFlows = (user) => {
     });
   });
 
-  test("a date that has an entry opens it while nothing is written, and is never written over", async () => {
+  test("choosing yesterday leaves today's entry where it is", async () => {
+    await user.start({ data: { diary: [entry(TODAY, "Today")] } });
+    await user.tap("tab-diary");
+    await user.tap("add-entry");
+    await user.pickDate("diary-date", "2027-06-09");
+    await user.reads("diary-text", "");
+    await user.type("diary-text", "Yesterday");
+    await user.tap("save");
+    await user.reads("diary-row", /Jun 10.*Today/s, /Jun 9.*Yesterday/s);
+  });
+
+  test("a new entry comes along to a free date, and asks before a taken one drops its mood", async () => {
     await user.start({ data: { diary } });
     await writeToday(user, "");
+    await user.tapLabel("Good");
     await user.pickDate("diary-date", "2027-06-05");
-    await user.reads("diary-text", "Rainy run");
-    await user.pickDate("diary-date", "2027-06-01");
-    await user.tap("save");
-    await user.sees("This date already has an entry. Choose another date.");
-    await user.tap("back");
+    await user.tapText("Keep editing");
+    await user.pickDate("diary-date", "2027-06-12");
+    await user.sees("This day is still to come.");
+    await user.findsChecked({ label: "Good" }, true);
+    await user.pickDate("diary-date", "2027-06-05");
     await user.tapText("Discard");
+    await user.reads("diary-text", "Rainy run");
     await user.hasStored((stored) =>
       expect(stored).toMatchObject({ diary, local: [] }),
     );
   });
 
-  test("opening another day after a kill offers the unsaved text first", async () => {
+  test("an entry moves only by Move, and never onto another", async () => {
     await user.start({ data: { diary } });
-    await writeToday(user, "Unsaved");
+    await user.tap("tab-diary");
+    await user.tap("diary-row");
+    await user.tap("move-entry");
+    await user.pickDate("move-date", "2027-06-01");
+    await user.tap("move");
+    await user.sees("This date already has an entry. Choose another date.");
+    await user.pickDate("move-date", "2027-05-20");
+    await user.tap("move");
+    await user.reads("diary-row", /Jun 1.*Café/s, /May 20.*Rainy/s);
+  });
+
+  test("a past day's draft waits in the list through a kill, + and a double tap on another row", async () => {
+    await user.start({ data: { diary } });
+    await user.tap("tab-diary");
+    await user.tap("diary-row");
+    await user.type("diary-text", "Rainy run, unsaved");
+    await user.leaveApp();
     await user.hasStored(({ local }) => expect(local).toHaveLength(1));
     await user.restart();
     await user.tap("tab-diary");
-    await user.tap("diary-row");
-    await user.sees("You have unsaved text for Jun 10, 2027.");
-    await user.tapText("Keep editing");
-    await user.reads("diary-text", "Unsaved");
+    await user.doubleTap({ id: "diary-row", index: 1 }, "back");
+    await user.reads("diary-text", /Café/);
+    await user.tap("back");
+    await user.tap("add-entry");
+    await user.reads("diary-text", "");
+    await user.type("diary-text", "Today");
+    await user.tap("save");
+    await user.reads("diary-row", /Today/, /Rainy run$/, /Café/);
+    await user.tapText("Unsaved text for Jun 5, 2027");
+    await user.reads("diary-text", "Rainy run, unsaved");
+  });
+
+  test("a count shows near the limit, and a saved entry is not hidden by an old search", async () => {
+    await user.start({ data: { diary } });
+    await user.tap("tab-diary");
+    await user.type("diary-search", "rainy");
+    await writeToday(user, "x".repeat(4499));
+    await user.counts("text-count", 0);
+    await user.type("diary-text", "😀".repeat(4600));
+    await user.reads("text-count", "4,600 of 5,000");
+    await user.tap("save");
+    await user.counts("diary-row", 3);
+    await user.reads("diary-search", "");
   });
 
   test("British English puts the day first", async () => {

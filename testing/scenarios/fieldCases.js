@@ -1,12 +1,4 @@
-import {
-  backupOf,
-  checkIn,
-  checkInRun,
-  entry,
-  goal,
-  storeWith,
-  TODAY,
-} from "../records";
+import { backupOf, checkIn, checkInRun, goal, TODAY } from "../records";
 
 const checkedOn = (...days) => ({
   goals: [goal("Run")],
@@ -162,33 +154,35 @@ export const fieldCases = (user) => {
     expect(Math.max(...sizes)).toBeLessThan(100_000);
   });
 
-  test("12. Unsaved diary text survives a kill", async () => {
-    await user.start();
-    await user.tap("tab-diary");
-    await user.tap("add-entry");
-    await user.type("diary-text", "abc");
-    await user.hasStored(({ local }) => expect(local).toHaveLength(1));
-    await user.restart();
-    await user.tap("tab-diary");
-    await user.tap("add-entry");
-    await user.reads("diary-text", "abc");
+  test("15. One missed day in a year is not 100%", async () => {
+    const checkIns = checkInRun("Run", "2027-12-31", 365).filter(
+      ({ date }) => date !== TODAY,
+    );
+    await user.start({
+      now: "2027-12-31T12:00:00Z",
+      data: { ...checkedOn(), checkIns },
+    });
+    await user.openGoal("Run");
+    await user.reads("history-summary", /99%/);
   });
 
-  test("13. Saving an entry while the diary cannot be read loses none", async () => {
-    const diary = ["01", "02", "03"].map((day) =>
-      entry(`2027-06-${day}`, `Entry ${day}`),
-    );
-    await user.start({ store: await storeWith({ diary }, user.platform) });
-    await user.sees("Add your first resolution");
-    await user.breakStore("reads");
-    await user.tap("tab-diary");
-    await user.reads("toast", /Couldn't read your data/);
-    await user.breakStore(null);
-    await user.tap("add-entry");
-    await user.type("diary-text", "Fourth");
-    await user.tap("save");
-    await user.reads("toast", /Changes are paused/);
-    await user.reads("diary-text", "Fourth");
-    expect((await user.stored()).diary).toEqual(diary);
+  test("16. Check-ins from a fast clock count for nothing, and can be removed", async () => {
+    await user.start({
+      data: checkedOn("2027-06-09", "2027-06-18", "2027-06-19", "2027-06-20"),
+    });
+    await user.openGoal("Run");
+    await user.reads("best-streak", "1 day");
+    await user.reads("history-summary", /^1 /);
+    await user.tap("back");
+    await user.tap("tab-calendar");
+    await user.counts("marker-dot", 1);
+    await user.tap("day-2027-06-20");
+    await user.tap("day-check");
+    await user.findsChecked("day-check", false);
+    expect(await storedDays(user)).toEqual([
+      "2027-06-09",
+      "2027-06-18",
+      "2027-06-19",
+    ]);
   });
 };

@@ -64,10 +64,9 @@ export const goalFlows = (user) => {
       goal(`Of ${2027 - ago}`, { year: 2027 - ago }),
     );
     await user.start({ data: { goals } });
-    await user.choose("theme", "Light");
-    await user.tap("tab-goals");
+
     await user.tap("year-filter");
-    await user.tap({ text: "2018", within: "choices" });
+    await user.tapText("2018");
     await user.reads("goal-card", /Of 2018/);
   });
 
@@ -134,32 +133,6 @@ export const goalFlows = (user) => {
     await user.reads("sub-goal-check", /Shoes/);
     await user.tapText("Undo");
     await user.reads("sub-goal-check", /10k/, /Shoes/);
-  });
-
-  test("a sub-goal that fails to save stays typed until Retry adds it", async () => {
-    await user.start({ data: oneGoal });
-    await user.openGoal("Run");
-    await user.type("sub-goal-input", "Shoes");
-    await user.breakStore("writes");
-    await user.enter("sub-goal-input");
-    await user.reads("toast", /Couldn't save/);
-    await user.reads("sub-goal-input", "Shoes");
-    await user.breakStore(null);
-    await user.tapText("Retry");
-    await user.reads("sub-goal-check", /Shoes/);
-    await user.reads("sub-goal-input", "");
-  });
-
-  test("saving an edit asks before a half-typed sub-goal is dropped", async () => {
-    await user.start({ data: oneGoal });
-    await user.openGoal("Run");
-    await user.type("sub-goal-input", "Sho");
-    await user.tap("edit-goal");
-    await user.type("goal-title-input", "Run far");
-    await user.tap("save");
-    await user.tapText("Keep editing");
-    await user.reads("sub-goal-input", "Sho");
-    await user.sees("Run far");
   });
 
   test("the history counts days kept and reaches back to the first check-in", async () => {

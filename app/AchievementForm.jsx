@@ -1,0 +1,127 @@
+import { useSelector } from "react-redux";
+import ChoiceDialog from "../components/dialogs/ChoiceDialog";
+import { useDelete } from "../components/dialogs/questions";
+import DateField from "../components/forms/DateField";
+import Field from "../components/forms/Field";
+import FormScreen from "../components/forms/FormScreen";
+import PickerButton from "../components/forms/PickerButton";
+import TextField from "../components/forms/TextField";
+import { useFields, useForm } from "../components/forms/useForm";
+import { useDialog, useLocale } from "../components/providers/contexts";
+import EmptyState from "../components/ui/EmptyState";
+import PillButton from "../components/ui/PillButton";
+import Screen from "../components/ui/Screen";
+import {
+  selectAchievements,
+  selectGoals,
+  selectToday,
+} from "../redux/selectors/basics";
+import { deleteMilestone, saveAchievement } from "../redux/thunks/achievements";
+import { achievementProblems, isCompletion } from "../rules/achievements";
+
+/** A new milestone, on `goalId` and `date` if given, or the achievement `id`. A completion keeps its goal. */
+const AchievementForm = ({ navigation, route }) => {
+  const { id, goalId, date } = route.params;
+  const ask = useDialog();
+  const { t, format } = useLocale();
+  const today = useSelector(selectToday);
+  const goals = useSelector(selectGoals);
+  const stored = useSelector((state) =>
+    selectAchievements(state).find((achievement) => achievement.id === id),
+  );
+  const isFinish = Boolean(stored) && isCompletion(stored);
+  const onlyGoalId = !id && goals.length === 1 ? goals[0].id : null;
+
+  const { fields, field, changed } = useFields({
+    goalId: stored?.goalId ?? goalId ?? onlyGoalId,
+    note: stored?.note ?? "",
+    date: stored?.date ?? date ?? today,
+  });
+  const goal = goals.find((candidate) => candidate.id === fields.goalId);
+  const saved = id ? changed : fields;
+  const form = useForm({
+    changed,
+    problems: achievementProblems(saved, today),
+    thunkOf: () => saveAchievement({ id, fields: saved }),
+  });
+  const remove = useDelete(() => deleteMilestone({ id }), {
+    onDone: form.leave,
+  });
+  const askToDelete = () =>
+    remove({
+      title: t("milestone.deleteTitle"),
+      subject: stored?.note ?? goal?.title,
+      body: stored && format.day(stored.date, "full"),
+    });
+
+  const chooseGoal = async () => {
+    const options = [...goals]
+      .sort((a, b) => b.year - a.year || a.order - b.order)
+      .map((option) => ({
+        value: option.id,
+        label: option.title,
+        detail: format.digits(option.year),
+      }));
+    const chosen = await ask(ChoiceDialog, {
+      title: t("milestone.chooseGoal"),
+      options,
+      value: fields.goalId,
+    });
+    if (chosen) field("goalId").onChange(chosen.value);
+  };
+
+  if (!id && !goals.length)
+    return (
+      <Screen title={t("milestone.mark")}>
+        <EmptyState
+          icon="star-outline"
+          title={t("goals.first")}
+          hint={t("milestone.needsGoal")}
+        >
+          <PillButton
+            label={t("common.add")}
+            onPress={() => navigation.navigate("GoalForm")}
+          />
+        </EmptyState>
+      </Screen>
+    );
+
+  return (
+    <FormScreen
+      title={t(
+        isFinish ? "completion.star" : id ? "milestone.edit" : "milestone.mark",
+      )}
+      form={form}
+      onDelete={id && !isFinish ? askToDelete : undefined}
+    >
+      <Field label={t("milestone.goal")} problem={form.problemOf("goalId")}>
+        <PickerButton
+          testID="milestone-goal"
+          label={t("milestone.goal")}
+          icon={isFinish ? "star" : "chevron-down"}
+          text={goal?.title}
+          placeholder={t("milestone.chooseGoal")}
+          problem={form.problemOf("goalId")}
+          disabled={isFinish || !goals.length}
+          onPress={chooseGoal}
+        />
+      </Field>
+      <TextField
+        testID="milestone-note"
+        label={t("common.noteOptional")}
+        placeholder={isFinish ? undefined : t("milestone.noteExample")}
+        lines={3}
+        problem={form.problemOf("note")}
+        {...field("note")}
+      />
+      <DateField
+        testID="milestone-date"
+        label={t("common.date")}
+        problem={form.problemOf("date")}
+        {...field("date")}
+      />
+    </FormScreen>
+  );
+};
+
+export default AchievementForm;

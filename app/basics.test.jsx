@@ -1,0 +1,4 @@
+import { phoneUser } from "../testing/phoneUser";
+import { basics } from "../testing/scenarios";
+
+basics(phoneUser());

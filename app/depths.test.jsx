@@ -1,0 +1,4 @@
+import { phoneUser } from "../testing/phoneUser";
+import { depths } from "../testing/scenarios";
+
+depths(phoneUser());

@@ -1,0 +1,4 @@
+import { basics } from "../testing/scenarios";
+import { browserUser } from "./browserUser";
+
+basics(browserUser());

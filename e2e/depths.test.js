@@ -1,0 +1,4 @@
+import { depths } from "../testing/scenarios";
+import { browserUser } from "./browserUser";
+
+depths(browserUser());

@@ -1,0 +1,37 @@
+// Functions that run inside the page.
+
+export const describeAll = (elements) =>
+  elements.map((element) => ({
+    // Icons are glyphs from a font's private range.
+    text: (element.value || element.textContent).replace(
+      /[\uE000-\uF8FF]/g,
+      "",
+    ),
+    label: element.getAttribute("aria-label"),
+    checked: element.getAttribute("aria-checked") === "true",
+    path: element.getAttribute("d"),
+    forcedDirection: getComputedStyle(element).unicodeBidi !== "plaintext",
+    color: getComputedStyle(element).color,
+  }));
+
+export const breakLocalStorage = (kind) => {
+  window.working ??= {
+    getItem: Storage.prototype.getItem,
+    setItem: Storage.prototype.setItem,
+  };
+  Object.assign(Storage.prototype, window.working);
+  if (!kind) return;
+  Storage.prototype[kind === "reads" ? "getItem" : "setItem"] = () => {
+    throw new Error("broken");
+  };
+};
+
+// Playwright's own clock would also replace each event's time, by which the app knows a double tap.
+export const shiftClock = (shift) => {
+  const Real = (window.RealDate ??= Date);
+  const now = () => Real.now() + shift;
+  window.Date = new Proxy(Real, {
+    construct: (_, args) => new Real(...(args.length ? args : [now()])),
+    get: (_, name) => (name === "now" ? now : Real[name]),
+  });
+};

@@ -1,2 +1,0 @@
-/** On a phone the deferred parts arrive right after the first frame, before a finger does. */
-export const untilReleased = async () => {};

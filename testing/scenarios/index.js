@@ -1,0 +1,21 @@
+import { acceptanceChecks } from "./acceptance";
+import { calendarFlows } from "./calendarFlows";
+import { diaryCases } from "./diaryCases";
+import { diaryFlows } from "./diaryFlows";
+import { fieldCases } from "./fieldCases";
+import { goalFlows } from "./goalFlows";
+import { newYear } from "./newYear";
+import { slips } from "./slips";
+
+const suiteOf = (groups) => (user) =>
+  describe.each(Object.keys(groups))("%s", (name) => groups[name](user));
+
+// Two suites, so that they can run side by side.
+export const basics = suiteOf({
+  acceptanceChecks,
+  fieldCases,
+  diaryCases,
+  diaryFlows,
+  slips,
+});
+export const depths = suiteOf({ goalFlows, calendarFlows, newYear });
