@@ -23,12 +23,3 @@ export const GOAL_COLORS = {
 export const MOOD_FACES = ["😞", "🙁", "😐", "🙂", "😄"];
 
 export const THEMES = ["system", "light", "dark"];
-
-/** Null follows the device. */
-export const DEFAULT_SETTINGS = {
-  id: "settings",
-  theme: "system",
-  language: null,
-  weekStart: null,
-  lastBackupAt: null,
-};

@@ -9,5 +9,9 @@ export const MAX_LENGTH = {
 /** How many days before today a check-in can still be added, edited or undone. */
 export const WINDOW_DAYS = 7;
 
-export const MAX_BACKUP_MB = 100;
+/** Restore takes as much as Android's database may hold. */
+export const MAX_BACKUP_MB = 256;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1024 * 1024;
+
+/** The list mentions Backup after this many days without one. */
+export const BACKUP_DUE_DAYS = 30;

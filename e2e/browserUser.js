@@ -8,9 +8,17 @@ import {
 import { createStoreStandIn } from "../testing/storeStandIn";
 import { userOf } from "../testing/user";
 import { fingerOn } from "./finger";
-import { breakLocalStorage, describeAll, shiftClock } from "./inPage";
+import {
+  breakLocalStorage,
+  describeAll,
+  fillLocalStorage,
+  shiftClock,
+} from "./inPage";
 
 const PATIENCE_MS = Number(process.env.PATIENCE ?? 15_000);
+
+// Under a dialog, or on a tab behind the one that shows.
+const COVERED = '[inert] *, [aria-hidden="true"]:has([role="heading"]) *';
 
 const eventually = async (assertion) => {
   for (
@@ -56,7 +64,7 @@ export const browserUser = () => {
         : scope.getByLabel(label, { exact: true });
     const shown = all
       .filter({ visible: true })
-      .and(page.locator(":not([inert] *)"));
+      .and(page.locator(`:not(${COVERED})`));
     return index === undefined ? shown : shown.nth(index);
   };
   const one = (query) => locate(query).first();
@@ -177,10 +185,10 @@ export const browserUser = () => {
       await work();
       await context.setOffline(false);
     },
-    async takeBackup(meanwhile) {
+    async takeBackup(meanwhile, id = "backup") {
       const [download] = await Promise.all([
         page.waitForEvent("download"),
-        press({ id: "backup" }).then(meanwhile),
+        press({ id }).then(meanwhile),
       ]);
       return {
         name: download.suggestedFilename(),
@@ -194,6 +202,7 @@ export const browserUser = () => {
       ]);
       await chooser.setFiles({ name: "picked", mimeType, buffer });
     },
+    fillDisk: (room = 0) => page.evaluate(fillLocalStorage, room),
     breakStore: (kind) => page.evaluate(breakLocalStorage, kind),
     store: async () =>
       createStoreStandIn(

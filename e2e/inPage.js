@@ -35,3 +35,17 @@ export const shiftClock = (shift) => {
     get: (_, name) => (name === "now" ? now : Real[name]),
   });
 };
+
+/** Fills the quota, as another program might, but for about `room` characters. */
+export const fillLocalStorage = (room) => {
+  let filler = "";
+  for (let step = 2 ** 23; step >= 1; step /= 2) {
+    try {
+      localStorage.setItem("filler", filler + "x".repeat(step));
+      filler += "x".repeat(step);
+    } catch {
+      // Half as much may fit.
+    }
+  }
+  localStorage.setItem("filler", filler.slice(room));
+};

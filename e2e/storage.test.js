@@ -1,6 +1,6 @@
 // localStorage as a real browser has it: shared between tabs, and with a quota.
 import { addDays } from "../rules/days";
-import { ROOT_KEY } from "../storage/disk";
+import { ROOT_KEY } from "../storage/root";
 import {
   backupOf,
   checkIn,
@@ -20,15 +20,6 @@ const openSecondTab = async () => {
   await page.getByText("Goal 1.").waitFor();
   return page;
 };
-
-const fillQuota = (freeShare) =>
-  user.page().evaluate((share) => {
-    const used = Object.entries(localStorage).flat().join("").length;
-    localStorage.setItem(
-      "filler",
-      "x".repeat(5 * 1024 * 1024 * (1 - share) - used),
-    );
-  }, freeShare);
 
 test("two tabs writing at once lose nothing", async () => {
   await user.start({
@@ -138,6 +129,24 @@ test("a question about a goal closes with its page when another tab deletes the 
   await user.counts("confirm", 0);
 });
 
+test("a tab whose read failed cannot restore, and takes nothing from another tab", async () => {
+  await user.start({ data: { goals } });
+  const other = await openSecondTab();
+  await user.breakStore("reads");
+  await user.tap("tab-diary");
+  await user.counts("restart", 1);
+  await user.breakStore(null);
+  await other.getByTestId("goal-check").first().click();
+  await user.restore(backupOf());
+  await user.tap("replace-all");
+  await user.reads("toast", /Changes are paused/);
+  expect(await user.stored()).toMatchObject({
+    goals,
+    checkIns: [{ date: TODAY }],
+    damaged: [],
+  });
+});
+
 test("a restore past the quota is refused with the old data whole", async () => {
   await user.start({
     data: { goals: [goal("Run")], checkIns: [checkIn("Run", TODAY)] },
@@ -166,7 +175,7 @@ test("a goal that a large diary links is deleted from a store that is 95% full",
       diary,
     },
   });
-  await fillQuota(0.05);
+  await user.fillDisk(0.05 * 5 * 1024 * 1024);
   await user.openGoal("Run");
   await user.deleteShown();
   await user.hasStored((stored) =>

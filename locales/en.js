@@ -33,6 +33,7 @@ export default {
       cancel: "Cancel",
       close: "Close",
       delete: "Delete",
+      dismiss: "Dismiss",
       undo: "Undo",
       retry: "Retry",
       back: "Back",
@@ -224,17 +225,33 @@ export default {
       partialTitle: "Back up the rest?",
       partialBody:
         "Some data could not be read and will be missing from the backup: {{parts}}.",
+      holds: "The file will hold {{counts}}.",
+      raw: "Damaged records added to it as raw text: {{total, number}}.",
+      due: "No backup for a month or more. Make one now.",
       partialConfirm: "Back up the rest",
       recoveredGoal: "Recovered goal",
     },
     restore: {
       title: "Restore",
       confirmTitle: "Restore this backup?",
-      warning:
-        "Everything now in the app will be replaced. This cannot be undone.",
+      made: "Made {{date}}",
+      replaces: "It replaces everything now in the app: {{counts}}.",
+      noRoomBody:
+        "The backup would fit alone. You can back up what is here now, then erase it and restore.",
+      backUpFirst: "Back up first",
+      eraseTitle: "Erase everything, then restore?",
+      eraseBody:
+        "Check first that the backup file just made has arrived. It will be the only copy of what is in the app now.",
+      erase: "Erase and restore",
       replace: "Replace all data",
       done: "Backup restored",
       invalid: "Invalid backup file",
+    },
+    unlock: {
+      title: "Go on with what can be read?",
+      body: "The rest is left out of streaks and progress. Whatever remains of its text goes into your next backup file.",
+      confirm: "Unlock",
+      done: "Unlocked",
     },
     support: {
       title: "Contact support",
@@ -270,6 +287,7 @@ export default {
       diary: "diary",
       settings: "settings",
       local: "unsaved diary text",
+      unreadable: "other records",
     },
     errors: {
       required: "This can't be empty.",
@@ -289,16 +307,21 @@ export default {
       goalCompleted: "This goal is completed. Reopen it to make changes.",
       gone: "This item no longer exists.",
       saveFailed: "Couldn't save. Nothing was changed.",
-      storeFull: "Couldn't save: storage is full. Free some space and retry.",
+      saveUnsure:
+        "Couldn't save. The change may or may not be there after a restart.",
+      storeFull:
+        "Couldn't save: storage is full. Delete old entries or goals, or free some space, and try again.",
       draftFailed:
         "Couldn't keep a copy of your unsaved text. Save before you leave the app.",
       recordTooLarge: "Couldn't save: one record is too large to store.",
       storeUnreadable:
-        "Couldn't read your data. Changes are paused to protect it. Restart the app, or restore a backup.",
+        "Couldn't read your data. Changes are paused to protect it. Restart the app.",
+      storeStillUnreadable:
+        "Some data still can't be read after a restart, so changes are paused. Unlock to go on without it, or restore a backup.",
       storeNewer:
         "Your data was saved by a newer version. Update the app to open it.",
       partDamaged:
-        "Couldn't read some data: {{parts}}. That part can't be changed until you restore a backup.",
+        "Couldn't read some data: {{parts}}. That part is locked. Unlock it, or restore a backup.",
       languageFailed: "Couldn't load that language.",
       copyFailed: "Couldn't copy the address.",
       backupFailed: "Backup failed: the file could not be written or shared.",
@@ -315,6 +338,10 @@ export default {
         "A record refers to a goal that is not in the file: {{where}}",
       backupRecord: "A record is invalid: {{where}}",
       backupRepeat: "A record is repeated: {{where}}",
+      restoreNeedsErase:
+        "There is no room for the old and the new data at once",
+      restoreErased:
+        "The old data was erased, but the backup could not be written. Restore a backup file again.",
       restoreTooLarge:
         "There is not enough storage space for this backup. Your data is unchanged.",
     },

@@ -20,7 +20,8 @@ export const createFormats = (tag, { momentLocale, patterns }) => {
   const day = (date, style) =>
     withDigits(formatDay(date, momentLocale, styles[style]));
   return {
-    percent: (value) => percents.format(value / 100),
+    /** Null is a figure that cannot be known. */
+    percent: (value) => (value === null ? "–" : percents.format(value / 100)),
     /** A year or a day of the month, which takes no separators. */
     digits: withDigits,
     day,

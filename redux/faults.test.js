@@ -1,190 +1,193 @@
-// Every kind of change, with a fault at every write, on every platform's AsyncStorage.
-import { restorableRecords } from "../rules/integrity";
+// Every kind of change, with a fault at every write and every read, on every platform's AsyncStorage.
+import assert from "node:assert/strict";
 import {
-  checkInRun,
-  checkIn,
-  entry,
-  goal,
-  NOW,
-  readBack,
-  records,
-  sorted,
-  star,
-  storeWith,
-  subGoal,
-  TODAY,
-} from "../testing/records";
+  atEveryStep,
+  CHANGES,
+  DATA,
+  dataAfter,
+  OTHER,
+  skipPauses,
+} from "../testing/changes";
+import { plainForm, plainRead, version1Store } from "../testing/plainStore";
+import { records, storeWith } from "../testing/records";
 import { openApp } from "../testing/storeHarness";
 import { PLATFORMS } from "../testing/storeStandIn";
-import {
-  completeGoal,
-  deleteMilestone,
-  reopenGoal,
-  saveAchievement,
-} from "./thunks/achievements";
 import { replaceAllData } from "./thunks/backup";
-import { setCheckInNote, toggleCheckIn } from "./thunks/checkIns";
-import { deleteEntry, saveEntry } from "./thunks/diary";
-import { deleteGoal, moveGoal, saveGoal } from "./thunks/goals";
 import { openRecords } from "./thunks/lifecycle";
 import { changeSettings } from "./thunks/settings";
-import {
-  addSubGoal,
-  deleteSubGoal,
-  moveSubGoal,
-  renameSubGoal,
-  toggleSubGoal,
-} from "./thunks/subGoals";
 
-// Restore's pause to draw its indicator would add up to minutes here.
-beforeAll(() =>
-  jest
-    .spyOn(globalThis, "setTimeout")
-    .mockImplementation((callback) => callback()),
-);
+skipPauses();
 
-const DATA = {
-  goals: [
-    goal("a"),
-    goal("b", { order: 1, status: "completed", completedAt: NOW }),
-  ],
-  subGoals: [subGoal("a", "one"), subGoal("a", "two", { order: 1 })],
-  checkIns: [...checkInRun("a", "2027-06-09", 14), checkIn("b", TODAY)],
-  achievements: [
-    star("a", "2027-06-01"),
-    star("b", TODAY, { type: "goal_completed" }),
-  ],
-  diary: [entry("2027-06-01", "long ".repeat(300), { goalIds: ["a", "b"] })],
-};
-const goalFields = { title: "New", year: 2027, color: "#123456" };
-
-const CHANGES = {
-  "first goal": () => saveGoal({ fields: goalFields }),
-  "edit goal": () => saveGoal({ id: "a", fields: goalFields }),
-  "move goal": () => moveGoal({ id: "a", targetId: "b" }),
-  "delete goal": () => deleteGoal({ id: "a" }),
-  "check in": () => toggleCheckIn({ goalId: "a", date: TODAY }),
-  "undo check-in": () => toggleCheckIn({ goalId: "a", date: "2027-06-09" }),
-  note: () => setCheckInNote({ goalId: "a", date: "2027-06-09", note: "Hi" }),
-  "add sub-goal": () => addSubGoal({ goalId: "a", title: "three" }),
-  "rename sub-goal": () => renameSubGoal({ id: "a/one", title: "first" }),
-  tick: () => toggleSubGoal({ id: "a/one" }),
-  "move sub-goal": () => moveSubGoal({ id: "a/one", targetId: "a/two" }),
-  "delete sub-goal": () => deleteSubGoal({ id: "a/one" }),
-  complete: () => completeGoal({ id: "a" }),
-  reopen: () => reopenGoal({ id: "b" }),
-  milestone: () =>
-    saveAchievement({ fields: { goalId: "a", date: TODAY, note: "" } }),
-  "delete milestone": () => deleteMilestone({ id: "star/a/2027-06-01" }),
-  entry: () =>
-    saveEntry({ fields: { date: TODAY, text: "Hi", goalIds: ["a"] } }),
-  "delete entry": () => deleteEntry({ date: "2027-06-01" }),
-  settings: () => changeSettings({ theme: "dark" }),
-  restore: () =>
-    replaceAllData(
-      records({ goals: [goal("z")], checkIns: checkInRun("z", TODAY, 20) }),
-    ),
-};
 const KINDS = ["crash", "reject", "lostReply", "full"];
-const next = () => changeSettings({ weekStart: 3 });
+const NAMES = Object.keys(CHANGES);
+const UNSURE = "saveUnsure";
 
-/** The data as any reader gets it: a link to a deleted goal counts for nothing. */
-const stateOf = async (disk) => {
-  const stored = await readBack(disk);
-  const { diary } = restorableRecords(stored, { today: TODAY });
-  return JSON.stringify(sorted({ ...stored, diary }));
+const withNext = (data) => ({
+  ...data,
+  settings: { ...data.settings, weekStart: 3 },
+});
+
+/** Saved means the state `after`, and refused the one `before`. Only an error that says so leaves it open. */
+const judge = (disk, { error }, before, after) => {
+  const state = plainRead(disk);
+  const allowed = !error
+    ? after
+    : error.reason === UNSURE
+      ? [...before, ...after]
+      : before;
+  assert.ok(
+    allowed.map(plainForm).includes(state),
+    `${error?.reason}: ${state}`,
+  );
+  return allowed;
 };
-const withNext = (state) =>
-  state.replace(/"weekStart":(0|null)/, '"weekStart":3');
 
-/** Calls `attempt(n)` for n = 0, 1, … for as long as it returns that the fault was reached. */
-const atEveryStep = async (attempt) => {
-  let step = 0;
-  while (await attempt(step)) step += 1;
-  return step;
+/** Gives how many of the faults were reached. */
+const attempt = async ({ base, before, thunkOf, after }, first, second) => {
+  const disk = base.copy();
+  let app = await openApp(disk);
+  disk.failAt(...first);
+  const possible = judge(disk, await app.run(thunkOf()), [before], [after]);
+  if (!disk.hasFired()) return 0;
+  if (disk.hasCrashed()) {
+    disk.restart();
+    app = await openApp(disk);
+  }
+  disk.heal();
+  disk.failAt(...second);
+  const outcome = await app.run(changeSettings({ weekStart: 3 }));
+  judge(disk, outcome, possible, possible.map(withNext));
+  assert.ok(disk.hasFired() || !outcome.error, outcome.error?.reason);
+  return disk.hasFired() ? 2 : 1;
 };
 
-const tried = { writes: 0, reads: 0 };
-afterAll(() =>
-  process.stdout.write(
-    `Faults tried: ${tried.writes} runs with write faults, ${tried.reads} with a failed read.\n`,
-  ),
-);
+const tryEveryWrite = async (change, secondKinds = []) => {
+  for (const kind of KINDS) {
+    const steps = await atEveryStep(async (step) => {
+      if (!(await attempt(change, [step, kind], [Infinity, kind])))
+        return false;
+      for (const secondKind of secondKinds)
+        await atEveryStep(
+          async (next) =>
+            (await attempt(change, [step, kind], [next, secondKind])) === 2,
+        );
+      return true;
+    });
+    expect(steps).toBeGreaterThan(0);
+  }
+};
 
-describe.each(Object.keys(PLATFORMS))("on %s", (platform) => {
-  test.each(Object.keys(CHANGES))(
-    "%s is whole or absent after any fault, and after a second in the next change",
+const changeOf = (base, name) => ({
+  base,
+  before: DATA,
+  thunkOf: CHANGES[name][0],
+  after: dataAfter(name),
+});
+
+describe.each(PLATFORMS)("on %s", (platform) => {
+  test.each(NAMES)("%s is whole or absent after any fault", async (name) =>
+    tryEveryWrite(changeOf(await storeWith(DATA, platform), name)),
+  );
+
+  test.each(["check in", "delete goal", "restore"])(
+    "so is %s after a second fault in the next change, and as the first change to a version 1 store",
     async (name) => {
-      const base = await storeWith(
-        name === "first goal" ? null : DATA,
-        platform,
+      const seconds = ["crash", "reject", "full"];
+      await tryEveryWrite(
+        changeOf(await storeWith(DATA, platform), name),
+        seconds,
       );
-      const clean = base.copy();
-      await (await openApp(clean)).run(CHANGES[name]());
-      const [before, after] = [await stateOf(base), await stateOf(clean)];
-      expect(after).not.toBe(before);
-
-      const attempt = async (kind, step, secondKind, secondStep) => {
-        const disk = base.copy();
-        let app = await openApp(disk);
-        disk.failAt(step, kind);
-        const isSaved = !(await app.run(CHANGES[name]())).error;
-        if (!disk.hasFired()) return false;
-        const first = await stateOf(disk);
-        expect(isSaved ? [after] : [before, after]).toContain(first);
-
-        if (disk.hasCrashed()) {
-          disk.restart();
-          app = await openApp(disk);
-        }
-        disk.heal();
-        disk.failAt(secondStep, secondKind);
-        const isNextSaved = !(await app.run(next())).error;
-        const whole = isSaved ? [after] : [before, first];
-        expect([
-          ...whole.map(withNext),
-          ...(isNextSaved ? [] : whole),
-        ]).toContain(await stateOf(disk));
-        tried.writes += 1;
-        return disk.hasFired() ? "both" : "first";
-      };
-
-      for (const kind of KINDS) {
-        const steps = await atEveryStep(async (step) => {
-          if (!(await attempt(kind, step, "crash", Infinity))) return false;
-          for (const secondKind of ["crash", "reject", "full"]) {
-            await atEveryStep(
-              async (secondStep) =>
-                (await attempt(kind, step, secondKind, secondStep)) === "both",
-            );
-          }
-          return true;
-        });
-        expect(steps).toBeGreaterThan(0);
-      }
+      await tryEveryWrite(changeOf(await version1Store(DATA, platform), name));
     },
   );
 
-  test.each(Object.keys(CHANGES).filter((name) => name !== "restore"))(
-    "a failure at any read loses nothing to %s",
+  test("so is the first change to a new store", async () =>
+    tryEveryWrite(
+      {
+        ...changeOf(await storeWith(null, platform), "restore"),
+        before: records({ settings: { weekStart: null } }),
+      },
+      ["crash"],
+    ));
+
+  test.each(NAMES.filter((name) => name.startsWith("delete")))(
+    "%s works on a disk that something else has filled, and stays whole through any fault there",
     async (name) => {
       const base = await storeWith(DATA, platform);
-      const clean = base.copy();
-      await (await openApp(clean)).run(CHANGES[name]());
-      const whole = [await stateOf(base), await stateOf(clean)];
+      const copy = () => {
+        const disk = base.copy();
+        disk.leaveRoom(0);
+        return disk;
+      };
+      const disk = copy();
+      const app = await openApp(disk);
+      expect((await app.run(CHANGES.entry[0]())).error.reason).toBe(
+        "storeFull",
+      );
+      expect((await app.run(CHANGES[name][0]())).error).toBeUndefined();
+      expect(plainRead(disk)).toBe(plainForm(dataAfter(name)));
+      for (const kind of ["crash", "reject"])
+        await atEveryStep(async (step) => {
+          const full = copy();
+          const faulty = await openApp(full);
+          full.failAt(step, kind);
+          judge(
+            full,
+            await faulty.run(CHANGES[name][0]()),
+            [DATA],
+            [dataAfter(name)],
+          );
+          return full.hasFired();
+        });
+    },
+  );
 
+  test.each(NAMES)(
+    "after a failed read, neither %s nor Restore writes anything",
+    async (name) => {
+      const base = await storeWith(DATA, platform);
       const reads = await atEveryStep(async (step) => {
         const disk = base.copy();
         disk.failAt(step, "read");
         const app = await openApp(disk);
         await app.run(openRecords(["diary"]));
-        await app.run(CHANGES[name]());
-        expect(whole).toContain(await stateOf(disk));
-        if (app.getState().records.fault) expect(disk.written).toBe(0);
-        tried.reads += disk.hasFired();
-        return disk.hasFired();
+        if (!disk.hasFired()) return false;
+        await app.repository.settle();
+        expect((await app.run(CHANGES[name][0]())).error).toBeDefined();
+        const { error } = await app.run(replaceAllData({ records: OTHER }, {}));
+        expect([error.reason, disk.written, plainRead(disk)]).toEqual([
+          "storeUnreadable",
+          0,
+          plainForm(DATA),
+        ]);
+        return true;
       });
       expect(reads).toBeGreaterThanOrEqual(3);
     },
   );
+});
+
+test("an error that is no refusal keeps its cause, and a word like 'successfully' is not a full disk", async () => {
+  const disk = await storeWith(DATA, "ios");
+  const app = await openApp(disk);
+  disk.failAt(0, "reject");
+  const { error } = await app.run(CHANGES.tick[0]());
+  expect([error.reason, String(error.cause)]).toEqual([
+    "saveFailed",
+    expect.stringMatching(/successfully/),
+  ]);
+});
+
+test("a record of the wrong shape is not saved", async () => {
+  const disk = await storeWith(DATA);
+  const { error } = await (
+    await openApp(disk)
+  ).run(changeSettings({ weekStart: 9 }));
+  expect([error.reason, plainRead(disk)]).toEqual(["invalid", plainForm(DATA)]);
+});
+
+test("Android keeps its database when opening it fails once", async () => {
+  const disk = await storeWith(DATA, "android");
+  disk.failToOpenOnce();
+  expect(plainRead(disk)).toBe(plainForm(DATA));
 });

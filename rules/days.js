@@ -35,12 +35,15 @@ export const sampleWeek = (weekStart) =>
     addDays("2023-01-01", weekStart + index),
   );
 
-// A backup repeats the same few thousand days many times over.
+// Years of records repeat the same few thousand days many times over.
 const knownDays = new Set();
 
 export const isDay = (value) => {
   if (knownDays.has(value)) return true;
-  if (typeof value !== "string" || !parse(value).isValid()) return false;
+  if (typeof value !== "string" || !/^\d{4}-\d\d-\d\d$/.test(value))
+    return false;
+  // An engine may read 30 February as a day in March.
+  if (new Date(value).getUTCDate() !== Number(value.slice(8))) return false;
   knownDays.add(value);
   return true;
 };

@@ -1,20 +1,10 @@
-import { reloadAppAsync } from "expo";
 import { I18nManager } from "react-native";
 
-const ATTEMPT = "direction";
-
 /**
- * A phone changes direction only when the app reloads. The attempt is recorded
- * first, so that a host that ignores it (Expo Go can) does not reload for ever.
+ * Tells the system's own parts, from the next start on. The layout does not wait for that,
+ * which Expo Go undoes: like the icons and the swipe, it follows the language (see Frame.jsx).
  */
-export const applyDirection = async ({ rtl }, repository) => {
+export const applyDirection = ({ rtl }) => {
   I18nManager.allowRTL(rtl);
   I18nManager.forceRTL(rtl);
-  const attempt = await repository.get("local", ATTEMPT);
-  if (I18nManager.isRTL === rtl) {
-    if (attempt) await repository.remove("local", ATTEMPT);
-  } else if (attempt?.rtl !== rtl) {
-    await repository.put("local", { id: ATTEMPT, rtl });
-    await reloadAppAsync();
-  }
 };

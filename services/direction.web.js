@@ -1,5 +1,5 @@
 /** I18nManager is a stub in the browser: the root view's `dir` mirrors the layout. */
-export const applyDirection = async ({ rtl, tag }) => {
+export const applyDirection = ({ rtl, tag }) => {
   Object.assign(document.documentElement, {
     lang: tag,
     dir: rtl ? "rtl" : "ltr",

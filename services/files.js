@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 export const files = {
   /** Resolves with the size in bytes, and does so too when the user closes the sheet. */
@@ -18,18 +19,23 @@ export const files = {
     return file.size;
   },
 
-  /** Any type can be picked, since Android may label a .json file as octet-stream. */
+  /**
+   * Any type can be picked, since Android may label a .json file as octet-stream. iOS hands
+   * over a copy. Expo Go on Android may not read the picker's copy, so there the file is read
+   * where it is, and must never be deleted: it is the user's own.
+   */
   async pick() {
+    const isCopy = Platform.OS === "ios";
     const { canceled, assets } = await getDocumentAsync({
       type: "*/*",
-      copyToCacheDirectory: true,
+      copyToCacheDirectory: isCopy,
     });
     if (canceled) return null;
-    const copy = new File(assets[0].uri);
+    const file = new File(assets[0].uri);
     return {
-      size: copy.size,
-      bytes: () => copy.bytes(),
-      release: () => copy.exists && copy.delete(),
+      size: file.size,
+      bytes: () => file.bytes(),
+      release: () => isCopy && file.exists && file.delete(),
     };
   },
 };

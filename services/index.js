@@ -1,23 +1,40 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getRandomValues } from "expo-crypto";
 import { v4 } from "uuid";
+import { tabs } from "../storage/browserTabs";
 import { createRepository } from "../storage/repository";
-import { tabs } from "../storage/tabs";
 import { clock } from "./clock";
-import { applyDirection } from "./direction";
+import { readNote, writeNote } from "./faultNotes";
 import { files } from "./files";
 import { haptics } from "./haptics";
-import { logFault } from "./log";
+import { logFault as log } from "./log";
+
+const orLog = (work) => {
+  try {
+    return work();
+  } catch (error) {
+    return (log(error), "");
+  }
+};
+
+/** A line for the next run, outside the store. Without it, a failed read only asks for one more restart. */
+const notes = {
+  leave: (text) => orLog(() => writeNote(text)),
+  take() {
+    const text = orLog(readNote);
+    if (text) notes.leave("");
+    return text;
+  },
+};
 
 /** Everything that thunks need of the device. */
 export const createServices = () => ({
-  repository: createRepository(AsyncStorage, { tabs }),
+  repository: createRepository(AsyncStorage, { tabs, notes, log }),
   tabs,
   clock,
   files,
   haptics,
-  log: logFault,
-  applyDirection,
+  log,
   // Hermes has no global `crypto` for uuid to draw from.
   newId: () => v4({ random: getRandomValues(new Uint8Array(16)) }),
 });

@@ -1,32 +1,39 @@
-import { checkedRecords, RECORD_LISTS } from "../rules/integrity";
-import { Refusal } from "../rules/refusal";
-import { latestVersion, migrate } from "./migrations";
+import { isDateTime } from "../rules/days";
+import { checkedRecords } from "../rules/integrity";
+import { Refusal, refusalOf } from "../rules/refusal";
+import { knownFields, RECORD_LISTS } from "../rules/shapes";
+import { latestVersion, migrate, MIGRATIONS } from "./migrations";
 
 const FORMAT = "resolution-backup";
 
 export const backupName = (today) => `${FORMAT}-${today}.json`;
 
-export const writeBackup = (records, exportedAt) => {
-  const { theme, language, weekStart, lastBackupAt } = records.settings;
-  return JSON.stringify({
+/** Text that could not be read goes under `unreadable`, which Restore passes over. */
+export const writeBackup = (records, exportedAt, table = MIGRATIONS) =>
+  JSON.stringify({
     format: FORMAT,
-    schemaVersion: latestVersion(),
+    schemaVersion: latestVersion(table),
     exportedAt,
     ...Object.fromEntries(RECORD_LISTS.map((list) => [list, records[list]])),
-    settings: { theme, language, weekStart, lastBackupAt },
+    settings: knownFields("settings", records.settings),
+    unreadable: records.unreadable?.length
+      ? records.unreadable.map(({ part, text }) => ({ part, text }))
+      : undefined,
   });
-};
 
 const orRefuse = (reason, attempt) => {
   try {
     return attempt();
-  } catch {
-    throw new Refusal(reason);
+  } catch (error) {
+    throw refusalOf(error, reason);
   }
 };
 
-/** The records in a file's bytes, or a Refusal that names the cause. */
-export const readBackup = (bytes, newId) => {
+/**
+ * A file's { records, exportedAt }, or a Refusal that names the cause. It takes bytes,
+ * since the file library's own text reading lets Android turn bad ones into "�" unseen.
+ */
+export const readBackup = (bytes, newId, table = MIGRATIONS) => {
   const text = orRefuse("backupNotText", () =>
     new TextDecoder("utf-8", { fatal: true }).decode(bytes),
   );
@@ -35,6 +42,16 @@ export const readBackup = (bytes, newId) => {
   const version = file.schemaVersion;
   if (!Number.isInteger(version) || version < 1)
     throw new Refusal("backupRecord", { where: "schemaVersion" });
-  if (version > latestVersion()) throw new Refusal("backupNewer");
-  return checkedRecords(migrate(file, version), newId);
+  if (version > latestVersion(table)) throw new Refusal("backupNewer");
+
+  const data = {
+    settings: migrate("settings", [file.settings], table, version)[0],
+  };
+  for (const list of RECORD_LISTS)
+    if (Array.isArray(file[list]))
+      data[list] = migrate(list, file[list], table, version);
+  return {
+    records: checkedRecords(data, newId),
+    exportedAt: isDateTime(file.exportedAt) ? file.exportedAt : null,
+  };
 };

@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
-import { RECORD_LISTS, restorableRecords } from "../rules/integrity";
+import { restorableRecords } from "../rules/integrity";
+import { RECORD_LISTS } from "../rules/shapes";
 import {
   backupOf,
   checkIn,
@@ -33,7 +34,7 @@ const read = (file) =>
       ? file
       : Buffer.from(typeof file === "string" ? file : JSON.stringify(file)),
     () => "new",
-  );
+  ).records;
 const outcomeOf = (file) => {
   try {
     return { records: read(file) };
@@ -100,7 +101,7 @@ test.each([
   ],
   [
     "a newer version",
-    edited((file) => (file.schemaVersion = 2)),
+    edited((file) => (file.schemaVersion = 99)),
     { reason: "backupNewer" },
   ],
   [

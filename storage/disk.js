@@ -1,63 +1,80 @@
-// The keys in AsyncStorage: pages, which are never overwritten, and one root that
-// lists them. Writing the root is the commit. docs/storage.md gives the reasons.
-import { Refusal } from "../rules/refusal";
+// The keys in AsyncStorage: pages, which are never overwritten, one root that lists
+// them, and a reserve of room. Writing the root is the commit. docs/storage.md gives the reasons.
+import { Refusal, refusalOf } from "../rules/refusal";
+import { latestVersion } from "./migrations";
+import { sortPages } from "./parsePage";
+import { listedIds, parseRoot, ROOT_KEY, rootText } from "./root";
 
-export const COLLECTIONS = [
-  "goals",
-  "subGoals",
-  "checkIns",
-  "achievements",
-  "diary",
-  "settings",
-  "local",
-];
-
-export const ROOT_KEY = "goal-diary:root";
 const PAGE_PREFIX = "goal-diary:page:";
 
-// iOS moves a value of up to 1,024 characters into its manifest, and a crash
-// during that move loses the key.
-const MIN_ROOT_CHARS = 1100;
+// Room to write four full pages again. The character takes three bytes, as a page's may.
+const RESERVE_KEYS = ["goal-diary:reserve:1", "goal-diary:reserve:2"];
+const RESERVE_CHARS = 64_000;
 
 const pageKey = (id) => PAGE_PREFIX + id;
-const listedIds = (root) => Object.values(root.pages).flat();
-const ignore = () => {};
+const textOf = (page) => JSON.stringify(page.records);
 
-/** `revision` counts commits and pages together. It only grows, so no page id returns. */
-const emptyRoot = (version) => ({
-  version,
-  revision: 0,
-  pages: Object.fromEntries(COLLECTIONS.map((name) => [name, []])),
-});
-
-const isRoot = (root) =>
-  root?.version >= 1 &&
-  Number.isInteger(root.revision) &&
-  COLLECTIONS.every((name) => Array.isArray(root.pages?.[name]));
-
-const asRefusal = (error) =>
-  new Refusal(
-    /quota|full|space/i.test(`${error?.name} ${error?.message}`)
-      ? "storeFull"
-      : "saveFailed",
+// A browser's, SQLite's and iOS's words. On a phone, a failed multi-set gives a list of errors.
+const isFull = (error) =>
+  /QuotaExceeded|disk is full|SQLITE_FULL|No space left|Code=640/i.test(
+    String(error?.cause ?? error),
   );
 
-export const createDisk = (store, version) => {
+/** `onFailedRead` hears the keys of each read that fails. */
+export const createDisk = (store, { migrations, log, onFailedRead }) => {
+  const version = latestVersion(migrations);
   // The latest root, while every stored page is known to be listed in it.
   let tidyRoot = null;
+  let hasReserve = false;
 
-  const storedIds = async () =>
-    (await store.getAllKeys())
+  const storedIds = async () => {
+    const keys = await store.getAllKeys();
+    hasReserve = RESERVE_KEYS.every((key) => keys.includes(key));
+    return keys
       .filter((key) => key.startsWith(PAGE_PREFIX))
       .map((key) => Number(key.slice(PAGE_PREFIX.length)))
       .filter(Number.isInteger);
+  };
 
-  const writeRoot = (root) =>
-    store.setItem(ROOT_KEY, JSON.stringify(root).padEnd(MIN_ROOT_CHARS));
+  /** Texts in the keys' order. One bad key fails a whole multi-get, so the rest are then read singly. */
+  const read = async (keys) => {
+    try {
+      return (await store.multiGet(keys)).map(([, text]) => text);
+    } catch (error) {
+      onFailedRead(keys, error);
+      return Promise.all(
+        keys.map((key) => store.getItem(key).catch(() => null)),
+      );
+    }
+  };
+
+  const readPages = async (ids) => {
+    const texts = ids.length ? await read(ids.map(pageKey)) : [];
+    return new Map(ids.map((id, index) => [id, texts[index]]));
+  };
+
+  const succeeds = (work) =>
+    work.then(
+      () => true,
+      (error) => (log(error), false),
+    );
+  const writeRoot = (root) => store.setItem(ROOT_KEY, rootText(root));
 
   // A page that fails to go stays unlisted, and a later commit removes it.
   const removePages = async (ids) =>
-    !ids.length || store.multiRemove(ids.map(pageKey)).then(() => true, ignore);
+    !ids.length || succeeds(store.multiRemove(ids.map(pageKey)));
+
+  const writePages = async (pages) => {
+    try {
+      if (pages.length)
+        await store.multiSet(
+          pages.map((page) => [pageKey(page.id), textOf(page)]),
+        );
+    } catch (error) {
+      await removePages(pages.map(({ id }) => id));
+      throw error;
+    }
+  };
 
   const unlisted = (ids, root) => {
     const listed = new Set(listedIds(root));
@@ -66,92 +83,105 @@ export const createDisk = (store, version) => {
 
   // After a rejected write, iOS serves the rejected root from its cache while the
   // file holds the old one. Only a root written again makes it safe to remove pages.
-  const settleOn = (root, strayIds) =>
-    writeRoot(root).then(() => removePages(strayIds), ignore);
+  const settleOn = async (root, strayIds) =>
+    (await succeeds(writeRoot(root))) && (await removePages(strayIds), true);
 
-  const writeChange = async (old, next, pages) => {
-    const ids = pages.map(({ id }) => id);
-    try {
-      if (pages.length)
-        await store.multiSet(
-          pages.map(({ id, records }) => [
-            pageKey(id),
-            JSON.stringify(records),
-          ]),
-        );
-    } catch (error) {
-      await removePages(ids);
-      throw error;
-    }
+  const holdReserve = async () => {
+    if (hasReserve) return;
+    const filler = "\u3000".repeat(RESERVE_CHARS);
+    await store.multiSet(RESERVE_KEYS.map((key) => [key, filler]));
+    hasReserve = true;
+  };
+
+  const write = async (old, next, fresh) => {
+    // The pages of a change that was cut short must not be taken for a store that lost its root.
+    if (old.isUnwritten) await writeRoot(old);
+    await writePages(fresh);
     try {
       await writeRoot(next);
     } catch (error) {
-      if (old) await settleOn(old, ids);
-      throw error;
+      const ids = fresh.map(({ id }) => id);
+      throw (await settleOn(old, ids))
+        ? error
+        : new Refusal("saveUnsure", {}, error);
+    }
+  };
+
+  const writeWithReserve = async (...change) => {
+    try {
+      await write(...change);
+    } catch (error) {
+      if (!isFull(error)) throw error;
+      hasReserve = false;
+      await store.multiRemove(RESERVE_KEYS);
+      await write(...change);
     }
   };
 
   return {
-    /** Rejects unless the root is known: a failed read is never "no data". */
+    readPages,
+
+    /** A root that is lost or damaged is worked out again from the pages. With none, the store is new. */
     async readRoot() {
-      const text = await store.getItem(ROOT_KEY);
-      if (text === null && !(await storedIds()).length)
-        return emptyRoot(version);
-      const root = JSON.parse(text);
-      if (root?.version > version) throw new Refusal("storeNewer");
-      if (!isRoot(root)) throw new Refusal("storeUnreadable");
-      return root;
+      const [text] = await read([ROOT_KEY]);
+      const root = await parseRoot(text, version, storedIds);
+      if (root) return root;
+      const ids = await storedIds();
+      return {
+        version,
+        revision: ids.reduce((highest, id) => Math.max(highest, id), 0),
+        pages: sortPages(await readPages(ids), migrations),
+        isUnwritten: true,
+      };
     },
 
-    /** The pages' texts by id. One bad page fails a whole multi-get, so the rest are then read singly. */
-    async readPages(ids, onFailure) {
-      if (!ids.length) return new Map();
-      const keys = ids.map(pageKey);
-      const pairs = await store.multiGet(keys).catch(() => {
-        onFailure();
-        return Promise.all(
-          keys.map(async (key) => [
-            key,
-            await store.getItem(key).catch(ignore),
-          ]),
-        );
-      });
-      return new Map(pairs.map(([, text], index) => [ids[index], text]));
-    },
+    holdReserve: () => succeeds(storedIds().then(holdReserve)),
 
     /**
-     * Saves the given collections' pages ({ name: pages }), numbering the new ones,
-     * and returns the new root. `old` is null when the stored root is unreadable.
+     * Saves the given collections' pages ({ name: pages }), numbering the new ones, and
+     * returns the new root. Only a change that `mayUseReserve` goes ahead without the reserve.
      */
-    async commit(old, collections) {
+    async commit(old, collections, { mayUseReserve }) {
+      const isTidy = old === tidyRoot;
+      tidyRoot = null;
       try {
-        const isTidy = old !== null && old === tidyRoot;
-        tidyRoot = null;
         const before = isTidy ? listedIds(old) : await storedIds();
-        const strayIds = old && !isTidy ? unlisted(before, old) : [];
-        // Pages with no root would read as a damaged store, so a new store's root goes first.
-        if (old?.revision === 0) await writeRoot(old);
+        const strayIds = unlisted(before, old);
         if (strayIds.length) await settleOn(old, strayIds);
 
         let revision =
-          before.reduce(
-            (highest, id) => Math.max(highest, id),
-            old?.revision ?? 0,
-          ) + 1;
+          1 +
+          before.reduce((highest, id) => Math.max(highest, id), old.revision);
         const fresh = Object.values(collections)
           .flat()
           .filter((page) => !page.id);
         for (const page of fresh) page.id = ++revision;
-        const next = { version, revision, pages: { ...old?.pages } };
+        const next = { version, revision, pages: { ...old.pages } };
         for (const [name, pages] of Object.entries(collections))
           next.pages[name] = pages.map(({ id }) => id);
 
-        await writeChange(old, next, fresh);
+        if (mayUseReserve) await writeWithReserve(old, next, fresh);
+        else await holdReserve().then(() => write(old, next, fresh));
         if (await removePages(unlisted(before, next))) tidyRoot = next;
         return next;
       } catch (error) {
-        throw asRefusal(error);
+        throw refusalOf(error, isFull(error) ? "storeFull" : "saveFailed");
+      } finally {
+        if (mayUseReserve) await succeeds(holdReserve());
       }
+    },
+
+    /** Whether numbered `pages` would fit in place of `stored` ones. It writes as many as make the difference, and removes them. */
+    async wouldFit(pages, stored) {
+      let needed = hasReserve ? -RESERVE_CHARS * RESERVE_KEYS.length : 0;
+      for (const page of pages) needed += textOf(page).length;
+      for (const page of stored) needed -= textOf(page).length;
+      const probe = pages.filter(
+        (page) => needed > 0 && ((needed -= textOf(page).length), true),
+      );
+      const fits = await succeeds(writePages(probe));
+      await removePages(probe.map(({ id }) => id));
+      return fits;
     },
   };
 };

@@ -28,16 +28,6 @@ export const pagesOf = (shelves) =>
 
 export const recordsOf = (shelves) => shelfOf(pagesOf(shelves)).records;
 
-/** The records of a stored page, or null when it is missing or damaged. */
-export const parsePage = (text) => {
-  try {
-    const records = JSON.parse(text);
-    return Array.isArray(records) && records[0].id ? records : null;
-  } catch {
-    return null;
-  }
-};
-
 const cut = (records) => {
   const pages = [];
   let room = 0;
@@ -94,3 +84,7 @@ export const editShelves = (name, shelves, put = [], remove = []) => {
   }
   return edited;
 };
+
+/** A whole collection as new pages. */
+export const shelvesOf = (name, records) =>
+  editShelves(name, new Map(), records);

@@ -12,7 +12,7 @@ const { format, schemaVersion, exportedAt, ...version1 } = JSON.parse(
 
 test("a version 1 backup opens whole", () => {
   expect([format, schemaVersion]).toEqual(["resolution-backup", 1]);
-  expect(readBackup(fixture("backup-v1"))).toEqual(version1);
+  expect(readBackup(fixture("backup-v1")).records).toEqual(version1);
 });
 
 test("a version 1 device store opens whole, with its draft", async () => {

@@ -13,8 +13,7 @@ export const resetDevice = (platform, state) =>
     firstWeekday: null,
     reduceMotion: false,
     isRtlForced: false,
-    ignoresDirection: false,
-    reloads: 0,
+
     onReload: () => {},
     listeners: { appState: new Set(), scheme: new Set() },
     disk: new Map(),
@@ -30,5 +29,6 @@ export const resetDevice = (platform, state) =>
     hasScreenReader: false,
     spoken: [],
     logged: [],
+    randomError: null,
     ...state,
   });

@@ -36,7 +36,10 @@ jest.mock("expo-localization", () => {
 });
 
 jest.mock("expo-crypto", () => ({
-  getRandomValues: require("node:crypto").randomFillSync,
+  getRandomValues: (bytes) => {
+    if (mockDevice.randomError) throw mockDevice.randomError;
+    return require("node:crypto").randomFillSync(bytes);
+  },
 }));
 
 jest.mock("expo-constants", () => ({
@@ -51,12 +54,14 @@ jest.mock("expo-haptics", () => ({
 }));
 
 jest.mock("expo-file-system", () => {
+  // Expo Go on Android gives a project a cache folder of its own, and no right to the rest.
+  const isInScope = (uri) => !uri.startsWith("file:///expo-go/");
   class Entry {
     constructor(...parts) {
       this.uri = parts.map((part) => part.uri ?? part).join("/");
     }
     get exists() {
-      return mockDevice.disk.has(this.uri);
+      return isInScope(this.uri) && mockDevice.disk.has(this.uri);
     }
     create() {
       if (this.exists) throw new Error("It already exists");
@@ -75,6 +80,9 @@ jest.mock("expo-file-system", () => {
     write(text) {
       if (mockDevice.isDiskFull) throw new Error("No space left on device");
       mockDevice.disk.set(this.uri, Buffer.from(text));
+    }
+    textSync() {
+      return String(mockDevice.disk.get(this.uri));
     }
     async bytes() {
       if (!this.exists) throw new Error("No such file");
@@ -98,12 +106,17 @@ jest.mock("expo-sharing", () => ({
 }));
 
 jest.mock("expo-document-picker", () => ({
-  async getDocumentAsync({ type }) {
+  async getDocumentAsync({ type, copyToCacheDirectory }) {
     const file = mockDevice.toPick;
     if (file instanceof Error) throw file;
     if (!file || !["*/*", file.mimeType].includes(type))
       return { canceled: true, assets: null };
-    const uri = "file:///cache/DocumentPicker/copy";
+    const uri =
+      require("react-native").Platform.OS === "ios"
+        ? "file:///cache/DocumentPicker/copy"
+        : copyToCacheDirectory
+          ? "file:///expo-go/DocumentPicker/copy"
+          : "content://downloads/own";
     if (file.content) mockDevice.disk.set(uri, file.content);
     return { canceled: false, assets: [{ uri, mimeType: file.mimeType }] };
   },
@@ -122,11 +135,9 @@ jest.mock("expo-clipboard", () => ({
   setStringAsync: async (text) => Boolean((mockDevice.clipboard = text)),
 }));
 
-// I18nManager.isRTL is a constant: a forced direction shows only after a reload.
 jest.mock("expo", () => ({
   ...jest.requireActual("expo"),
   async reloadAppAsync() {
-    mockDevice.reloads += 1;
     mockDevice.onReload();
   },
 }));
@@ -159,11 +170,15 @@ jest.mock("../services/log", () => ({
   logFault: (error) => mockDevice.logged.push(error),
 }));
 
+// React makes an Error for each element in development, and Jest would give each a hundred frames.
+Error.stackTraceLimit = 6;
+
 // As on Hermes.
 delete Intl.PluralRules;
 
 beforeEach(() => {
   resetDevice(Platform.OS);
+  // As in Expo Go, which undoes a forced direction at each start.
   I18nManager.isRTL = false;
   I18nManager.forceRTL = (isForced) => (mockDevice.isRtlForced = isForced);
   AccessibilityInfo.isReduceMotionEnabled = async () => mockDevice.reduceMotion;

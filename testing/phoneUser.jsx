@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { I18nManager, Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { State } from "react-native-gesture-handler";
 import {
   fireGestureHandler,
@@ -41,7 +41,6 @@ const fire = async (query, ...event) => {
 };
 
 const boot = async () => {
-  I18nManager.isRTL = device.isRtlForced && !device.ignoresDirection;
   render(<App />);
   await one({ id: "frame" });
   await settle();
@@ -88,7 +87,6 @@ export const phoneUser = () => {
       [isStrict, isReloadDue] = [!expectsErrors, false];
       Object.assign(device, state, { onReload: () => (isReloadDue = true) });
       await boot();
-      if (isReloadDue) await reload();
     },
     restart,
     press,
@@ -153,7 +151,9 @@ export const phoneUser = () => {
       return week.children.findIndex((child) => line.includes(child)) + 1;
     },
     look: async () => ({
-      isMirrored: I18nManager.isRTL,
+      isMirrored:
+        StyleSheet.flatten((await one({ id: "direction" })).props.style)
+          .direction === "rtl",
       ground: StyleSheet.flatten((await one({ id: "frame" })).props.style)
         .backgroundColor,
     }),
@@ -178,8 +178,8 @@ export const phoneUser = () => {
       expect(network).not.toHaveBeenCalled();
       network.mockRestore();
     },
-    async takeBackup(meanwhile) {
-      await press({ id: "backup" });
+    async takeBackup(meanwhile, id = "backup") {
+      await press({ id });
       await meanwhile?.();
       await eventually(() => expect(device.shared).toHaveLength(1));
       return device.shared.pop();
@@ -188,6 +188,7 @@ export const phoneUser = () => {
       device.toPick = { content, mimeType };
       await press({ id: "restore" });
     },
+    fillDisk: async (room = 0) => device.store.leaveRoom(room),
     breakStore: async (kind) => (device.broken = kind),
     store: async () => device.store,
   });

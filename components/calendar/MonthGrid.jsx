@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 // The package's index would also load its agenda, its timeline and all of lodash.
 import Calendar from "react-native-calendars/src/calendar";
 import { firstDayOf } from "../../rules/days";
-import { useWeekStart } from "../hooks/useWeekStart";
+import { useLocale } from "../providers/contexts";
 import DayCell from "./DayCell";
 
 // The library caches its theme at mount, so it is given no colours: the cells draw their own.
@@ -13,7 +13,7 @@ const MonthGrid = ({ month, markers, onOpenDay }) => (
   <Calendar
     key={month}
     current={firstDayOf(month)}
-    firstDay={useWeekStart()}
+    firstDay={useLocale().weekStart}
     markedDates={markers}
     dayComponent={DayCell}
     customHeader={NoHeader}

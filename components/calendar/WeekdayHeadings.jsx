@@ -1,7 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { sampleWeek } from "../../rules/days";
-import { useWeekStart } from "../hooks/useWeekStart";
 import { useLocale } from "../providers/contexts";
 import Label from "../ui/Label";
 import { layout } from "../ui/layout";
@@ -9,7 +8,7 @@ import { layout } from "../ui/layout";
 /** Hidden from screen readers: each day says its own weekday. */
 const WeekdayHeadings = () => {
   const { format } = useLocale();
-  const weekStart = useWeekStart();
+  const { weekStart } = useLocale();
   return (
     <View aria-hidden style={styles.headings}>
       {sampleWeek(weekStart).map((day) => (

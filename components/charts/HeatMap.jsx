@@ -4,7 +4,6 @@ import Svg, { Path } from "react-native-svg";
 import { GUTTER, MAX_WIDTH } from "../../constants/theme";
 import { dayFromNumber, dayNumber, sampleWeek } from "../../rules/days";
 import { heatMapPage } from "../../rules/streaks";
-import { useWeekStart } from "../hooks/useWeekStart";
 import { useLocale, useTheme } from "../providers/contexts";
 import Label from "../ui/Label";
 import Stepper from "../ui/Stepper";
@@ -21,7 +20,7 @@ const square = (column, row, side) =>
 const HeatMap = ({ days, firstDay, lastDay, color }) => {
   const colors = useTheme();
   const { t, format, rtl, listOf } = useLocale();
-  const weekStart = useWeekStart();
+  const { weekStart } = useLocale();
   const width =
     Math.min(useWindowDimensions().width, MAX_WIDTH) - 2 * GUTTER - LABEL_WIDTH;
   const weeks = Math.floor(width / STEP);

@@ -15,13 +15,15 @@ const ProgressBar = ({ percent, color }) => {
         rx={HEIGHT / 2}
         fill={colors.hairline}
       />
-      <Rect
-        x={`${rtl ? 100 - percent : 0}%`}
-        width={`${percent}%`}
-        height={HEIGHT}
-        rx={HEIGHT / 2}
-        fill={color}
-      />
+      {percent > 0 && (
+        <Rect
+          x={`${rtl ? 100 - percent : 0}%`}
+          width={`${percent}%`}
+          height={HEIGHT}
+          rx={HEIGHT / 2}
+          fill={color}
+        />
+      )}
     </Svg>
   );
 };

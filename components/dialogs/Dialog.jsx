@@ -1,10 +1,19 @@
 import { useEffect, useRef } from "react";
-import { Keyboard, Platform, StyleSheet, View } from "react-native";
+import {
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { Modal } from "react-native-paper";
 import { useLocale, useTheme } from "../providers/contexts";
 import Label from "../ui/Label";
 import PillButton from "../ui/PillButton";
 import { admitsTap } from "../ui/taps";
+
+const MARGIN = 20;
+const MAX_WIDTH = 420;
 
 /**
  * Paper's Modal, which its Dialog wraps: only here can the backdrop's spoken name be
@@ -15,6 +24,8 @@ const Dialog = ({ title, onClose, cancel, isHeld, buttons, children }) => {
   const colors = useTheme();
   const { t } = useLocale();
   const box = useRef(null);
+  // On iOS, Paper gives `width` to one view and `maxWidth` to another inside it.
+  const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * MARGIN);
 
   const dismiss = () => !isHeld && onClose();
 
@@ -33,7 +44,7 @@ const Dialog = ({ title, onClose, cancel, isHeld, buttons, children }) => {
       style={styles.place}
       contentContainerStyle={[
         styles.surface,
-        { backgroundColor: colors.raised },
+        { width, backgroundColor: colors.raised },
       ]}
     >
       <View
@@ -65,10 +76,9 @@ const Dialog = ({ title, onClose, cancel, isHeld, buttons, children }) => {
 export default Dialog;
 
 const styles = StyleSheet.create({
-  place: { padding: 20, alignItems: "center" },
+  place: { padding: MARGIN, alignItems: "center" },
   surface: {
-    width: "100%",
-    maxWidth: 420,
+    flexShrink: 1,
     maxHeight: "100%",
     borderRadius: 20,
   },

@@ -2,7 +2,6 @@ import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { Keyboard, Platform } from "react-native";
 import { useSelector } from "react-redux";
 import { selectToday } from "../../redux/selectors/basics";
-import { useWeekStart } from "../hooks/useWeekStart";
 import { useDialog, useLocale } from "../providers/contexts";
 import DateDialog from "./DateDialog";
 import PickerButton from "./PickerButton";
@@ -11,7 +10,7 @@ import { pickerProps } from "./pickerProps";
 const DateInput = ({ value, onChange, ...button }) => {
   const ask = useDialog();
   const { t, format } = useLocale();
-  const weekStart = useWeekStart();
+  const { weekStart } = useLocale();
   const today = useSelector(selectToday);
 
   const open = async () => {

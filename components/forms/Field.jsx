@@ -15,7 +15,7 @@ const Field = ({ label, problem, warning, children }) => {
       {problem ? (
         <Notice isError>{explain(problem)}</Notice>
       ) : (
-        warning && <Notice icon="warning-outline">{warning}</Notice>
+        warning && <Notice isWarning>{warning}</Notice>
       )}
     </View>
   );

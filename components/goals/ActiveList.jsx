@@ -10,6 +10,7 @@ import PillButton from "../ui/PillButton";
 import SectionTitle from "../ui/SectionTitle";
 import SortableList from "../ui/SortableList";
 import GoalCard from "./GoalCard";
+import Notices from "./Notices";
 
 const ActiveList = ({ onAdd }) => {
   const { t, say } = useLocale();
@@ -47,6 +48,7 @@ const ActiveList = ({ onAdd }) => {
           <GoalCard goal={goals[ids.indexOf(id)]} />
         </>
       )}
+      ListHeaderComponent={Notices}
       ListEmptyComponent={
         <EmptyState
           icon="flag-outline"

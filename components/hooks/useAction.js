@@ -27,10 +27,10 @@ const attempt = async (owner, args) => {
       about,
       ...(canRetry && { owner, retry: () => attempt(owner, args) }),
     });
-    return owner.current?.onFailed?.(refusal);
+    return owner.current?.onFailed?.(refusal, ...args);
   }
   toasts.settle(outcome?.toast);
-  owner.current?.onDone?.(outcome);
+  owner.current?.onDone?.(outcome, ...args);
 };
 
 /**

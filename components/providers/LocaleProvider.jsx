@@ -1,19 +1,28 @@
 import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { i18n, loadLocale } from "../../locales";
 import { chooseLanguage } from "../../locales/languages";
 import { translators } from "../../locales/translators";
 import { selectSettings } from "../../redux/selectors/basics";
-
-import { adoptDirection } from "../../redux/thunks/lifecycle";
-import { useDeviceLanguages } from "../../services/deviceLocale";
+import {
+  useDeviceLanguages,
+  useDeviceWeekStart,
+} from "../../services/deviceLocale";
+import { applyDirection } from "../../services/direction";
 import { logFault } from "../../services/log";
 import { LocaleContext } from "./contexts";
 
+const orEnglish = async (error) => {
+  logFault(error);
+  return { ...(await loadLocale("en")), isStandIn: true };
+};
+
+/** Its `weekStart`, 0 for Sunday, is the user's choice, the device's, or the language's. */
 const LocaleProvider = ({ children }) => {
-  const dispatch = useDispatch();
   const choice = useSelector((state) => selectSettings(state).language);
+  const chosenStart = useSelector((state) => selectSettings(state).weekStart);
+  const deviceStart = useDeviceWeekStart();
   const { code, region } = chooseLanguage(choice, useDeviceLanguages());
   const [locale, setLocale] = useState(null);
   const { t } = useTranslation("translation", { i18n, lng: locale?.tag });
@@ -21,21 +30,19 @@ const LocaleProvider = ({ children }) => {
   useEffect(() => {
     let isWanted = true;
     loadLocale(code, region)
-      .catch(async (error) => {
-        logFault(error);
-        return { ...(await loadLocale("en")), isStandIn: true };
-      })
+      .catch(orEnglish)
       .then((loaded) => {
         if (!isWanted) return;
         setLocale(loaded);
-        dispatch(adoptDirection(loaded));
+        applyDirection(loaded);
       });
     return () => (isWanted = false);
-  }, [code, region, dispatch]);
+  }, [code, region]);
 
+  const weekStart = chosenStart ?? deviceStart ?? locale?.usualWeekStart();
   const value = useMemo(
-    () => locale && { ...locale, ...translators(t, locale.format) },
-    [locale, t],
+    () => locale && { ...locale, ...translators(t, locale.format), weekStart },
+    [locale, t, weekStart],
   );
 
   return value && <LocaleContext value={value}>{children}</LocaleContext>;

@@ -8,7 +8,7 @@ export const ToastContext = createContext(null);
 /** The palette in force. */
 export const useTheme = () => use(ThemeContext);
 
-/** { t, say, explain, listOf, format, tag, code, rtl } */
+/** { t, say, explain, listOf, format, tag, code, rtl, weekStart } */
 export const useLocale = () => use(LocaleContext);
 
 /** { show, fail, settle, withdraw }: see ToastProvider. */

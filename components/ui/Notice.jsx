@@ -1,27 +1,41 @@
-import { StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import Icon from "./Icon";
 import Label from "./Label";
 
-/** A line of help, a warning or an error, beside what it is about. */
+/** A line of help, a warning or an error, beside what it is about. An error or a warning is also spoken. */
 const Notice = ({
   isError,
-  icon = isError ? "alert-circle" : "information-circle-outline",
+  isWarning,
+  icon = "information-circle-outline",
   children,
   style,
   ...rest
-}) => (
-  <View
-    role={isError ? "alert" : undefined}
-    aria-live="polite"
-    style={[styles.notice, style]}
-    {...rest}
-  >
-    <Icon name={icon} size={16} tone={isError ? "error" : "muted"} />
-    <Label kind="detail" tone={isError ? "error" : "muted"} style={styles.text}>
-      {children}
-    </Label>
-  </View>
-);
+}) => {
+  const tone = isError ? "error" : "muted";
+  const alertIcon =
+    (isError && "alert-circle") || (isWarning && "warning-outline");
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (alertIcon && Platform.OS === "ios")
+      AccessibilityInfo.announceForAccessibility(children);
+  }, [alertIcon, children]);
+
+  return (
+    <View
+      role={isError ? "alert" : undefined}
+      aria-live="polite"
+      style={[styles.notice, style]}
+      {...rest}
+    >
+      <Icon name={alertIcon || icon} size={16} tone={tone} />
+      <Label kind="detail" tone={tone} style={styles.text}>
+        {children}
+      </Label>
+    </View>
+  );
+};
 
 export default Notice;
 

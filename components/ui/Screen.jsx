@@ -5,14 +5,14 @@ import { useSelector } from "react-redux";
 import { GUTTER, MAX_WIDTH, TARGET } from "../../constants/theme";
 import { selectDamage } from "../../redux/selectors/basics";
 import { useLocale } from "../providers/contexts";
+import DamageNotice from "../settings/DamageNotice";
 import IconButton from "./IconButton";
 import Label from "./Label";
-import Notice from "./Notice";
 
 /** A header, a body and pinned buttons. A tab has a large title, and any other screen a way back. An `overlay` lies over them all. */
 const Screen = ({ title, isTab, actions, overlay, footer, children }) => {
   const navigation = useNavigation();
-  const { t, explain } = useLocale();
+  const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const damage = useSelector(selectDamage);
 
@@ -44,11 +44,7 @@ const Screen = ({ title, isTab, actions, overlay, footer, children }) => {
         </Label>
         <View style={styles.actions}>{actions}</View>
       </View>
-      {damage && (
-        <Notice isError style={styles.damage}>
-          {explain(damage)}
-        </Notice>
-      )}
+      {damage && <DamageNotice damage={damage} />}
       <View style={styles.body}>{children}</View>
       {footer && <View style={styles.footer}>{footer}</View>}
     </View>
@@ -68,7 +64,7 @@ const styles = StyleSheet.create({
   tabHeader: { paddingHorizontal: GUTTER },
   title: { flex: 1 },
   actions: { minWidth: TARGET, flexDirection: "row" },
-  damage: { paddingHorizontal: GUTTER },
+
   body: { flex: 1 },
   footer: {
     flexDirection: "row",

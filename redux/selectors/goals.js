@@ -3,7 +3,7 @@ import { completedGoals, completionDays } from "../../rules/achievements";
 import { yearOf } from "../../rules/days";
 
 import { groupBy, indexById, inOrder } from "../../rules/lists";
-import { progressPercent } from "../../rules/progress";
+import { isCompleted, progressPercent } from "../../rules/progress";
 import { activeGoals, filterYears } from "../../rules/years";
 import {
   selectAchievements,
@@ -31,8 +31,11 @@ export const selectSubGoal = (state, id) =>
 export const selectSubGoals = (state, goalId) =>
   byGoal(state.records.subGoals).get(goalId) ?? NONE;
 
+/** With sub-goals missing, no percent is better than a wrong one. */
 export const selectPercent = (state, goal) =>
-  progressPercent(goal, selectSubGoals(state, goal.id));
+  state.records.damaged.includes("subGoals") && !isCompleted(goal)
+    ? null
+    : progressPercent(goal, selectSubGoals(state, goal.id));
 
 export const selectCompletionDay = (state, goalId) =>
   daysByGoal(selectAchievements(state)).get(goalId);

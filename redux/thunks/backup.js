@@ -1,6 +1,9 @@
+// `words` are what only the screens know: { recoveredTitle, weekStart }, the name of a
+// goal that stands in for a lost one, and the first weekday in force.
 import { MAX_BACKUP_BYTES, MAX_BACKUP_MB } from "../../constants/limits";
-import { RECORD_LISTS, restorableRecords } from "../../rules/integrity";
+import { restorableRecords } from "../../rules/integrity";
 import { Refusal, refusalOf } from "../../rules/refusal";
+import { RECORD_LISTS } from "../../rules/shapes";
 import { backupName, readBackup, writeBackup } from "../../storage/backupFile";
 import { viewChanged, viewReset } from "../slices/view";
 import { readToday } from "./perform";
@@ -19,81 +22,109 @@ const whileBusy = async (dispatch, work) => {
   }
 };
 
-/**
- * `confirmPartial` is asked, with their names, before unreadable parts are left out.
- * `weekStart` is the one in force, and `recoveredTitle` names goals whose page is lost.
- */
-export const backUp =
-  (options) =>
-  async (dispatch, getState, { repository, files, clock }) => {
-    if (getState().view.isBusy) return;
-    const { confirmPartial, recoveredTitle, weekStart } = options;
-    const [today, now] = [dispatch(readToday()), clock.now()];
-    try {
-      const stored = await whileBusy(dispatch, repository.listAll);
-      const missing = stored.damaged.filter((name) => name !== "local");
-      if (missing.length && !RECORD_LISTS.some((list) => stored[list].length)) {
-        throw new Refusal(getState().records.fault ?? "storeUnreadable");
-      }
-      if (missing.length && !(await confirmPartial(missing))) return;
+const contextOf =
+  ({ recoveredTitle }) =>
+  (dispatch, _getState, { clock, newId }) => ({
+    title: recoveredTitle,
+    today: dispatch(readToday()),
+    now: clock.now(),
+    newId,
+  });
 
-      const size = await whileBusy(dispatch, () => {
-        const records = restorableRecords(stored, {
-          title: recoveredTitle,
-          today,
-          now,
-        });
-        const text = writeBackup(
-          { ...records, settings: { ...stored.settings, weekStart } },
-          now,
-        );
-        return files.share(backupName(today), text);
-      });
-      if (size > MAX_BACKUP_BYTES)
-        throw new Refusal("backupOverLimit", { max: MAX_BACKUP_MB });
-      // The file matters more than its date: a store that takes no writes still gets its backup.
-      await dispatch(changeSettings({ lastBackupAt: now })).catch(() => {});
-      return { toast: { message: "backup.done" } };
-    } catch (error) {
-      throw refusalOf(error, "backupFailed");
-    }
+/** `confirmPartial` is asked, with what can be read, if anything cannot. */
+export const backUp =
+  (words, confirmPartial) =>
+  async (dispatch, getState, { repository, files, log }) => {
+    if (getState().view.isBusy) return undefined;
+    const context = dispatch(contextOf(words));
+    const stored = await whileBusy(dispatch, repository.listAll);
+    const { fault, unreadable } = getState().records;
+    const isEmpty = [...RECORD_LISTS, "unreadable"].every(
+      (list) => !stored[list].length,
+    );
+    if (fault && isEmpty) throw new Refusal(fault);
+    if (stored.damaged.length && !(await confirmPartial(stored)))
+      return undefined;
+
+    const changed = { lastBackupAt: context.now };
+    const size = await whileBusy(dispatch, () => {
+      const settings = {
+        ...stored.settings,
+        ...changed,
+        weekStart: words.weekStart,
+      };
+      const records = { ...restorableRecords(stored, context), settings };
+      return files
+        .share(backupName(context.today), writeBackup(records, context.now))
+        .catch((error) => Promise.reject(refusalOf(error, "backupFailed")));
+    });
+    if (size > MAX_BACKUP_BYTES)
+      throw new Refusal("backupOverLimit", { max: MAX_BACKUP_MB });
+    // The file matters more than these: a store that takes no writes still gets its backup.
+    await repository.batch(() => ({ remove: { unreadable } })).catch(log);
+    await dispatch(changeSettings(changed)).catch(log);
+    return { toast: { message: "backup.done" } };
   };
 
-/** Resolves with { records } or { problem }, or with neither when the user cancels. */
+/** Resolves with { records, exportedAt, stored } or { problem }, or with neither when the user cancels. */
 export const pickBackup =
   () =>
-  async (dispatch, _getState, { files, newId }) => {
+  async (dispatch, _getState, { files, repository, newId, log }) => {
+    let file;
     try {
-      const file = await files.pick();
+      file = await files.pick();
       if (!file) return {};
-      try {
-        if (file.size > MAX_BACKUP_BYTES)
-          throw new Refusal("backupTooLarge", { max: MAX_BACKUP_MB });
-        return {
-          records: await whileBusy(dispatch, async () =>
-            readBackup(await file.bytes(), newId),
-          ),
-        };
-      } finally {
-        file.release();
-      }
+      if (file.size > MAX_BACKUP_BYTES)
+        throw new Refusal("backupTooLarge", { max: MAX_BACKUP_MB });
+      return await whileBusy(dispatch, async () => ({
+        ...readBackup(await file.bytes(), newId),
+        stored: await repository.listAll(),
+      }));
     } catch (error) {
-      return {
-        problem: refusalOf(error, "backupUnreadable"),
-      };
+      const problem = refusalOf(error, "backupUnreadable");
+      if (problem.cause) log(problem.cause);
+      return { problem };
+    } finally {
+      file?.release();
     }
   };
 
-export const replaceAllData =
-  (records) =>
+const replacing =
+  (work) =>
   async (dispatch, _getState, { repository }) => {
-    try {
-      await whileBusy(dispatch, () => repository.replaceAll(records));
-      dispatch(viewReset());
-      return { toast: { message: "restore.done" } };
-    } catch (error) {
-      throw error.reason === "storeFull"
-        ? new Refusal("restoreTooLarge")
-        : error;
-    }
+    const replaced = await whileBusy(dispatch, () => work(repository));
+    dispatch(viewReset());
+    return replaced;
+  };
+
+/** The file is itself the latest backup of what it holds. */
+const dataOf = ({ records, exportedAt }) => ({
+  ...records,
+  settings: {
+    ...records.settings,
+    lastBackupAt: exportedAt ?? records.settings.lastBackupAt,
+  },
+});
+
+export const replaceAllData = (backup, words) => async (dispatch) => {
+  const replaceWith = (data) => replacing((it) => it.replaceAll(data));
+  const replaced = await dispatch(replaceWith(dataOf(backup)));
+  const undo = async () => {
+    const context = dispatch(contextOf(words));
+    await dispatch(replaceWith(restorableRecords(replaced, context)));
+  };
+  return { toast: { message: "restore.done", undo } };
+};
+
+export const eraseAndRestore = (backup) => async (dispatch) => {
+  await dispatch(replacing((it) => it.eraseAndReplace(dataOf(backup))));
+  return { toast: { message: "restore.done" } };
+};
+
+export const unlock =
+  (words) =>
+  async (dispatch, _getState, { repository }) => {
+    const context = dispatch(contextOf(words));
+    await whileBusy(dispatch, () => repository.unlock(context));
+    return { toast: { message: "unlock.done" } };
   };

@@ -1,5 +1,7 @@
 import { readToday } from "./perform";
 
+const SETTLE_MS = 300;
+
 export const openRecords =
   (needs) =>
   (_dispatch, _getState, { repository }) =>
@@ -8,17 +10,13 @@ export const openRecords =
 /** Opens the store and follows the clock and other tabs. Returns the function that stops. */
 export const start =
   () =>
-  (dispatch, _getState, { clock, tabs }) => {
+  (dispatch, _getState, { clock, tabs, repository }) => {
     dispatch(openRecords());
+    const timer = setTimeout(repository.settle, SETTLE_MS);
     const stops = [
+      () => clearTimeout(timer),
       clock.watch(() => dispatch(readToday())),
       tabs?.onChange(() => dispatch(openRecords())),
     ];
     return () => stops.forEach((stop) => stop?.());
   };
-
-/** If the attempt cannot be recorded, the direction changes at the next start instead. */
-export const adoptDirection =
-  (locale) =>
-  (_dispatch, _getState, { applyDirection, repository }) =>
-    applyDirection(locale, repository).catch(() => {});

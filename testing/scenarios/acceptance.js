@@ -156,7 +156,7 @@ export const acceptanceChecks = (user) => {
     await user.restore(text);
     await user.sees(/3 goals, 0 entries, 0 sub-goals, 3 check-ins/);
     await user.tap("replace-all");
-    await user.reads("toast", "Backup restored");
+    await user.reads("toast", /^Backup restored/);
     await user.tap("tab-goals");
     await user.reads("goal-card", /Run/, /Read/, /Swim/);
     await user.findsChecked("goal-check", true, true, true);

@@ -1,4 +1,4 @@
-import { backupOf, checkIn, entry, goal, storeWith, TODAY } from "../records";
+import { backupOf, entry, goal, TODAY } from "../records";
 
 const diary = [
   entry("2027-06-01", "Café in İzmir\nSecond line", { mood: 5 }),
@@ -131,42 +131,5 @@ export const diaryFlows = (user) => {
     await user.tap("replace-all");
     await user.reads("tab-goals", /Ziele/);
     expect(await user.look()).toMatchObject({ ground: "#101614" });
-  });
-
-  test("with a page damaged, no streak is claimed, and Backup names the part and asks", async () => {
-    const store = await storeWith(
-      { goals: [goal("Run")], checkIns: [checkIn("Run", TODAY)], diary },
-      user.platform,
-    );
-    await store.setItem(
-      store.entries().find(([, value]) => value.includes(`Run/${TODAY}`))[0],
-      "[{",
-    );
-    await user.start({ store });
-    await user.reads("goal-streak", "–");
-    await user.tap("tab-settings");
-    const { text } = await user.takeBackup(async () => {
-      await user.sees(/missing from the backup: check-ins/);
-      await user.tap("confirm");
-    });
-    await user.restore(text);
-    await user.tap("replace-all");
-    await user.hasStored((stored) =>
-      expect(stored).toMatchObject({
-        damaged: [],
-        diary,
-        goals: [{ id: "Run" }],
-      }),
-    );
-  });
-
-  test("a render error offers a restart and a backup", async () => {
-    await user.start({
-      expectsErrors: true,
-      data: { goals: [goal("Run", { title: { not: "text" } })], diary },
-    });
-    await user.sees("Something went wrong");
-    await user.sees("Restart");
-    expect(JSON.parse((await user.takeBackup()).text).diary).toEqual(diary);
   });
 };

@@ -5,6 +5,7 @@ import { diaryFlows } from "./diaryFlows";
 import { fieldCases } from "./fieldCases";
 import { goalFlows } from "./goalFlows";
 import { newYear } from "./newYear";
+import { remedies } from "./remedies";
 import { slips } from "./slips";
 
 const suiteOf = (groups) => (user) =>
@@ -18,4 +19,4 @@ export const basics = suiteOf({
   diaryFlows,
   slips,
 });
-export const depths = suiteOf({ goalFlows, calendarFlows, newYear });
+export const depths = suiteOf({ goalFlows, calendarFlows, newYear, remedies });

@@ -2,7 +2,7 @@
 // can arrive before the last tab's writes do, since each tab reads localStorage
 // from its own cache. So a writer also holds a lock named after its revision, and
 // the next tab waits until it reads that revision.
-import { ROOT_KEY } from "./disk";
+import { ROOT_KEY } from "./root";
 
 const TURN = "goal-diary:turn";
 const REVISION = "goal-diary:revision:";

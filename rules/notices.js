@@ -1,0 +1,16 @@
+// The quiet rows on top of the list. Dismissing one stores { id, date } in `local`.
+import { BACKUP_DUE_DAYS } from "../constants/limits";
+import { daysBetween, localDayOf } from "./days";
+
+const dismissedOn = (local, id) => local.find((it) => it.id === id)?.date;
+
+/** Counted from the latest backup or dismissal, or else from the oldest record. */
+export const isBackupDue = ({ goals, diary, settings, local }, today) => {
+  const created = goals.concat(diary ?? []).map(({ createdAt }) => createdAt);
+  if (!created.length) return false;
+  const oldest = created.reduce((a, b) => (b < a ? b : a));
+  return [
+    localDayOf(settings.lastBackupAt ?? oldest),
+    dismissedOn(local, "backup"),
+  ].every((day) => !day || daysBetween(day, today) >= BACKUP_DUE_DAYS);
+};

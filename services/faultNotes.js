@@ -1,0 +1,6 @@
+import { File, Paths } from "expo-file-system";
+
+const file = () => new File(Paths.cache, "failed-reads");
+
+export const readNote = () => (file().exists ? file().textSync() : "");
+export const writeNote = (text) => file().write(text);
