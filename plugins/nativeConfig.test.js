@@ -2,6 +2,8 @@ import { execFileSync } from "node:child_process";
 import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { MAX_BACKUP_MB } from "../constants/limits";
+import { androidOpening } from "../testing/storeEngines";
 import withOfflineRelease from "./withOfflineRelease";
 
 let android, ios;
@@ -20,11 +22,26 @@ beforeAll(() => {
   )._internal.modResults);
 }, 120_000);
 
-test("Android's database may grow to 256 MiB", () => {
+test("Android's database may grow as large as a file that Restore takes, and no larger", () => {
   expect(android.gradleProperties).toContainEqual({
     type: "property",
     key: "AsyncStorage_db_size_in_MB",
-    value: "256",
+    value: String(MAX_BACKUP_MB),
+  });
+});
+
+test("the installed AsyncStorage reports a database that will not open, and does not delete it", () => {
+  expect(androidOpening()).toMatch(/!mDb\.isOpen\(\)\) {[^}]*return false;/);
+  expect(androidOpening()).not.toMatch(/deleteDatabase|throw last/);
+});
+
+test("iOS has the scene life cycle that Xcode 27 requires", () => {
+  expect(
+    ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations,
+  ).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [
+      { UISceneDelegateClassName: "EXExpoAppSceneDelegate" },
+    ],
   });
 });
 
