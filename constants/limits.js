@@ -9,6 +9,15 @@ export const MAX_LENGTH = {
 /** How many days before today a check-in can still be added, edited or undone. */
 export const WINDOW_DAYS = 7;
 
+/** A run this long, broken by yesterday alone, gets the offer to mend it. */
+export const RESCUE_DAYS = 3;
+
+/** Runs that the app offers to star. */
+export const LANDMARKS = { days: [7, 30, 100, 365], weeks: [4, 12, 26, 52] };
+
+/** Sub-goals in one "Add several". A goal may have any number. */
+export const MAX_AT_ONCE = 1000;
+
 /** Restore takes as much as Android's database may hold. */
 export const MAX_BACKUP_MB = 256;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1024 * 1024;

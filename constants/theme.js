@@ -12,8 +12,9 @@ export const PALETTES = {
     tint: "#E0F2E9",
     banner: "#B8E2D2",
     hairline: "#EEEEEE",
+    track: "#E1E5E3",
     outline: "#87938E",
-    star: "#B87D00",
+    star: "#AD7500",
     flame: "#E8590C",
     error: "#C62828",
     backdrop: "rgba(0, 0, 0, 0.45)",
@@ -30,12 +31,51 @@ export const PALETTES = {
     tint: "#17332A",
     banner: "#1D4435",
     hairline: "#26302C",
+    track: "#333F3A",
     outline: "#6B7873",
     star: "#F2C14E",
     flame: "#FF7A33",
     error: "#FF8A80",
     backdrop: "rgba(0, 0, 0, 0.65)",
   },
+};
+
+/** Red, green and blue of #rgb or #rrggbb. A restored colour's alpha is passed over. */
+const channelsOf = (hex) =>
+  hex
+    .match(hex.length < 6 ? /\w/g : /\w\w/g)
+    .slice(0, 3)
+    .map((digits) => parseInt(digits.padEnd(2, digits), 16));
+
+const mix = (color, other, share) => {
+  const base = channelsOf(other);
+  const digits = channelsOf(color).map((channel, index) =>
+    Math.round(channel * share + base[index] * (1 - share))
+      .toString(16)
+      .padStart(2, "0"),
+  );
+  return `#${digits.join("")}`;
+};
+
+const luminanceOf = (color) => {
+  const [red, green, blue] = channelsOf(color).map((channel) =>
+    channel <= 10 ? channel / 3294.6 : ((channel / 255 + 0.055) / 1.055) ** 2.4,
+  );
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+};
+
+/** A faint ground in `color`, for the palette's own text colours. */
+export const washOf = (color, palette) =>
+  mix(color, palette.ground, palette.scheme === "dark" ? 0.16 : 0.11);
+
+/** `color`, moved towards the text colour until the ground's colour reads on it at 4.5. */
+export const solidOf = (color, palette) => {
+  const ink = luminanceOf(palette.ground) + 0.05;
+  for (let share = 1; ; share -= 0.05) {
+    const solid = mix(color, palette.text, share);
+    const ratio = (luminanceOf(solid) + 0.05) / ink;
+    if (Math.max(ratio, 1 / ratio) >= 4.5) return solid;
+  }
 };
 
 /** The side margin of every screen. */

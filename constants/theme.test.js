@@ -1,5 +1,5 @@
 import { GOAL_COLORS } from "./choices";
-import { PALETTES } from "./theme";
+import { PALETTES, solidOf, washOf } from "./theme";
 
 const luminance = (hex) =>
   [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
@@ -48,5 +48,26 @@ test.each(Object.values(PALETTES))(
     expect(
       graphics.filter((color) => contrast(color, palette.ground) < 3),
     ).toEqual([]);
+  },
+);
+
+test.each(Object.values(PALETTES))(
+  "$scheme: text reads on a goal's colours, and on any that a file may bring",
+  (palette) => {
+    const own = [...Object.values(GOAL_COLORS), palette.star];
+    const pairs = [
+      ...[...own, "#fff", "#0008", "#ffff0080"].map((color) => [
+        solidOf(color, palette),
+        palette.ground,
+      ]),
+      ...own.flatMap((color) =>
+        [palette.text, palette.muted].map((ink) => [
+          washOf(color, palette),
+          ink,
+        ]),
+      ),
+      [washOf(palette.error, palette), palette.error],
+    ];
+    expect(pairs.filter((pair) => !(contrast(...pair) >= 4.5))).toEqual([]);
   },
 );

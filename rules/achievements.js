@@ -1,4 +1,4 @@
-import { yearOf } from "./days";
+import { daysBetween, earliest, localDayOf, noonOf, yearOf } from "./days";
 import { ownedBy, requireGoal, requireRecord } from "./goals";
 import { descending } from "./lists";
 import { isCompleted } from "./progress";
@@ -30,6 +30,7 @@ export const completeGoal = (
           ...goal,
           status: "completed",
           completedAt: earlier?.completedAt ?? now,
+          setAsideOn: null,
           updatedAt: now,
         },
       ],
@@ -38,12 +39,21 @@ export const completeGoal = (
   };
 };
 
-export const reopenGoal = (records, { id }, { now }) => {
+/** Undo of a completion gives `setAsideOn`, as it was. */
+export const reopenGoal = (records, { id, setAsideOn = null }, { now }) => {
   const goal = requireGoal(records, id);
   if (!isCompleted(goal)) return {};
   return {
     put: {
-      goals: [{ ...goal, status: "active", completedAt: null, updatedAt: now }],
+      goals: [
+        {
+          ...goal,
+          status: "active",
+          completedAt: null,
+          setAsideOn,
+          updatedAt: now,
+        },
+      ],
     },
     remove: {
       achievements: ownedBy(records.achievements, id).filter(isCompletion),
@@ -81,16 +91,35 @@ export const achievementProblems = (fields, today) => ({
   ...(fields.goalId === null && { goalId: { reason: "chooseGoal" } }),
 });
 
-/** With no `id`, a new milestone. */
-export const saveAchievement = (records, { id, fields }, { today, newId }) => {
+/** With no `id`, a new milestone. A completion that moves takes its goal's `completedAt` along. */
+export const saveAchievement = (
+  records,
+  { id, fields },
+  { today, now, newId },
+) => {
   refuseAny(achievementProblems(fields, today));
   const stored = id
     ? requireRecord(records.achievements, id)
     : { id: newId(), type: "milestone" };
   const star = { ...stored, ...fields };
-  if (star.goalId) requireGoal(records, star.goalId);
-  return { put: { achievements: [{ ...star, note: tidyText(star.note) }] } };
+  const goal = star.goalId && requireGoal(records, star.goalId);
+  const isMoved = goal && isCompletion(star) && star.date !== stored.date;
+  const completedAt = star.date === today ? now : noonOf(star.date);
+  return {
+    put: {
+      achievements: [{ ...star, note: tidyText(star.note) }],
+      ...(isMoved && { goals: [{ ...goal, completedAt, updatedAt: now }] }),
+    },
+  };
 };
+
+/** How a goal completed on `date` went: the days that it took, both ends counted, and those left before its target. */
+export const finishOf = (goal, date, firstCheckIn) => ({
+  took:
+    1 +
+    daysBetween(earliest(localDayOf(goal.createdAt), firstCheckIn, date), date),
+  early: goal.targetDate > date ? daysBetween(date, goal.targetDate) : 0,
+});
 
 export const deleteMilestone = (records, { id }) => ({
   remove: {

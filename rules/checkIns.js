@@ -1,9 +1,9 @@
 import { WINDOW_DAYS } from "../constants/limits";
 import { addDays, yearOf } from "./days";
-import { checkInsOf, requireGoal } from "./goals";
+import { checkInsOf, isSetAside, requireGoal, setAside } from "./goals";
 import { inOrder } from "./lists";
 import { isCompleted } from "./progress";
-import { Refusal } from "./refusal";
+
 import { refuseAny, tidyText } from "./validation";
 import { activeGoals } from "./years";
 
@@ -34,12 +34,24 @@ export const findCheckIn = (records, goalId, date) =>
 
 const put = (checkIn) => ({ put: { checkIns: [checkIn] } });
 
+/** One that `resumes`, from the goal's own page, also ends its being set aside. */
+const added = (records, { goalId, date, resumes }, context, fields) => {
+  const checkIn = {
+    id: context.newId(),
+    goalId,
+    date,
+    createdAt: context.now,
+    ...fields,
+  };
+  const resumed =
+    resumes && setAside(records, { id: goalId, on: null }, context).put;
+  return { put: { checkIns: [checkIn], ...resumed } };
+};
+
 /** The tap reverses what was `shown`, which another browser tab may have done already. */
-export const toggleCheckIn = (
-  records,
-  { goalId, date },
-  { today, now, newId, shown },
-) => {
+export const toggleCheckIn = (records, input, context) => {
+  const { goalId, date } = input;
+  const { today, shown } = context;
   const goal = requireGoal(records, goalId);
   const stored = findCheckIn(records, goalId, date);
   if (findCheckIn(shown, goalId, date)) {
@@ -47,7 +59,7 @@ export const toggleCheckIn = (
     return stored ? { remove: { checkIns: [stored] } } : {};
   }
   refuseAny([checkInProblem(goal, date, today)]);
-  return stored ? {} : put({ id: newId(), goalId, date, createdAt: now });
+  return stored ? {} : added(records, input, context);
 };
 
 /** Undo. If the day was checked again meanwhile, only the note comes back. */
@@ -58,14 +70,20 @@ export const restoreCheckIn = (records, undone) => {
   return stored.note ? {} : put({ ...stored, note: undone.note });
 };
 
-export const setCheckInNote = (records, { goalId, date, note }, { today }) => {
-  refuseAny([checkInProblem(requireGoal(records, goalId), date, today)]);
+/** A note on an unchecked day checks it in. */
+export const setCheckInNote = (records, input, context) => {
+  const { goalId, date } = input;
+  refuseAny([
+    checkInProblem(requireGoal(records, goalId), date, context.today),
+  ]);
   const stored = findCheckIn(records, goalId, date);
-  if (!stored) throw new Refusal("gone");
-  return put({ ...stored, note: tidyText(note) });
+  const note = tidyText(input.note);
+  return stored
+    ? put({ ...stored, note })
+    : added(records, input, context, { note });
 };
 
-/** A day's rows: every goal checked on it, the active goals of its year and today's Active list. */
+/** A day's rows: every goal checked on it and, unless set aside, the active goals of its year and today's Active list. */
 export const checkInRows = (records, date, today, held = []) => {
   const running = new Set(activeGoals(records, yearOf(today), today, held));
   return inOrder(records.goals)
@@ -74,7 +92,8 @@ export const checkInRows = (records, date, today, held = []) => {
       ({ goal, checkIn }) =>
         checkIn ||
         held.some((row) => row.goalId === goal.id && row.date === date) ||
-        running.has(goal) ||
-        (!isCompleted(goal) && goal.year === yearOf(date)),
+        (!isCompleted(goal) &&
+          !isSetAside(goal) &&
+          (running.has(goal) || goal.year === yearOf(date))),
     );
 };

@@ -21,10 +21,36 @@ export const firstDayOf = (month) => `${month}-01`;
 export const addMonths = (month, months) =>
   parse(firstDayOf(month)).add(months, "months").format("YYYY-MM");
 
+/** 29 February becomes the 28th where it must. */
+export const addYears = (day, years) =>
+  parse(day).add(years, "years").format(DAY);
+
+/** A year as the start of its days' names, like a month. */
+export const yearName = (year) => String(year).padStart(4, "0");
+
 export const monthsOf = (year) =>
-  Array.from({ length: 12 }, (_, index) =>
-    addMonths(`${String(year).padStart(4, "0")}-01`, index),
+  Array.from(
+    { length: 12 },
+    (_, index) => `${yearName(year)}-${String(index + 1).padStart(2, "0")}`,
   );
+
+/** The day numbers of a month. */
+export const dayNumbersOf = (month) => {
+  const first = dayNumber(firstDayOf(month));
+  const length = 32 - new Date((first + 31) * MS_PER_DAY).getUTCDate();
+  return Array.from({ length }, (_, index) => first + index);
+};
+
+/** Weeks since 1970, for a day number. Day 0 was a Thursday. */
+export const weekNumber = (number, weekStart) =>
+  Math.floor((number + 4 - weekStart) / 7);
+export const firstOfWeek = (week, weekStart) => week * 7 - 4 + weekStart;
+
+export const earliest = (...days) => days.filter(Boolean).sort()[0];
+export const latest = (...days) => days.filter(Boolean).sort().pop();
+
+/** An instant that is on `day` in the engine's time zone, and in those near it. */
+export const noonOf = (day) => new Date(`${day}T12:00:00`).toISOString();
 
 /** 0 is Sunday. */
 export const weekdayOf = (day) => new Date(day).getUTCDay();

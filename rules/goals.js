@@ -38,6 +38,8 @@ export const saveGoal = (records, { id, fields }, { today, now, newId }) => {
         id: newId(),
         status: "active",
         completedAt: null,
+        daysPerWeek: null,
+        setAsideOn: null,
         order: nextOrder(records.goals),
         createdAt: now,
       };
@@ -51,6 +53,24 @@ export const saveGoal = (records, { id, fields }, { today, now, newId }) => {
     updatedAt: now,
   };
   return { put: { goals: [tidied] } };
+};
+
+const withAside = (goal, setAsideOn, now) => ({
+  ...goal,
+  setAsideOn,
+  updatedAt: now,
+});
+
+export const isSetAside = (goal) =>
+  Boolean(goal.setAsideOn) && !isCompleted(goal);
+
+/** `on` is the day, by default today, or null to resume. */
+export const setAside = (records, { id, on }, { today, now }) => {
+  const goal = requireActiveGoal(records, id);
+  const day = on === undefined ? today : on;
+  return isSetAside(goal) === Boolean(day)
+    ? {}
+    : { put: { goals: [withAside(goal, day, now)] } };
 };
 
 export const moveGoal = (records, { id, targetId }) => ({

@@ -1,7 +1,15 @@
+import { localDayOf } from "./days";
+
 export const isCompleted = (goal) => goal.status === "completed";
 
 export const countDone = (subGoals) =>
   subGoals.filter((subGoal) => subGoal.done).length;
+
+/** The sub-goals that are done, each with the `date` of that. */
+export const finishedSteps = (subGoals) =>
+  subGoals
+    .filter(({ done, doneAt }) => done && doneAt)
+    .map((step) => ({ ...step, date: localDayOf(step.doneAt) }));
 
 export const progressPercent = (goal, subGoals) => {
   if (isCompleted(goal)) return 100;

@@ -49,6 +49,8 @@ const BACKED_UP = {
         /^#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$/i.test(value),
     ),
     targetDate: optional(day),
+    daysPerWeek: optional(between(1, 6)),
+    setAsideOn: optional(day),
     status: oneOf(["active", "completed"]),
     completedAt: optional(dateTime),
     order,

@@ -1,67 +1,56 @@
-import { addDays, dayFromNumber, dayNumber, weekdayOf } from "./days";
+// Runs of days and runs of weeks are the same thing here: `kept` is a set of day numbers,
+// or of the numbers of the weeks that met their aim.
 
-/** A goal's check-ins as a set of day numbers, which the rules below take as `days`. */
-export const checkedDays = (checkIns, since = "") => {
-  const days = new Set();
-  for (const { date } of checkIns) if (date >= since) days.add(dayNumber(date));
-  return days;
-};
-
-const runEndingOn = (days, last) => {
+const runFrom = (kept, start, step) => {
   let length = 0;
-  while (days.has(last - length)) length += 1;
+  while (kept.has(start + length * step)) length += 1;
   return length;
 };
 
-/** Ends today, or yesterday while today is unchecked. Later days wait for their turn. */
-export const currentStreak = (days, today) =>
-  runEndingOn(days, dayNumber(today)) ||
-  runEndingOn(days, dayNumber(today) - 1);
+export const runEndingOn = (kept, last) => runFrom(kept, last, -1);
 
-/** Only the latest days, but always the whole current streak: years of history are not converted for it. */
-export const latestDays = (checkIns, today, span = 64) => {
-  const days = checkedDays(checkIns, addDays(today, -span));
-  return currentStreak(days, today) < span
-    ? days
-    : latestDays(checkIns, today, span * 8);
-};
-
-export const bestStreak = (days) => {
+export const bestRun = (kept, exceptEndingOn) => {
   let best = 0;
-  for (const day of days) {
-    if (!days.has(day + 1)) best = Math.max(best, runEndingOn(days, day));
-  }
+  for (const unit of kept)
+    if (unit !== exceptEndingOn && !kept.has(unit + 1))
+      best = Math.max(best, runEndingOn(kept, unit));
   return best;
 };
 
-/**
- * The share of days kept from the first check-in to `lastDay`. As in a streak,
- * an unchecked last day is not yet a missed one.
- */
-export const historySummary = (days, lastDay) => {
-  const last = dayNumber(lastDay);
-  let first = last;
-  let kept = 0;
-  for (const day of days) {
-    if (day < first) first = day;
-    if (day <= last) kept += 1;
-  }
-  const span = last - first + (days.has(last) ? 1 : 0);
+/** The current run ends `now`, or just before while `now` is not kept yet. It `isRecord` once it has passed an earlier best. */
+export const streakOf = (kept, now) => {
+  const end = kept.has(now) ? now : now - 1;
+  const [current, other] = [runEndingOn(kept, end), bestRun(kept, end)];
   return {
-    firstDay: dayFromNumber(first),
-    total: days.size,
-    keptPercent:
-      kept &&
-      (kept === span
-        ? 100
-        : Math.min(99, Math.max(1, Math.round((kept * 100) / span)))),
+    current,
+    best: Math.max(current, other),
+    isRecord: other > 0 && current > other,
   };
 };
 
-/** The day numbers of a heat map's page: `weeks` whole weeks, `page` pages before `lastDay`'s. */
-export const heatMapPage = ({ lastDay, weekStart, weeks, page }) => {
-  const lastWeek =
-    dayNumber(lastDay) - ((weekdayOf(lastDay) - weekStart + 7) % 7);
-  const first = lastWeek - 7 * (weeks * (page + 1) - 1);
-  return { first, last: Math.min(first + 7 * weeks - 1, dayNumber(lastDay)) };
+/**
+ * The percent kept from `first` to `last`. Those two may be partial, so they count only if
+ * kept, and null means that nothing counts yet. Rounding never hides a miss or a kept one.
+ */
+export const keptPercent = (kept, first, last) => {
+  const partial = [...new Set([first, last])].filter((unit) => !kept.has(unit));
+  const span = last - first + 1 - partial.length;
+  if (!span) return null;
+  const percent = (kept.size * 100) / span;
+  return percent % 100
+    ? Math.min(99, Math.max(1, Math.round(percent)))
+    : percent;
+};
+
+/** The highest of `landmarks` that keeping `unit` has newly reached, with the unit that it falls on. */
+export const landmarkReached = (kept, unit, landmarks) => {
+  const [before, after] = [-1, 1].map((step) =>
+    runFrom(kept, unit + step, step),
+  );
+  const length = landmarks
+    .filter(
+      (mark) => mark > Math.max(before, after) && mark <= before + 1 + after,
+    )
+    .pop();
+  return length && { length, unit: unit - before + length - 1 };
 };

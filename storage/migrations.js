@@ -5,7 +5,9 @@
  * The store is never rewritten for an upgrade: every step runs on each record as it is
  * read. So a step must leave a record of a later version as it is.
  */
-export const MIGRATIONS = {};
+export const MIGRATIONS = {
+  1: { goals: (goal) => ({ daysPerWeek: null, setAsideOn: null, ...goal }) },
+};
 
 export const latestVersion = (table = MIGRATIONS) =>
   1 + Object.keys(table).length;

@@ -1,41 +1,54 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { isCompletion } from "../../rules/achievements";
-import { ownedBy } from "../../rules/goals";
-import { newestFirst } from "../../rules/lists";
-import { monthMarkers } from "../../rules/markers";
+import { achievementsIn, periodOf, yearTotals } from "../../rules/markers";
+import { finishedSteps } from "../../rules/progress";
 import {
   selectAchievements,
+  selectAllSubGoals,
   selectArgument,
   selectCheckIns,
   selectGoals,
+  selectToday,
 } from "./basics";
+import { selectDiary } from "./diary";
+import { selectGoal } from "./goals";
 
-export const selectMonthMarkers = createSelector(
+/** The goal that the calendar shows alone, for as long as it exists. */
+export const selectChosenGoal = (state) =>
+  selectGoal(state, state.view.chosenId);
+
+const selectChosenId = (state) => selectChosenGoal(state)?.id;
+
+/** Takes a year's or a month's name. */
+export const selectPeriod = createSelector(
   [
     selectGoals,
     selectCheckIns,
     selectAchievements,
-    (state) => state.records.diary,
+    selectDiary,
     selectArgument,
-    (state) => state.today,
+    selectToday,
+    selectChosenId,
   ],
-  (goals, checkIns, achievements, diary, month, today) =>
-    monthMarkers({ goals, checkIns, achievements, diary }, month, today),
+  (goals, checkIns, achievements, diary, ...rest) =>
+    periodOf({ goals, checkIns, achievements, diary }, ...rest),
 );
 
-/** Takes a month or a day. */
-export const selectAchievementsIn = createSelector(
-  [selectAchievements, selectArgument],
-  (achievements, period) =>
-    newestFirst(achievements.filter(({ date }) => date.startsWith(period))),
+export const selectYearTotals = createSelector(
+  [
+    selectPeriod,
+    selectGoals,
+    (_state, period) => Number(period),
+    selectChosenId,
+  ],
+  yearTotals,
 );
 
-export const selectMilestones = createSelector(
+export const selectAchievementsOn = createSelector(
   [selectAchievements, selectArgument],
-  (achievements, goalId) =>
-    newestFirst(
-      ownedBy(achievements, goalId).filter(
-        (achievement) => !isCompletion(achievement),
-      ),
-    ),
+  achievementsIn,
+);
+
+export const selectStepsOn = createSelector(
+  [selectAllSubGoals, selectArgument],
+  (subGoals, day) => finishedSteps(subGoals).filter(({ date }) => date === day),
 );

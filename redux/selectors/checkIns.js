@@ -2,60 +2,84 @@
 // derived from them is computed once per change, for that goal alone.
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import { checkInRows } from "../../rules/checkIns";
-import { dayNumber } from "../../rules/days";
+import { dueToday, effortOf } from "../../rules/effort";
 import { checkInsOf } from "../../rules/goals";
 import { newestFirst } from "../../rules/lists";
+import { storyOf } from "../../rules/story";
 import {
-  bestStreak,
-  checkedDays,
-  currentStreak,
-  latestDays,
-} from "../../rules/streaks";
-import {
+  selectAchievements,
   selectArgument,
   selectGoalRecords,
   selectHeld,
   selectToday,
 } from "./basics";
-import { selectActiveGoals } from "./goals";
+import { selectDiary } from "./diary";
+import {
+  selectCompletionDay,
+  selectRunningGoals,
+  selectSubGoals,
+} from "./goals";
 
-// One that a wrong clock has put in the future counts for nothing until its day.
-const pastOf = weakMapMemoize((checkIns, today) =>
-  checkIns.filter(({ date }) => date <= today),
+const efforts = weakMapMemoize(effortOf);
+
+// With check-ins missing, no figure is better than a wrong one.
+const UNKNOWN = { current: null, best: null };
+const withoutFigures = weakMapMemoize((effort) => ({
+  ...effort,
+  total: null,
+  keptPercent: null,
+  rescue: 0,
+  dayStreak: UNKNOWN,
+  week: effort.week && { ...effort.week, streak: UNKNOWN },
+}));
+
+export const selectEffort = (state, goal, weekStart) => {
+  const effort = efforts(
+    checkInsOf(state.records, goal.id),
+    state.today,
+    weekStart,
+    goal.daysPerWeek,
+    selectCompletionDay(state, goal.id) ?? goal.setAsideOn,
+  );
+  return state.records.damaged.includes("checkIns")
+    ? withoutFigures(effort)
+    : effort;
+};
+
+export const selectDueToday = (state, weekStart) =>
+  dueToday(
+    selectRunningGoals(state).map((goal) =>
+      selectEffort(state, goal, weekStart),
+    ),
+  );
+
+const histories = weakMapMemoize((checkIns, today) =>
+  newestFirst(checkIns.filter(({ date }) => date <= today)),
 );
-const selectPast = (state, goalId) =>
-  pastOf(checkInsOf(state.records, goalId), state.today);
-const daysOf = weakMapMemoize(checkedDays);
-const latestOf = weakMapMemoize(latestDays);
-const current = weakMapMemoize(currentStreak);
-const best = weakMapMemoize(bestStreak);
-const sorted = weakMapMemoize(newestFirst);
-
-// With check-ins missing, no streak is better than a wrong one.
-const isWhole = (state) => !state.records.damaged.includes("checkIns");
-
-export const selectCheckedDays = (state, goalId) =>
-  daysOf(selectPast(state, goalId));
-
-const selectLatestDays = (state, goalId) =>
-  latestOf(checkInsOf(state.records, goalId), state.today);
 
 export const selectHistory = (state, goalId) =>
-  sorted(selectPast(state, goalId));
+  histories(checkInsOf(state.records, goalId), state.today);
 
-export const selectCurrentStreak = (state, goalId) =>
-  isWhole(state) ? current(selectLatestDays(state, goalId), state.today) : null;
-
-export const selectBestStreak = (state, goalId) =>
-  isWhole(state) ? best(selectCheckedDays(state, goalId)) : null;
-
-/** For a day in the window. */
-export const selectIsChecked = (state, goalId, date = state.today) =>
-  selectLatestDays(state, goalId).has(dayNumber(date));
-
-export const selectCheckedTodayCount = (state) =>
-  selectActiveGoals(state).filter(({ id }) => selectIsChecked(state, id))
-    .length;
+/** Its diary entries join it once the diary has been read. */
+export const selectStory = createSelector(
+  [
+    selectArgument,
+    selectAchievements,
+    selectSubGoals,
+    (state, goalId) => checkInsOf(state.records, goalId),
+    selectDiary,
+    selectToday,
+  ],
+  (goalId, achievements, subGoals, all, diary, today) => {
+    const checkIns = all.filter(({ date, note }) => note && date <= today);
+    return storyOf(goalId, {
+      achievements,
+      subGoals,
+      checkIns,
+      diary: diary ?? [],
+    });
+  },
+);
 
 export const selectCheckInRows = createSelector(
   [selectGoalRecords, selectArgument, selectToday, selectHeld],

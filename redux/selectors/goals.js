@@ -1,7 +1,12 @@
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
-import { completedGoals, completionDays } from "../../rules/achievements";
+import {
+  completedGoals,
+  completionDays,
+  isCompletion,
+} from "../../rules/achievements";
 import { yearOf } from "../../rules/days";
 
+import { isSetAside } from "../../rules/goals";
 import { groupBy, indexById, inOrder } from "../../rules/lists";
 import { isCompleted, progressPercent } from "../../rules/progress";
 import { activeGoals, filterYears } from "../../rules/years";
@@ -40,6 +45,11 @@ export const selectPercent = (state, goal) =>
 export const selectCompletionDay = (state, goalId) =>
   daysByGoal(selectAchievements(state)).get(goalId);
 
+export const selectCompletion = (state, goalId) =>
+  selectAchievements(state).find(
+    (star) => star.goalId === goalId && isCompletion(star),
+  );
+
 export const selectYear = (state) => state.view.year ?? yearOf(state.today);
 
 export const selectYears = createSelector(
@@ -50,6 +60,15 @@ export const selectYears = createSelector(
 export const selectActiveGoals = createSelector(
   [selectGoalRecords, selectYear, selectToday, selectHeld],
   activeGoals,
+);
+
+export const selectRunningGoals = createSelector([selectActiveGoals], (goals) =>
+  goals.filter((goal) => !isSetAside(goal)),
+);
+
+export const selectSetAsideGoals = createSelector(
+  [selectActiveGoals],
+  (goals) => goals.filter(isSetAside),
 );
 
 /** Takes a year, or nothing for all years. */

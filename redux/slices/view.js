@@ -12,6 +12,10 @@ const initialState = {
   held: [],
   /** What is in each goal's "Add sub-goal" box. */
   typed: {},
+  /** The calendar: its month, null to follow today, whether it shows that month's year, and its one goal. */
+  month: null,
+  showsYear: false,
+  chosenId: null,
   query: "",
   isBusy: false,
 };

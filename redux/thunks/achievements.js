@@ -8,9 +8,10 @@ export const completeGoal = ({ id }) =>
     rules.completeGoal,
     { id },
     {
-      after: (_, { haptics, titleOf }) => {
+      after: (_, { before, haptics, titleOf }) => {
         haptics.success();
-        const undo = perform(rules.reopenGoal, { id });
+        const { setAsideOn } = requireGoal(before, id);
+        const undo = perform(rules.reopenGoal, { id, setAsideOn });
         return {
           toast: {
             message: "completion.celebration",

@@ -1,28 +1,67 @@
 import * as rules from "../../rules/checkIns";
+import { landmarkOf } from "../../rules/effort";
+import { requireGoal } from "../../rules/goals";
+import { selectEffort } from "../selectors/checkIns";
 import { rowHeld } from "../slices/view";
+import { saveAchievement } from "./achievements";
 import { perform } from "./perform";
 
-const after = ({ remove }, { getState, haptics, titleOf }) => {
-  haptics.tick();
-  const undone = remove?.checkIns[0];
-  // Today's check shows its state, and one more tap brings it back.
-  if (!undone || (undone.date === getState().today && !undone.note))
-    return undefined;
+/** Today's check shows its state, and one more tap brings it back. Any other needs Undo. */
+const undoOffer = (undone, today) =>
+  (undone.date !== today || Boolean(undone.note)) && {
+    message: undone.note ? "checkIn.removedWithNote" : "checkIn.removed",
+    values: { day: undone.date },
+    undo: perform(rules.restoreCheckIn, undone),
+  };
+
+/** The toast's own text becomes the milestone's note. */
+const starOffer = ({ goalId, date, weekStart }, before) => {
+  const { goals, achievements } = before.records;
+  const effort = selectEffort(
+    before,
+    requireGoal({ goals }, goalId),
+    weekStart,
+  );
+  const landmark = landmarkOf(effort, date, weekStart);
+  if (
+    !landmark ||
+    achievements.some((it) => it.goalId === goalId && it.date === landmark.date)
+  )
+    return false;
   return {
-    toast: {
-      message: undone.note ? "checkIn.removedWithNote" : "checkIn.removed",
-      values: { day: undone.date },
-      about: titleOf(undone.goalId),
-      undo: perform(rules.restoreCheckIn, undone),
+    message: `inARow.${landmark.unit}`,
+    values: { count: landmark.count },
+    offer: {
+      label: "milestone.star",
+      thunkOf: (note) =>
+        saveAchievement({ fields: { goalId, date: landmark.date, note } }),
     },
   };
 };
+
+/** `input` is { goalId, date, weekStart, resumes }. */
+const checkingIn = (rule, input) =>
+  perform(rule, input, {
+    after: ({ remove }, { before, getState, haptics, titleOf }) => {
+      const { today } = getState();
+      if (!remove && rules.findCheckIn(before, input.goalId, input.date))
+        return undefined;
+      haptics.tick();
+      const toast = remove
+        ? undoOffer(remove.checkIns[0], today)
+        : starOffer(input, { records: before, today });
+      return toast
+        ? { toast: { ...toast, about: titleOf(input.goalId) } }
+        : undefined;
+    },
+  });
 
 export const toggleCheckIn = (input) => (dispatch, getState) => {
   const { goalId, date } = input;
   if (rules.findCheckIn(getState().records, goalId, date))
     dispatch(rowHeld({ goalId, date }));
-  return dispatch(perform(rules.toggleCheckIn, input, { after }));
+  return dispatch(checkingIn(rules.toggleCheckIn, input));
 };
 
-export const setCheckInNote = (input) => perform(rules.setCheckInNote, input);
+export const setCheckInNote = (input) =>
+  checkingIn(rules.setCheckInNote, input);

@@ -1,6 +1,7 @@
 import { yearOf } from "../../rules/days";
 import { unlinkedEntries } from "../../rules/diary";
 import * as rules from "../../rules/goals";
+import * as years from "../../rules/years";
 import { selectListedGoalIds } from "../selectors/goals";
 import { viewChanged } from "../slices/view";
 import { perform } from "./perform";
@@ -50,6 +51,55 @@ export const saveGoal =
     const input = { id, fields: { ...fields, ...year } };
     return dispatch(perform(rules.saveGoal, input, { after: revealGoal }));
   };
+
+export const setAside = ({ id }) =>
+  perform(
+    rules.setAside,
+    { id },
+    {
+      after: (_, { titleOf }) => ({
+        toast: {
+          message: "aside.done",
+          about: titleOf(id),
+          undo: resumeGoal({ id }),
+        },
+      }),
+    },
+  );
+
+export const resumeGoal = ({ id }) =>
+  perform(
+    rules.setAside,
+    { id, on: null },
+    {
+      after: (_, { titleOf }) => ({
+        toast: { message: "aside.resumed", about: titleOf(id) },
+      }),
+    },
+  );
+
+export const startAgain = ({ id }) =>
+  perform(
+    years.startAgain,
+    { id },
+    {
+      after: (change, services) => {
+        const [copy, aside] = change.put.goals;
+        revealGoal(change, services);
+        return {
+          toast: {
+            message: "again.done",
+            values: { year: copy.year },
+            about: copy.title,
+            undo: perform(years.undoStartAgain, {
+              copyId: copy.id,
+              asideId: aside?.id,
+            }),
+          },
+        };
+      },
+    },
+  );
 
 export const moveGoal = (input) => perform(rules.moveGoal, input);
 

@@ -19,10 +19,30 @@ export const addTypedSubGoal = (goalId) => async (dispatch, getState) => {
   }
 };
 
-export const addSubGoal = (input) =>
-  perform(rules.addSubGoal, input, {
-    after: ({ put }) => ({ addedId: put.subGoals[0].id }),
-  });
+export const addSubGoal = ({ goalId, title }) =>
+  perform(
+    rules.addSubGoals,
+    { goalId, titles: [title] },
+    {
+      after: ({ put }) => ({ addedId: put.subGoals[0].id }),
+    },
+  );
+
+export const addSubGoals = ({ goalId, titles }) =>
+  perform(
+    rules.addSubGoals,
+    { goalId, titles },
+    {
+      after: ({ put }, { titleOf }) => ({
+        toast: {
+          message: "subGoals.added",
+          values: { total: titles.length },
+          about: titleOf(goalId),
+          undo: perform(rules.unaddSubGoals, { goalId, added: put.subGoals }),
+        },
+      }),
+    },
+  );
 
 export const renameSubGoal = (input) => perform(rules.renameSubGoal, input);
 
