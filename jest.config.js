@@ -17,6 +17,20 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/{app,components}/**/*.test.jsx"],
+  // The preset's own caller, and the React Compiler as in the app's builds.
+  transform: {
+    "\\.[jt]sx?$": [
+      "babel-jest",
+      {
+        caller: {
+          name: "metro",
+          bundler: "metro",
+          platform,
+          supportsReactCompiler: true,
+        },
+      },
+    ],
+  },
   resolver: "react-native-worklets/jest/resolver",
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/testing/phoneSetup.js"],

@@ -1,7 +1,7 @@
 import { FlatList } from "react-native";
 import { useSelector } from "react-redux";
-import CheckInRow from "../components/goals/CheckInRow";
-import { useRouteGoal } from "../components/goals/useRouteGoal";
+import CheckInRow from "../components/goalPage/CheckInRow";
+import { useRouteGoal } from "../components/goalPage/useRouteGoal";
 import { useLocale } from "../components/providers/contexts";
 import { layout } from "../components/ui/layout";
 import Screen from "../components/ui/Screen";

@@ -1,4 +1,4 @@
-import CompletedList from "../components/goals/CompletedList";
+import CompletedList from "../components/completed/CompletedList";
 import { useLocale } from "../components/providers/contexts";
 import Screen from "../components/ui/Screen";
 

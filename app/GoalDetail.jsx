@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { useDelete } from "../components/dialogs/questions";
-import Celebration from "../components/goals/Celebration";
-import CheckInButton from "../components/goals/CheckInButton";
-import GoalBody from "../components/goals/GoalBody";
-import { useCompletion } from "../components/goals/useCompletion";
-import { useRouteGoal } from "../components/goals/useRouteGoal";
+import Celebration from "../components/goalPage/Celebration";
+
+import GoalBody from "../components/goalPage/GoalBody";
+import { useCompletion } from "../components/goalPage/useCompletion";
+import { useRouteGoal } from "../components/goalPage/useRouteGoal";
+import { useCheckIn } from "../components/goals/useCheckIn";
+import { useEffort } from "../components/goals/useEffort";
 import { useRevealInput } from "../components/hooks/useRevealInput";
 import { useLocale } from "../components/providers/contexts";
 import IconButton from "../components/ui/IconButton";
@@ -15,6 +17,30 @@ import Screen from "../components/ui/Screen";
 import { deleteGoal } from "../redux/thunks/goals";
 import { isCompleted } from "../rules/progress";
 
+/** A longer title might be cut short in the header, so it heads the page instead. */
+const HEADER_CHARS = 24;
+
+const CheckInButton = ({ goal }) => {
+  const { t } = useLocale();
+  const toggle = useCheckIn(goal, true);
+  const look = useEffort(goal).isChecked
+    ? {
+        look: "soft",
+        icon: "checkmark-circle",
+        label: t("checkIn.doneToday"),
+        accessibilityHint: t("checkIn.undoHint"),
+      }
+    : { label: t("checkIn.today") };
+  return (
+    <PillButton
+      testID="check-in-today"
+      onPress={() => toggle()}
+      style={layout.fill}
+      {...look}
+    />
+  );
+};
+
 const GoalPage = ({ goal }) => {
   const navigation = useNavigation();
   const { t } = useLocale();
@@ -23,6 +49,8 @@ const GoalPage = ({ goal }) => {
     goal,
     scroller,
   );
+  const isActive = !isCompleted(goal);
+  const isTitleInHeader = isActive && goal.title.length <= HEADER_CHARS;
   const remove = useDelete(() => deleteGoal(goal), { about: goal.title });
   const askToDelete = () =>
     remove({
@@ -39,7 +67,7 @@ const GoalPage = ({ goal }) => {
       onKeyDownCapture={stay}
     >
       <Screen
-        title={goal.title}
+        title={isTitleInHeader && goal.title}
         actions={
           <>
             <IconButton
@@ -57,21 +85,27 @@ const GoalPage = ({ goal }) => {
           </>
         }
         footer={
-          !isCompleted(goal) && (
+          isActive && (
             <>
               <CheckInButton goal={goal} />
               <PillButton
                 testID="mark-complete"
-                look="soft"
+                look="quiet"
+                icon="star-outline"
                 label={t("completion.mark")}
                 onPress={complete}
-                style={layout.fill}
+                style={layout.aside}
               />
             </>
           )
         }
       >
-        <GoalBody goal={goal} scroller={scroller} onAllDone={offer} />
+        <GoalBody
+          goal={goal}
+          showsTitle={!isTitleInHeader}
+          scroller={scroller}
+          onAllDone={offer}
+        />
       </Screen>
       {isCelebrating && <Celebration />}
     </View>

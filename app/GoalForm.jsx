@@ -8,9 +8,14 @@ import { inputBox } from "../components/forms/inputStyle";
 import TextField from "../components/forms/TextField";
 import { useFields, useForm } from "../components/forms/useForm";
 import YearStepper from "../components/forms/YearStepper";
-import ColourField from "../components/goals/ColourField";
+import ColourField from "../components/forms/ColourField";
 import { useLocale, useTheme } from "../components/providers/contexts";
-import { CATEGORIES, CATEGORY_ICONS, GOAL_COLORS } from "../constants/choices";
+import {
+  CATEGORIES,
+  CATEGORY_ICONS,
+  EXAMPLES,
+  GOAL_COLORS,
+} from "../constants/choices";
 import { selectGoals } from "../redux/selectors/basics";
 import { selectGoal, selectYear } from "../redux/selectors/goals";
 import { saveGoal } from "../redux/thunks/goals";
@@ -21,8 +26,8 @@ const COLORS = Object.values(GOAL_COLORS);
 
 const GoalForm = ({ navigation, route }) => {
   const colors = useTheme();
-  const { t, say } = useLocale();
-  const id = route.params?.id;
+  const { t, say, format } = useLocale();
+  const { id, example } = route.params ?? {};
   const goal = useSelector((state) => selectGoal(state, id));
   const filterYear = useSelector(selectYear);
   // New goals take the colours in turn, so that their dots differ on the calendar.
@@ -37,7 +42,9 @@ const GoalForm = ({ navigation, route }) => {
     targetDate: goal?.targetDate ?? null,
     color: goal?.color ?? color,
     category: goal?.category ?? null,
+    daysPerWeek: goal?.daysPerWeek ?? null,
     ...(goal && { year: goal.year }),
+    ...(example && { title: t(`examples.${example}`), ...EXAMPLES[example] }),
   });
   const year = fields.year ?? filterYear;
   const saved = id ? changed : fields;
@@ -54,7 +61,7 @@ const GoalForm = ({ navigation, route }) => {
         testID="goal-title-input"
         label={t("goal.title")}
         placeholder={t("goal.titleExample")}
-        autoFocus={!id}
+        autoFocus={!id && !example}
         problem={form.problemOf("title")}
         {...field("title")}
       />
@@ -75,6 +82,23 @@ const GoalForm = ({ navigation, route }) => {
           say("goal.outsideYear", { year })
         }
         {...field("targetDate")}
+      />
+      <Chips
+        label={t("week.howOften")}
+        hint={
+          fields.daysPerWeek
+            ? t("week.aim", { count: fields.daysPerWeek })
+            : t("week.hint")
+        }
+        options={[
+          { value: null, label: t("week.everyDay") },
+          ...[1, 2, 3, 4, 5, 6].map((count) => ({
+            value: count,
+            label: format.digits(count),
+            spoken: t("week.aim", { count }),
+          })),
+        ]}
+        {...field("daysPerWeek")}
       />
       <Field label={t("common.year")}>
         <View style={[inputBox(colors), styles.year]}>

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useLocale, useTheme } from "../components/providers/contexts";
 import AchievementForm from "./AchievementForm";
+import AddSubGoals from "./AddSubGoals";
 import CheckInHistory from "./CheckInHistory";
 import CompletedGoals from "./CompletedGoals";
 import DayDetail from "./DayDetail";
@@ -16,6 +17,7 @@ const Stack = createNativeStackNavigator();
 const SCREENS = {
   GoalDetail: () => GoalDetail,
   GoalForm: () => GoalForm,
+  AddSubGoals: () => AddSubGoals,
   CheckInHistory: () => CheckInHistory,
   CompletedGoals: () => CompletedGoals,
   DayDetail: () => DayDetail,

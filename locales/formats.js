@@ -22,6 +22,7 @@ export const createFormats = (tag, { momentLocale, patterns }) => {
   return {
     /** Null is a figure that cannot be known. */
     percent: (value) => (value === null ? "–" : percents.format(value / 100)),
+    number: (value) => (value === null ? "–" : numbers.format(value)),
     /** A year or a day of the month, which takes no separators. */
     digits: withDigits,
     day,

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
-import ActiveList from "../../components/goals/ActiveList";
-import CompletedList from "../../components/goals/CompletedList";
-import TodayBanner from "../../components/goals/TodayBanner";
-import YearFilter from "../../components/goals/YearFilter";
+import ActiveList from "../../components/goalList/ActiveList";
+import CompletedList from "../../components/completed/CompletedList";
+import TodayBanner from "../../components/goalList/TodayBanner";
+import YearFilter from "../../components/goalList/YearFilter";
 import { useLocale } from "../../components/providers/contexts";
 import AddButton from "../../components/ui/AddButton";
 import { layout } from "../../components/ui/layout";
@@ -27,18 +27,14 @@ const Goals = ({ navigation }) => {
   return (
     <Screen isTab title={t("tabs.goals")} overlay={<YearFilter />}>
       <View style={[layout.gutter, styles.top]}>
-        <TodayBanner />
+        {status === "active" && <TodayBanner />}
         <Toggle
           options={filters}
           value={status}
           onChange={(value) => dispatch(viewChanged({ status: value }))}
         />
       </View>
-      {status === "active" ? (
-        <ActiveList onAdd={add} />
-      ) : (
-        <CompletedList year={year} />
-      )}
+      {status === "active" ? <ActiveList /> : <CompletedList year={year} />}
       <AddButton testID="add-goal" label={t("goals.add")} onPress={add} />
     </Screen>
   );

@@ -4,11 +4,11 @@ import { useLocale, useTheme } from "../providers/contexts";
 const HEIGHT = 6;
 
 /** Decoration: the percent stands beside it as text. */
-const ProgressBar = ({ percent, color }) => {
+const ProgressBar = ({ percent, color, style }) => {
   const colors = useTheme();
   const { rtl } = useLocale();
   return (
-    <Svg aria-hidden width="100%" height={HEIGHT}>
+    <Svg aria-hidden height={HEIGHT} style={style}>
       <Rect
         width="100%"
         height={HEIGHT}

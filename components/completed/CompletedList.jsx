@@ -1,20 +1,74 @@
+import { useNavigation } from "@react-navigation/native";
 import { FlatList } from "react-native";
 import { useSelector } from "react-redux";
-import { selectCompletedGoals } from "../../redux/selectors/goals";
+import {
+  selectCompletedGoals,
+  selectSubGoals,
+} from "../../redux/selectors/goals";
+import { finishOf } from "../../rules/achievements";
+import { yearOf } from "../../rules/days";
+import { countDone } from "../../rules/progress";
+import GoalTile from "../goals/GoalTile";
+import { bestRunOf, useEffort } from "../goals/useEffort";
 import { useLocale } from "../providers/contexts";
 import EmptyState from "../ui/EmptyState";
+import Icon from "../ui/Icon";
+import Label from "../ui/Label";
 import { layout } from "../ui/layout";
-import CompletedRow from "./CompletedRow";
+import Row from "../ui/Row";
+import SectionTitle from "../ui/SectionTitle";
 
-/** With no `year`, all years. */
+/** It has only the figures that say something of this goal. */
+const CompletedRow = ({ goal, date }) => {
+  const navigation = useNavigation();
+  const { t, say, listOf } = useLocale();
+  const effort = useEffort(goal);
+  const steps = useSelector((state) =>
+    countDone(selectSubGoals(state, goal.id)),
+  );
+  const best = bestRunOf(effort);
+  const { early } = date ? finishOf(goal, date) : {};
+  const figures = [
+    steps > 0 && t("counts.subGoals", { count: steps }),
+    effort.total > 0 && t("counts.checkIns", { count: effort.total }),
+    best.count > 2 && t(`inARow.${best.unit}`, { count: best.count }),
+    early > 0 && t("completion.early", { count: early }),
+  ].filter(Boolean);
+
+  return (
+    <Row
+      testID="completed-row"
+      leading={<GoalTile goal={goal} />}
+      title={goal.title}
+      detail={date && say("completion.on", { day: date })}
+      trailing={<Icon name="star" size={20} tone="star" />}
+      onPress={() => navigation.navigate("GoalDetail", { id: goal.id })}
+    >
+      {figures.length > 0 && <Label kind="alert">{listOf(figures)}</Label>}
+    </Row>
+  );
+};
+
+/** With no `year`, all years, each under its heading. */
 const CompletedList = ({ year }) => {
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const completed = useSelector((state) => selectCompletedGoals(state, year));
+  const yearAt = (index) =>
+    completed[index]?.date && yearOf(completed[index].date);
   return (
     <FlatList
       data={completed}
       keyExtractor={({ goal }) => goal.id}
-      renderItem={({ item }) => <CompletedRow {...item} />}
+      renderItem={({ item, index }) => (
+        <>
+          {!year && item.date && yearAt(index) !== yearAt(index - 1) && (
+            <SectionTitle testID="completed-year">
+              {format.digits(yearAt(index))}
+            </SectionTitle>
+          )}
+          <CompletedRow {...item} />
+        </>
+      )}
       contentContainerStyle={layout.pageWithAddButton}
       ListEmptyComponent={
         <EmptyState icon="star-outline" title={t("completion.empty")} />

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
 import { firstLine } from "../../rules/diary";
 import { useLocale } from "../providers/contexts";
 import Row from "../ui/Row";
@@ -20,4 +19,4 @@ const EntryRow = ({ entry: { date, mood, text } }) => {
   );
 };
 
-export default memo(EntryRow);
+export default EntryRow;

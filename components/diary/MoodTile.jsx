@@ -1,14 +1,13 @@
 import { StyleSheet } from "react-native";
 import { MOOD_FACES } from "../../constants/choices";
-import { useLocale, useTheme } from "../providers/contexts";
+import { useLocale } from "../providers/contexts";
 import Label from "../ui/Label";
 import Tile from "../ui/Tile";
 
 const MoodTile = ({ mood }) => {
-  const colors = useTheme();
   const { t } = useLocale();
   return (
-    <Tile icon="pencil" color={colors.accent}>
+    <Tile icon="book-outline" tone="accent">
       {mood && (
         <Label
           role="img"

@@ -7,7 +7,7 @@ import Tap from "../ui/Tap";
 import Field from "./Field";
 
 /** Optional choices ({ value, label, icon, spoken }). `value` is a list where several can be chosen. */
-const Chips = ({ label, options, value, onChange }) => {
+const Chips = ({ label, hint, options, value, onChange }) => {
   const colors = useTheme();
   const isList = Array.isArray(value);
   const chosen = isList ? value : [value];
@@ -49,6 +49,11 @@ const Chips = ({ label, options, value, onChange }) => {
           );
         })}
       </View>
+      {hint && (
+        <Label kind="detail" tone="muted">
+          {hint}
+        </Label>
+      )}
     </Field>
   );
 };

@@ -5,19 +5,23 @@ import Field from "./Field";
 import Input from "./Input";
 import { inputBox } from "./inputStyle";
 
-const LINE_HEIGHT = 22;
+const heightOf = (lines) => 20 + 22 * lines;
 
-/** With several `lines` it grows with its text. `count` ({ done, total }) shows how much of a limit is used. */
+/** With several `lines` it grows with its text, up to any `maxLines`. `count` ({ done, total }) shows how much of a limit is used. */
 const TextField = ({
   problem,
   lines = 1,
+  maxLines,
   count,
   onSubmitEditing,
   ...input
 }) => {
   const colors = useTheme();
   const { t } = useLocale();
-  const tall = [styles.growing, { minHeight: 20 + lines * LINE_HEIGHT }];
+  const tall = [
+    styles.growing,
+    { minHeight: heightOf(lines), maxHeight: maxLines && heightOf(maxLines) },
+  ];
   return (
     <Field label={input.label} problem={problem}>
       <Input

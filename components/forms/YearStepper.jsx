@@ -2,22 +2,25 @@ import { useLocale } from "../providers/contexts";
 import Label from "../ui/Label";
 import Stepper from "../ui/Stepper";
 
-const YearStepper = ({ value, onChange }) => {
+const YearStepper = ({ value, min = 1, max = 9999, isSmall, onChange }) => {
   const { t, format } = useLocale();
+  const arrow = (testID, label, year) => ({
+    testID,
+    label: t(label),
+    size: isSmall ? 18 : undefined,
+    disabled: year < min || year > max,
+    onPress: () => onChange(year),
+  });
   return (
     <Stepper
-      back={{
-        label: t("common.previousYear"),
-        disabled: value <= 1,
-        onPress: () => onChange(value - 1),
-      }}
-      forward={{
-        label: t("common.nextYear"),
-        disabled: value >= 9999,
-        onPress: () => onChange(value + 1),
-      }}
+      back={arrow("year-previous", "common.previousYear", value - 1)}
+      forward={arrow("year-next", "common.nextYear", value + 1)}
     >
-      <Label kind="title" aria-live="polite">
+      <Label
+        testID="year-name"
+        kind={isSmall ? "strong" : "title"}
+        aria-live="polite"
+      >
         {format.digits(value)}
       </Label>
     </Stepper>

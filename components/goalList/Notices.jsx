@@ -1,6 +1,8 @@
-import { useSelector } from "react-redux";
+import { useNavigation } from "@react-navigation/native";
+import { useDispatch, useSelector } from "react-redux";
+import { viewChanged } from "../../redux/slices/view";
 import { dismissNotice } from "../../redux/thunks/settings";
-import { isBackupDue } from "../../rules/notices";
+import { isBackupDue, yearToLookBackOn } from "../../rules/notices";
 import { useAction } from "../hooks/useAction";
 import { useLocale } from "../providers/contexts";
 import { useBackup } from "../settings/useBackup";
@@ -45,12 +47,41 @@ const BackupRow = () => {
   );
 };
 
+const YearRow = ({ year }) => {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { say } = useLocale();
+  const open = () => {
+    dispatch(
+      viewChanged({ month: `${year}-12`, showsYear: true, chosenId: null }),
+    );
+    navigation.navigate("calendar");
+  };
+  return (
+    <QuietRow
+      id="year"
+      icon="sparkles-outline"
+      title={say("goals.lookBack", { year })}
+      titleKind="alert"
+      onPress={open}
+    />
+  );
+};
+
 /** The dismissible rows on top of the Active list. */
 const Notices = () => {
   const isDue = useSelector(({ records, today }) =>
     isBackupDue(records, today),
   );
-  return isDue && <BackupRow />;
+  const year = useSelector(({ records, today }) =>
+    yearToLookBackOn(records, today),
+  );
+  return (
+    <>
+      {year && <YearRow year={year} />}
+      {isDue && <BackupRow />}
+    </>
+  );
 };
 
 export default Notices;

@@ -1,8 +1,7 @@
-import { memo } from "react";
 import { useSelector } from "react-redux";
 import { selectToday } from "../../redux/selectors/basics";
 import { checkInProblem } from "../../rules/checkIns";
-import { useNoteEditor } from "./useCheckIn";
+import { useNoteEditor } from "../goals/useCheckIn";
 import { useLocale } from "../providers/contexts";
 import Icon from "../ui/Icon";
 import Row from "../ui/Row";
@@ -30,4 +29,4 @@ const CheckInRow = ({ goal, checkIn }) => {
   );
 };
 
-export default memo(CheckInRow);
+export default CheckInRow;

@@ -1,68 +1,76 @@
-import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
+import { shallowEqual, useSelector } from "react-redux";
+import { selectAchievements } from "../../redux/selectors/basics";
 import {
-  selectCheckedDays,
-  selectHistory,
-} from "../../redux/selectors/checkIns";
-import { selectCompletionDay } from "../../redux/selectors/goals";
-import { historySummary } from "../../rules/streaks";
-import HeatMap from "../charts/HeatMap";
+  dayFromNumber,
+  dayNumbersOf,
+  monthsOf,
+  yearOf,
+} from "../../rules/days";
+import { dayState } from "../../rules/effort";
+import { ownedBy } from "../../rules/goals";
+import { isCompleted } from "../../rules/progress";
+import YearMap from "../charts/YearMap";
+import YearStepper from "../forms/YearStepper";
+import { useEffort } from "../goals/useEffort";
 import { useLocale } from "../providers/contexts";
-import Label from "../ui/Label";
-import LinkRow from "../ui/LinkRow";
+import { layout } from "../ui/layout";
 import SectionTitle from "../ui/SectionTitle";
-import CheckInRow from "./CheckInRow";
 
-const LATEST = 3;
-
+/** One of the goal's years on a map. It opens on that of the finish, or else of the latest check-in. */
 const GoalHistory = ({ goal }) => {
-  const navigation = useNavigation();
-  const { t, format, listOf } = useLocale();
-  const days = useSelector((state) => selectCheckedDays(state, goal.id));
-  const history = useSelector((state) => selectHistory(state, goal.id));
-  const lastDay = useSelector(
-    (state) => selectCompletionDay(state, goal.id) ?? state.today,
+  const { t } = useLocale();
+  const effort = useEffort(goal);
+  const stars = useSelector(
+    (state) => ownedBy(selectAchievements(state), goal.id),
+    shallowEqual,
   );
-  const { firstDay, total, keptPercent } = historySummary(days, lastDay);
+  const [picked, setPicked] = useState(null);
+
+  const end = dayFromNumber(effort.span.last);
+  const years = [
+    end,
+    effort.firstDay ?? end,
+    ...stars.map(({ date }) => date),
+  ].map(yearOf);
+  const [min, max] = [Math.min(...years), Math.max(...years)];
+  const year =
+    picked ?? yearOf(isCompleted(goal) ? end : (effort.lastDay ?? end));
+  const checked = monthsOf(year)
+    .flatMap(dayNumbersOf)
+    .filter((day) => effort.days.has(day));
 
   return (
-    <View>
-      <SectionTitle>{t("history.title")}</SectionTitle>
-      <Label
-        testID="history-summary"
-        kind="detail"
-        tone="muted"
-        style={styles.summary}
-      >
-        {total
-          ? listOf([
-              t("counts.checkIns", { count: total }),
-              t("history.kept", { percent: format.percent(keptPercent) }),
-            ])
-          : t("history.empty")}
-      </Label>
-      <HeatMap
-        days={days}
-        firstDay={firstDay}
-        lastDay={lastDay}
+    <>
+      <View style={styles.heading}>
+        <SectionTitle style={layout.fill}>{t("history.title")}</SectionTitle>
+        <YearStepper
+          value={year}
+          min={min}
+          max={max}
+          isSmall
+          onChange={setPicked}
+        />
+      </View>
+      <YearMap
+        year={year}
+        stateOf={(day) => dayState(effort, day)}
+        stars={stars.filter(({ date }) => yearOf(date) === year)}
+        checkIns={checked.length}
         color={goal.color}
       />
-      {history.slice(0, LATEST).map((checkIn) => (
-        <CheckInRow key={checkIn.id} goal={goal} checkIn={checkIn} />
-      ))}
-      {total > LATEST && (
-        <LinkRow
-          icon="list-outline"
-          title={t("history.all")}
-          onPress={() => navigation.navigate("CheckInHistory", { id: goal.id })}
-        />
-      )}
-    </View>
+    </>
   );
 };
 
-export default memo(GoalHistory);
+export default GoalHistory;
 
-const styles = StyleSheet.create({ summary: { marginBottom: 10 } });
+const styles = StyleSheet.create({
+  heading: {
+    marginTop: 8,
+    marginEnd: -12,
+    flexDirection: "row",
+    alignItems: "center",
+  },
+});

@@ -1,24 +1,96 @@
-import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
+import { solidOf, TARGET } from "../../constants/theme";
 import { selectToday } from "../../redux/selectors/basics";
 import { windowDays } from "../../rules/checkIns";
-import StripDay from "./StripDay";
+import { dayNumber } from "../../rules/days";
+import { useCheckIn } from "../goals/useCheckIn";
+import { useEffort } from "../goals/useEffort";
+import { useLocale, useTheme } from "../providers/contexts";
+import Label from "../ui/Label";
+import Tap from "../ui/Tap";
+
+/** A longer word for today does not fit the column, and the weekday stands in. */
+const COLUMN_CHARS = 5;
+
+const StripDay = ({ date, isToday, isChecked, color, onPress }) => {
+  const { t, format } = useLocale();
+  const today = t("common.today");
+  return (
+    <Tap
+      testID={`strip-${date}`}
+      role="checkbox"
+      aria-checked={isChecked}
+      aria-label={format.day(date, "full")}
+      onPress={() => onPress(date)}
+      style={styles.day}
+    >
+      <Label
+        kind="tiny"
+        tone={isToday ? "text" : "muted"}
+        centered
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={isToday && styles.today}
+      >
+        {isToday && today.length <= COLUMN_CHARS
+          ? today
+          : format.day(date, "weekdayShort")}
+      </Label>
+      <View
+        style={[
+          styles.circle,
+          { borderColor: color },
+          isChecked && { backgroundColor: color },
+        ]}
+      >
+        <Label
+          kind="alert"
+          tone={isChecked ? "ground" : "muted"}
+          centered
+          maxFontSizeMultiplier={1.4}
+        >
+          {format.digits(Number(date.slice(8)))}
+        </Label>
+      </View>
+    </Tap>
+  );
+};
 
 /** Today and the seven days before, each one tap from checked. */
 const WeekStrip = ({ goal }) => {
+  const color = solidOf(goal.color, useTheme());
   const today = useSelector(selectToday);
+  const { days } = useEffort(goal);
+  const toggle = useCheckIn(goal, true);
   return (
     <View style={styles.strip}>
       {windowDays(today).map((date) => (
-        <StripDay key={date} goal={goal} date={date} isToday={date === today} />
+        <StripDay
+          key={date}
+          date={date}
+          isToday={date === today}
+          isChecked={days.has(dayNumber(date))}
+          color={color}
+          onPress={toggle}
+        />
       ))}
     </View>
   );
 };
 
-export default memo(WeekStrip);
+export default WeekStrip;
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: "row", marginTop: 16, marginHorizontal: -2 },
+  strip: { flexDirection: "row", marginTop: 4, marginHorizontal: -2 },
+  day: { flex: 1, alignItems: "center", gap: 3 },
+  today: { fontWeight: "700" },
+  circle: {
+    width: "90%",
+    maxWidth: TARGET,
+    aspectRatio: 1,
+    borderRadius: TARGET / 2,
+    borderWidth: 1.5,
+    justifyContent: "center",
+  },
 });

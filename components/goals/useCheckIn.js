@@ -5,17 +5,23 @@ import TextDialog from "../dialogs/TextDialog";
 import { useAction } from "../hooks/useAction";
 import { useDialog, useLocale } from "../providers/contexts";
 
-/** Checks `goal` in, or undoes that, on `date` or else today. The tap settles the day, so Retry after midnight keeps it. */
-export const useCheckIn = (goal) => {
+/**
+ * Checks `goal` in, or undoes that, on `date` or else today. The tap settles the day, so
+ * Retry after midnight keeps it. On the goal's own page a check-in also `resumes` it.
+ */
+export const useCheckIn = (goal, resumes) => {
   const dispatch = useDispatch();
-  const toggle = useAction(toggleCheckIn, { about: goal.title });
-  return (date) =>
-    toggle({ goalId: goal.id, date: date ?? dispatch(readToday()) });
+  const { weekStart } = useLocale();
+  const toggle = useAction(
+    (date) => toggleCheckIn({ goalId: goal.id, date, weekStart, resumes }),
+    { about: goal.title },
+  );
+  return (date) => toggle(date ?? dispatch(readToday()));
 };
 
 export const useNoteEditor = () => {
   const ask = useDialog();
-  const { t, format } = useLocale();
+  const { t, format, weekStart } = useLocale();
   return ({ goalId, date, note }) =>
     ask(TextDialog, {
       title: format.day(date, "full"),
@@ -23,6 +29,7 @@ export const useNoteEditor = () => {
       text: note ?? "",
       shape: ["checkIns", "note"],
       multiline: true,
-      thunkOf: (typed) => setCheckInNote({ goalId, date, note: typed }),
+      thunkOf: (typed) =>
+        setCheckInNote({ goalId, date, note: typed, weekStart, resumes: true }),
     });
 };

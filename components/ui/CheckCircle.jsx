@@ -1,20 +1,25 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { TARGET } from "../../constants/theme";
 import { useTheme } from "../providers/contexts";
 import Icon from "./Icon";
 import Tap from "./Tap";
 
-/** A check-in's checkbox. A locked one looks faded but still takes the tap, to give the reason. */
-const CheckCircle = ({ checked, label, isLocked, ...rest }) => {
+/** A check-in's checkbox, empty until checked. A locked one looks faded but still takes the tap, to give the reason. */
+const CheckCircle = ({ checked, color, label, isLocked, style, ...rest }) => {
   const colors = useTheme();
-  const paint = checked
-    ? { backgroundColor: colors.primary, borderColor: colors.primary }
-    : { borderColor: colors.muted };
+  const paint = {
+    borderColor: color,
+    backgroundColor: checked ? color : colors.ground,
+  };
   return (
-    <Tap role="checkbox" aria-checked={checked} aria-label={label} {...rest}>
-      <View style={[styles.circle, paint, isLocked && styles.locked]}>
-        <Icon name="checkmark" tone={checked ? "onPrimary" : "muted"} />
-      </View>
+    <Tap
+      role="checkbox"
+      aria-checked={checked}
+      aria-label={label}
+      style={[styles.circle, paint, isLocked && styles.locked, style]}
+      {...rest}
+    >
+      {checked && <Icon name="checkmark" size={26} tone="ground" />}
     </Tap>
   );
 };
@@ -26,7 +31,7 @@ const styles = StyleSheet.create({
     width: TARGET,
     height: TARGET,
     borderRadius: TARGET / 2,
-    borderWidth: 1.5,
+    borderWidth: 2,
     alignItems: "center",
     justifyContent: "center",
   },

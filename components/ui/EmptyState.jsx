@@ -29,7 +29,8 @@ const styles = StyleSheet.create({
   state: {
     alignItems: "center",
     gap: 10,
-    paddingVertical: 56,
+    paddingTop: 32,
+    paddingBottom: 12,
     paddingHorizontal: 20,
   },
   badge: {

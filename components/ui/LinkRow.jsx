@@ -1,14 +1,20 @@
 import Icon from "./Icon";
 import Row from "./Row";
 
-/** A menu row: an icon, a title and a chevron. */
-const LinkRow = ({ icon, ...row }) => (
-  <Row
-    titleKind="body"
-    leading={<Icon name={icon} />}
-    trailing={<Icon name="chevron-forward" size={18} tone="muted" />}
-    {...row}
-  />
-);
+/** A menu row: an icon, a title and a chevron. One that `isAction` acts at once, and is green instead. */
+const LinkRow = ({ icon, isAction, ...row }) => {
+  const tone = isAction ? "primary" : "text";
+  return (
+    <Row
+      titleKind="body"
+      titleTone={tone}
+      leading={<Icon name={icon} size={20} tone={tone} />}
+      trailing={
+        !isAction && <Icon name="chevron-forward" size={18} tone="muted" />
+      }
+      {...row}
+    />
+  );
+};
 
 export default LinkRow;

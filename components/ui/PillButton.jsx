@@ -7,6 +7,7 @@ import Tap from "./Tap";
 const LOOKS = {
   primary: { fill: "primary", ink: "onPrimary" },
   soft: { fill: "tint", ink: "primary" },
+  quiet: { fill: "ground", ink: "primary" },
   danger: { fill: "error", ink: "ground" },
 };
 

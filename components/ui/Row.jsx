@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { TARGET } from "../../constants/theme";
 import { useTheme } from "../providers/contexts";
 import Label from "./Label";
+import { layout } from "./layout";
 import Tap from "./Tap";
 
 /** A hairline row. `leading`, `children` and `trailing` are part of its tap, and `controls` stand beside it. */
@@ -9,6 +10,7 @@ const Row = ({
   leading,
   title,
   titleKind = "title",
+  titleTone,
   titleLines = 2,
   detail,
   detailLines,
@@ -17,16 +19,19 @@ const Row = ({
   children,
   ...tap
 }) => {
-  const colors = useTheme();
+  const line = [styles.line, { borderColor: useTheme().hairline }];
   const Body = tap.onPress ? Tap : View;
-  return (
-    <View style={[styles.row, { borderColor: colors.hairline }]}>
-      <Body style={styles.body} {...tap}>
-        {leading}
+  const heading = {
+    kind: titleKind,
+    tone: titleTone,
+    numberOfLines: titleLines,
+  };
+  const body = (
+    <Body style={[styles.body, controls ? layout.fill : line]} {...tap}>
+      {leading}
+      {detail || children ? (
         <View style={styles.texts}>
-          <Label kind={titleKind} numberOfLines={titleLines}>
-            {title}
-          </Label>
+          <Label {...heading}>{title}</Label>
           {Boolean(detail) && (
             <Label kind="detail" tone="muted" numberOfLines={detailLines}>
               {detail}
@@ -34,21 +39,32 @@ const Row = ({
           )}
           {children}
         </View>
-        {trailing}
-      </Body>
+      ) : (
+        <Label {...heading} style={layout.fill}>
+          {title}
+        </Label>
+      )}
+      {trailing}
+    </Body>
+  );
+  return controls ? (
+    <View style={[styles.row, line]}>
+      {body}
       {controls}
     </View>
+  ) : (
+    body
   );
 };
 
 export default Row;
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", borderBottomWidth: 1 },
+  line: { borderBottomWidth: 1 },
+  row: { flexDirection: "row", alignItems: "center" },
   body: {
-    flex: 1,
     minHeight: TARGET,
-    paddingVertical: 12,
+    paddingVertical: 11,
     flexDirection: "row",
     alignItems: "center",
     gap: 12,

@@ -34,7 +34,7 @@ const Screen = ({ title, isTab, actions, overlay, footer, children }) => {
           />
         )}
         <Label
-          role="heading"
+          role={title ? "heading" : undefined}
           kind={isTab ? "screen" : "heading"}
           centered={!isTab}
           numberOfLines={2}

@@ -2,10 +2,10 @@ import { StyleSheet, View } from "react-native";
 import IconButton from "./IconButton";
 
 /** Back and forward arrows around a value. `back` and `forward` are IconButton props. */
-const Stepper = ({ back, forward, children }) => (
-  <View style={styles.stepper}>
+const Stepper = ({ back, forward, style, children }) => (
+  <View style={[styles.stepper, style]}>
     <IconButton icon="chevron-back" {...back} />
-    <View style={styles.value}>{children}</View>
+    {children}
     <IconButton icon="chevron-forward" {...forward} />
   </View>
 );
@@ -13,6 +13,9 @@ const Stepper = ({ back, forward, children }) => (
 export default Stepper;
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: "row", alignItems: "center" },
-  value: { flex: 1, alignItems: "center" },
+  stepper: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
 });

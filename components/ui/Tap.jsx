@@ -6,7 +6,14 @@ import { admitsTap } from "./taps";
  * Anything that can be tapped: it has a role, shows that it is pressed, and ignores the
  * second half of another control's double tap. One that takes another's place needs its own `key`.
  */
-const Tap = ({ role = "button", style, disabled, onPress, ...rest }) => {
+const Tap = ({
+  role = "button",
+  style,
+  pressedStyle,
+  disabled,
+  onPress,
+  ...rest
+}) => {
   const id = useId();
   // In a browser the space bar works only on buttons.
   const onKeyDown = (event) => {
@@ -21,7 +28,10 @@ const Tap = ({ role = "button", style, disabled, onPress, ...rest }) => {
       disabled={disabled}
       onPress={(event) => admitsTap(id, event) && onPress?.()}
       onKeyDown={onKeyDown}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        style,
+        pressed && [styles.pressed, pressedStyle],
+      ]}
       {...rest}
     />
   );

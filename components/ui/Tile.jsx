@@ -1,14 +1,23 @@
 import { StyleSheet, View } from "react-native";
+import { washOf } from "../../constants/theme";
+import { useTheme } from "../providers/contexts";
 import Icon from "./Icon";
 
-const Tile = ({ icon, color, children }) => (
-  <View style={styles.tile}>
+/** An icon in `color`, or the palette's `tone`, on a wash of it. One that `isSolid` swaps the two. */
+const Tile = ({ icon, tone, color, isSolid, children }) => {
+  const colors = useTheme();
+  const ink = color ?? colors[tone];
+  return (
     <View
-      style={[StyleSheet.absoluteFill, styles.wash, { backgroundColor: color }]}
-    />
-    {children ?? <Icon name={icon} color={color} />}
-  </View>
-);
+      style={[
+        styles.tile,
+        { backgroundColor: isSolid ? ink : washOf(ink, colors) },
+      ]}
+    >
+      {children ?? <Icon name={icon} color={isSolid ? colors.ground : ink} />}
+    </View>
+  );
+};
 
 export default Tile;
 
@@ -16,8 +25,8 @@ const styles = StyleSheet.create({
   tile: {
     width: 40,
     height: 40,
+    borderRadius: 10,
     alignItems: "center",
     justifyContent: "center",
   },
-  wash: { borderRadius: 10, opacity: 0.15 },
 });

@@ -4,27 +4,28 @@ import { useTheme } from "../providers/contexts";
 import Label from "./Label";
 import Tap from "./Tap";
 
-const Toggle = ({ options, value, onChange }) => {
+const Toggle = ({ options, value, onChange, style }) => {
   const colors = useTheme();
   return (
-    <View role="tablist" style={styles.toggle}>
+    <View role="tablist" style={[styles.toggle, style]}>
       {options.map(({ label, testID, ...option }) => {
         const isSelected = option.value === value;
         return (
           <Tap
-            key={option.value}
+            key={testID}
             role="tab"
             aria-selected={isSelected}
             testID={testID}
             onPress={() => onChange(option.value)}
             style={[
               styles.option,
-              { backgroundColor: isSelected ? colors.primary : colors.tint },
+              { backgroundColor: isSelected ? colors.tint : colors.ground },
             ]}
           >
             <Label
-              kind="strong"
-              tone={isSelected ? "onPrimary" : "text"}
+              kind={isSelected ? "strong" : "body"}
+              tone={isSelected ? "primary" : "muted"}
+              style={styles.label}
               centered
             >
               {label}
@@ -39,6 +40,7 @@ const Toggle = ({ options, value, onChange }) => {
 export default Toggle;
 
 const styles = StyleSheet.create({
+  label: { fontSize: 15 },
   toggle: { flexDirection: "row", gap: 8 },
   option: {
     flex: 1,

@@ -1,0 +1,141 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSelector } from "react-redux";
+import { selectToday } from "../../redux/selectors/basics";
+import { dayNumber } from "../../rules/days";
+import { dayState } from "../../rules/effort";
+import DayCells from "../charts/DayCells";
+import { counted } from "../goals/useEffort";
+import { useLocale } from "../providers/contexts";
+import Icon from "../ui/Icon";
+import Label from "../ui/Label";
+
+const DAYS = 7;
+const STEP = { x: 10, y: 14 };
+const CELL = { x: 8, y: 14 };
+
+/** "0 days, best 79", or "80 days  New best". */
+const Run = ({
+  streak: { current, best, isRecord },
+  text,
+  testID,
+  isQuiet,
+  style,
+}) => {
+  const { t } = useLocale();
+  const quiet = { kind: "detail", tone: "muted" };
+  return (
+    <Label {...quiet} numberOfLines={1} style={style}>
+      <Label
+        testID={testID}
+        {...(current && !isQuiet ? { kind: "alert" } : quiet)}
+      >
+        {counted(t, text, current)}
+      </Label>
+      {!isQuiet &&
+        current === 0 &&
+        best > 0 &&
+        t("counts.separator") + t("streak.best", { total: best })}
+      {!isQuiet && isRecord && (
+        <Label
+          kind="alert"
+          tone="primary"
+        >{`\u2002${t("streak.newBest")}`}</Label>
+      )}
+    </Label>
+  );
+};
+
+/** The last seven days and the streak. A weekly aim leads with its week. Each fact keeps to one line, whose place depends on the width alone. */
+const CardEffort = ({ effort, color }) => {
+  const { t } = useLocale();
+  const { fontScale } = useWindowDimensions();
+  const today = dayNumber(useSelector(selectToday));
+  const { week, dayStreak } = effort;
+
+  const states = Array.from({ length: DAYS }, (_, index) =>
+    dayState(effort, today - DAYS + 1 + index),
+  );
+  const fact = [styles.fact, { flexBasis: 130 * fontScale }];
+
+  const isLit = dayStreak.current > 0;
+  const flame = (
+    <Icon
+      aria-hidden={false}
+      role="img"
+      aria-label={t("goal.currentStreak")}
+      name={isLit ? "flame" : "flame-outline"}
+      size={14}
+      tone={isLit ? "flame" : "muted"}
+    />
+  );
+  const days = {
+    testID: "goal-streak",
+    text: "common.days",
+    streak: dayStreak,
+  };
+
+  return (
+    <View style={styles.facts}>
+      <DayCells
+        rows={[states]}
+        columns={DAYS}
+        step={STEP}
+        cell={CELL}
+        color={color}
+        style={styles.days}
+      />
+      {week ? (
+        <>
+          <Label testID="goal-week" kind="alert" numberOfLines={1} style={fact}>
+            {t("week.count", { done: week.count, total: week.aim })}
+          </Label>
+          <View style={styles.ownLine}>
+            {week.streak.best !== 0 && (
+              <Run
+                testID="goal-weeks"
+                text="inARow.weeks"
+                streak={week.streak}
+                style={styles.weeks}
+              />
+            )}
+            {flame}
+            <Run {...days} isQuiet />
+          </View>
+        </>
+      ) : (
+        <View style={fact}>
+          {flame}
+          <Run {...days} style={styles.shrinking} />
+        </View>
+      )}
+    </View>
+  );
+};
+
+export default CardEffort;
+
+const styles = StyleSheet.create({
+  facts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 8,
+    rowGap: 5,
+  },
+  days: { width: DAYS * STEP.x },
+  fact: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 5,
+  },
+  ownLine: {
+    width: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 5,
+  },
+  weeks: { flexShrink: 1, marginEnd: 6 },
+  shrinking: { flexShrink: 1 },
+});

@@ -1,0 +1,135 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+import { TARGET } from "../../constants/theme";
+import { selectCompletion } from "../../redux/selectors/goals";
+import { reopenGoal } from "../../redux/thunks/achievements";
+import { finishOf } from "../../rules/achievements";
+import ProgressRing from "../charts/ProgressRing";
+import { bestRunOf, counted, useEffort } from "../goals/useEffort";
+import { useAction } from "../hooks/useAction";
+import { useLocale } from "../providers/contexts";
+import Figure, { Figures } from "../ui/Figure";
+import Icon from "../ui/Icon";
+import Label from "../ui/Label";
+import { layout } from "../ui/layout";
+import PillButton from "../ui/PillButton";
+import Tap from "../ui/Tap";
+
+/** The top of a completed goal's page, which is its celebration. Nothing in it depends on today. */
+const FinishTop = ({ goal }) => {
+  const navigation = useNavigation();
+  const { t, say, format, listOf } = useLocale();
+  const effort = useEffort(goal);
+  // It is missing only while the achievements cannot be read.
+  const star = useSelector((state) => selectCompletion(state, goal.id));
+  const reopen = useAction(() => reopenGoal(goal), { about: goal.title });
+  const { color } = goal;
+  const { took = null, early } = star
+    ? finishOf(goal, star.date, effort.firstDay)
+    : {};
+  const best = bestRunOf(effort);
+
+  return (
+    <View style={styles.top}>
+      <View style={styles.centre}>
+        <ProgressRing
+          percent={100}
+          color={color}
+          above={<Icon name="star" size={40} tone="star" />}
+        />
+        <Label role="heading" kind="screen" centered style={styles.name}>
+          {goal.title}
+        </Label>
+        {star && (
+          <Tap
+            testID="completion-day"
+            accessibilityHint={t("completion.change")}
+            onPress={() =>
+              navigation.navigate("AchievementForm", { id: star.id })
+            }
+            style={styles.day}
+          >
+            <Label tone="muted" centered style={styles.date}>
+              {listOf([
+                say("completion.on", { day: star.date }),
+                ...(early ? [t("completion.early", { count: early })] : []),
+              ])}
+            </Label>
+            <Icon name="create-outline" size={16} tone="muted" />
+          </Tap>
+        )}
+      </View>
+      <Figures>
+        {effort.total !== 0 && (
+          <Figure
+            testID="total-check-ins"
+            value={format.number(effort.total)}
+            label={t("day.checkIns")}
+            color={color}
+          />
+        )}
+        <Figure
+          testID="days-taken"
+          value={counted(t, "common.days", took)}
+          label={t("completion.took")}
+          color={color}
+        />
+        {best.count !== 0 && (
+          <Figure
+            testID={effort.week ? "week-streak" : "best-streak"}
+            value={counted(t, `common.${best.unit}`, best.count)}
+            label={t("goal.bestStreak")}
+            color={color}
+          />
+        )}
+      </Figures>
+      <View style={styles.buttons}>
+        <PillButton
+          testID="write-about-it"
+          icon="create-outline"
+          label={t("completion.write")}
+          onPress={() =>
+            navigation.navigate("DiaryEditor", {
+              date: star?.date,
+              goalId: goal.id,
+            })
+          }
+          style={layout.fill}
+        />
+        <PillButton
+          testID="reopen"
+          look="quiet"
+          label={t("completion.reopen")}
+          onPress={reopen}
+          style={layout.aside}
+        />
+      </View>
+      {Boolean(goal.description) && (
+        <Label tone="muted">{goal.description}</Label>
+      )}
+      {goal.targetDate && (
+        <Label kind="detail" tone="muted">
+          {say("goal.target", { day: goal.targetDate })}
+        </Label>
+      )}
+    </View>
+  );
+};
+
+export default FinishTop;
+
+const styles = StyleSheet.create({
+  top: { gap: 10 },
+  centre: { alignItems: "center" },
+  name: { marginTop: 12 },
+  day: {
+    minHeight: TARGET,
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+  },
+  date: { flexShrink: 1 },
+  buttons: { flexDirection: "row", gap: 14 },
+});

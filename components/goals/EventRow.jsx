@@ -1,0 +1,28 @@
+import Label from "../ui/Label";
+import Row from "../ui/Row";
+import Tile from "../ui/Tile";
+
+const TILES = {
+  completion: { icon: "star", tone: "star", isSolid: true },
+  milestone: { icon: "star", tone: "star" },
+  subGoal: { icon: "checkbox-outline", tone: "primary" },
+  note: { icon: "chatbubble-outline", tone: "muted" },
+  entry: { icon: "book-outline", tone: "muted" },
+};
+
+/** Something that happened, by its `kind` (see rules/story.js), and its `date` in words if that is wanted. */
+const EventRow = ({ kind, date, ...row }) => (
+  <Row
+    leading={<Tile {...TILES[kind]} />}
+    trailing={
+      date && (
+        <Label kind="detail" tone="muted">
+          {date}
+        </Label>
+      )
+    }
+    {...row}
+  />
+);
+
+export default EventRow;
