@@ -3,6 +3,7 @@ import { useSelector } from "react-redux";
 import AchievementRow from "../components/calendar/AchievementRow";
 import DayCheckInRow from "../components/calendar/DayCheckInRow";
 import DayEntry from "../components/diary/DayEntry";
+import EventRow from "../components/goals/EventRow";
 import { useDiary } from "../components/hooks/useDiary";
 import { useLocale } from "../components/providers/contexts";
 import Icon from "../components/ui/Icon";
@@ -12,53 +13,62 @@ import PillButton from "../components/ui/PillButton";
 import Screen from "../components/ui/Screen";
 import SectionTitle from "../components/ui/SectionTitle";
 import { selectToday } from "../redux/selectors/basics";
-import { selectAchievementsIn } from "../redux/selectors/calendar";
+import {
+  selectAchievementsOn,
+  selectStepsOn,
+} from "../redux/selectors/calendar";
 import { selectCheckInRows } from "../redux/selectors/checkIns";
 import { isCompletion } from "../rules/achievements";
 import { dayProblem } from "../rules/checkIns";
 import { entryOn } from "../rules/diary";
 
-const DayDetail = ({
-  navigation,
-  route: {
-    params: { date },
-  },
-}) => {
+const DayDetail = ({ navigation, route }) => {
+  const { date } = route.params;
   const { t, format, explain } = useLocale();
-  const problem = dayProblem(date, useSelector(selectToday));
+  const today = useSelector(selectToday);
   const rows = useSelector((state) => selectCheckInRows(state, date));
   const achievements = useSelector((state) =>
-    selectAchievementsIn(state, date),
+    selectAchievementsOn(state, date),
   );
+  const steps = useSelector((state) => selectStepsOn(state, date));
   const entry = entryOn(useDiary() ?? [], date);
+  const problem = dayProblem(date, today);
+  const openGoal = (id) => navigation.navigate("GoalDetail", { id });
 
-  const actionOf = (achievement) => {
-    const { id, goalId } = achievement;
-    if (!isCompletion(achievement)) {
-      return {
-        trailing: <Icon name="create-outline" size={20} tone="muted" />,
-        onPress: () => navigation.navigate("AchievementForm", { id }),
-      };
-    }
-    return (
-      goalId && {
-        trailing: <Icon name="chevron-forward" size={18} tone="muted" />,
-        onPress: () => navigation.navigate("GoalDetail", { id: goalId }),
-      }
-    );
-  };
+  const actionOf = (star) =>
+    isCompletion(star) && star.goalId
+      ? {
+          trailing: <Icon name="chevron-forward" size={18} tone="muted" />,
+          onPress: () => openGoal(star.goalId),
+        }
+      : {
+          trailing: <Icon name="create-outline" size={20} tone="muted" />,
+          onPress: () =>
+            navigation.navigate("AchievementForm", { id: star.id }),
+        };
 
   return (
     <Screen
       title={format.day(date, "full")}
       footer={
-        <PillButton
-          testID="day-entry"
-          icon="pencil"
-          label={t(entry ? "day.editEntry" : "day.addEntry")}
-          onPress={() => navigation.navigate("DiaryEditor", { date })}
-          style={layout.fill}
-        />
+        <>
+          <PillButton
+            testID="day-entry"
+            label={t(entry ? "day.editEntry" : "day.addEntry")}
+            onPress={() => navigation.navigate("DiaryEditor", { date })}
+            style={layout.fill}
+          />
+          {date <= today && (
+            <PillButton
+              testID="mark-achievement"
+              look="quiet"
+              icon="star-outline"
+              label={t("milestone.mark")}
+              onPress={() => navigation.navigate("AchievementForm", { date })}
+              style={layout.aside}
+            />
+          )}
+        </>
       }
     >
       <FlatList
@@ -73,18 +83,34 @@ const DayDetail = ({
             {achievements.length > 0 && (
               <SectionTitle>{t("day.achievements")}</SectionTitle>
             )}
-            {achievements.map((achievement) => (
+            {achievements.map((star) => (
               <AchievementRow
-                key={achievement.id}
-                achievement={achievement}
-                {...actionOf(achievement)}
+                key={star.id}
+                achievement={star}
+                {...actionOf(star)}
               />
             ))}
             <SectionTitle>{t("day.checkIns")}</SectionTitle>
           </>
         }
         ListEmptyComponent={<Notice>{t("day.noGoals")}</Notice>}
-        ListFooterComponent={entry && <DayEntry entry={entry} />}
+        ListFooterComponent={
+          <>
+            {entry && <DayEntry entry={entry} />}
+            {steps.length > 0 && (
+              <SectionTitle>{t("subGoals.title")}</SectionTitle>
+            )}
+            {steps.map(({ id, goalId, title }) => (
+              <EventRow
+                key={id}
+                kind="subGoal"
+                title={title}
+                detail={t("subGoals.done")}
+                onPress={() => openGoal(goalId)}
+              />
+            ))}
+          </>
+        }
       />
     </Screen>
   );

@@ -1,45 +1,68 @@
 import { useNavigationState } from "@react-navigation/native";
-import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { useSelector } from "react-redux";
-import MonthView from "../../components/calendar/MonthView";
+import { useDispatch, useSelector } from "react-redux";
+
+import PeriodList from "../../components/calendar/PeriodList";
+
 import { useLocale } from "../../components/providers/contexts";
+import IconButton from "../../components/ui/IconButton";
+import { layout } from "../../components/ui/layout";
 import PillButton from "../../components/ui/PillButton";
 import Screen from "../../components/ui/Screen";
+import Toggle from "../../components/ui/Toggle";
 import { TARGET } from "../../constants/theme";
-import { addMonths, monthOf } from "../../rules/days";
+import { selectChosenGoal } from "../../redux/selectors/calendar";
+import { viewChanged } from "../../redux/slices/view";
+import { monthOf } from "../../rules/days";
 
+/** While it shows one goal alone, that goal's name is its title. */
 const Calendar = ({ route }) => {
+  const dispatch = useDispatch();
   const { t } = useLocale();
-  const thisMonth = useSelector((state) => monthOf(state.today));
-  const [picked, setPicked] = useState(null);
+  const month = useSelector(({ view, today }) => view.month ?? monthOf(today));
+  const showsYear = useSelector(({ view }) => view.showsYear);
+  const chosen = useSelector(selectChosenGoal);
   // Behind another tab the grid is not kept, so a check-in there redraws nothing here.
   const isShown = useNavigationState(
     ({ routes, index }) => routes[index].key === route.key,
   );
-  const turn = (by) => setPicked((month) => addMonths(month ?? thisMonth, by));
+  const show = (changed) => dispatch(viewChanged(changed));
 
   return (
     <Screen
       isTab
-      title={t("tabs.calendar")}
+      title={chosen?.title ?? t("tabs.calendar")}
       actions={
-        <PillButton
-          testID="month-today"
-          look="soft"
-          label={t("common.today")}
-          onPress={() => setPicked(null)}
-          style={styles.today}
-        />
+        <>
+          {chosen && (
+            <IconButton
+              testID="show-all"
+              icon="close-circle"
+              tone="muted"
+              label={t("calendar.showAll")}
+              onPress={() => show({ chosenId: null })}
+            />
+          )}
+          <PillButton
+            testID="month-today"
+            look="soft"
+            label={t("common.today")}
+            onPress={() => show({ month: null })}
+            style={styles.today}
+          />
+        </>
       }
     >
-      {isShown && (
-        <MonthView
-          month={picked ?? thisMonth}
-          onTurn={turn}
-          onJump={setPicked}
-        />
-      )}
+      <Toggle
+        options={[
+          { value: false, label: t("calendar.month"), testID: "view-month" },
+          { value: true, label: t("common.year"), testID: "view-year" },
+        ]}
+        value={showsYear}
+        onChange={(value) => show({ showsYear: value })}
+        style={layout.gutter}
+      />
+      {isShown && <PeriodList month={month} isYear={showsYear} onShow={show} />}
     </Screen>
   );
 };

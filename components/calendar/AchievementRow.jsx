@@ -1,25 +1,29 @@
 import { useSelector } from "react-redux";
 import { selectGoal } from "../../redux/selectors/goals";
 import { isCompletion } from "../../rules/achievements";
+import EventRow from "../goals/EventRow";
 import { useLocale } from "../providers/contexts";
-import Row from "../ui/Row";
-import StarTile from "./StarTile";
 
 /** An achievement with no goal shows by its note. */
-const AchievementRow = ({ achievement, ...row }) => {
-  const { t } = useLocale();
+const AchievementRow = ({ achievement, isDated, ...row }) => {
+  const { t, format, listOf } = useLocale();
   const goal = useSelector((state) => selectGoal(state, achievement.goalId));
-  const kind = t(
-    isCompletion(achievement) ? "completion.star" : "milestone.name",
-  );
-  const [title, detail] = [goal?.title, achievement.note, kind].filter(Boolean);
+  const { note, date } = achievement;
+  const isFinish = isCompletion(achievement);
+  const [title, ...details] = [
+    goal?.title,
+    isFinish && t("completion.star"),
+    note,
+    !isFinish && !(goal && note) && t("milestone.name"),
+  ].filter(Boolean);
   return (
-    <Row
+    <EventRow
       testID="achievement-row"
-      leading={<StarTile />}
+      kind={isFinish ? "completion" : "milestone"}
       title={title}
       titleLines={0}
-      detail={detail}
+      detail={listOf(details)}
+      date={isDated && format.day(date, "dayMonth")}
       {...row}
     />
   );

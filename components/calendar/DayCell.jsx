@@ -1,12 +1,13 @@
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
+import { washOf } from "../../constants/theme";
 import { selectToday } from "../../redux/selectors/basics";
 import { useLocale, useTheme } from "../providers/contexts";
 import Label from "../ui/Label";
 import Tap from "../ui/Tap";
 import DayMarkers from "./DayMarkers";
 
-/** react-native-calendars' `dayComponent`. Its own idea of today is not used. */
+/** react-native-calendars' `dayComponent`. Its own idea of today is not used. A completion's day is framed. */
 const DayCell = ({ date, marking: marker, onPress }) => {
   const colors = useTheme();
   const { t, format, listOf } = useLocale();
@@ -18,6 +19,7 @@ const DayCell = ({ date, marking: marker, onPress }) => {
     format.day(day, "full"),
     marker?.dots.length && t("counts.checkIns", { count: marker.dots.length }),
     marker?.stars && t("counts.achievements", { count: marker.stars }),
+    marker?.isFinish && t("completion.star"),
     marker?.pen && t("calendar.hasEntry"),
   ];
 
@@ -26,7 +28,14 @@ const DayCell = ({ date, marking: marker, onPress }) => {
       testID={`day-${day}`}
       aria-label={listOf(spoken.filter(Boolean))}
       onPress={() => onPress(date)}
-      style={[styles.cell, isToday && { backgroundColor: colors.tint }]}
+      style={[
+        styles.cell,
+        marker?.isFinish && {
+          borderColor: colors.star,
+          backgroundColor: washOf(colors.star, colors),
+        },
+        isToday && { backgroundColor: colors.tint },
+      ]}
     >
       <Label
         kind={isToday ? "strong" : "body"}
@@ -47,11 +56,11 @@ export default DayCell;
 const styles = StyleSheet.create({
   cell: {
     alignSelf: "stretch",
-    minHeight: 62,
-    paddingVertical: 3,
+    minHeight: 64,
     borderRadius: 10,
+    borderWidth: 2,
+    borderColor: "transparent",
     alignItems: "center",
-    gap: 2,
   },
   number: { fontSize: 15 },
 });

@@ -1,52 +1,65 @@
-import { StyleSheet, View } from "react-native";
+import Feather from "@expo/vector-icons/Feather";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { StyleSheet, Text } from "react-native";
 import { fitMarkers } from "../../rules/markers";
-import { useLocale } from "../providers/contexts";
-import Icon from "../ui/Icon";
-import Label from "../ui/Label";
+import { useLocale, useTheme } from "../providers/contexts";
 
-const DOT = 6;
-const GAP = 2;
-const ROW_WIDTH = 5 * DOT + 4 * GAP;
+const DOTS_IN_A_ROW = 5;
+const glyphOf = (name) => String.fromCodePoint(Ionicons.glyphMap[name]);
+const [DOT, STAR] = ["ellipse", "star"].map(glyphOf);
 
-/** Up to two rows of five dots, then the stars and the pen: all within a 320 px screen's 44 px column. */
+// A glyph counts as a left-to-right letter, so a mirrored row must be told its order.
+const [MIRROR, END_MIRROR] = ["\u202E", "\u202C"];
+
+/**
+ * Up to two rows of five dots, then the stars and the pen: all within a 320 px screen's 44 px
+ * column. They are glyphs in two texts, because a phone makes no view for a text inside a text.
+ */
 const DayMarkers = ({ marker }) => {
-  const { format } = useLocale();
+  const colors = useTheme();
+  const { format, rtl } = useLocale();
   const { dots, moreDots, stars, moreStars } = fitMarkers(marker);
   const more = (count) =>
     count > 0 && (
-      <Label testID="marker-more" allowFontScaling={false} style={styles.more}>
+      <Text testID="marker-more" style={[styles.more, { color: colors.text }]}>
         +{format.digits(count)}
-      </Label>
+      </Text>
     );
 
   return (
     <>
-      <View style={styles.dots}>
-        {dots.map((color, index) => (
-          <View
-            key={index}
-            testID="marker-dot"
-            style={[styles.dot, { backgroundColor: color }]}
-          />
-        ))}
-        {more(moreDots)}
-      </View>
+      {dots.length > 0 && (
+        <Ionicons aria-hidden style={styles.dots}>
+          {dots.map((color, index) => (
+            <Text key={index} testID="marker-dot" style={{ color }}>
+              {index === DOTS_IN_A_ROW && "\n"}
+              {rtl ? MIRROR + DOT + END_MIRROR : DOT}
+            </Text>
+          ))}
+          {more(moreDots)}
+        </Ionicons>
+      )}
       {(stars > 0 || marker.pen) && (
-        <View style={styles.icons}>
+        <Ionicons aria-hidden color={colors.star} style={styles.icons}>
           {Array.from({ length: stars }, (_, index) => (
-            <Icon
+            <Text
               key={index}
               testID="marker-star"
-              name="star"
-              size={13}
-              tone="star"
-            />
+              style={marker.isFinish && index === 0 && styles.finish}
+            >
+              {STAR}
+            </Text>
           ))}
           {more(moreStars)}
           {marker.pen && (
-            <Icon testID="marker-pen" name="pencil" size={12} tone="muted" />
+            <Feather
+              testID="marker-pen"
+              name="edit-2"
+              size={12}
+              color={colors.muted}
+            />
           )}
-        </View>
+        </Ionicons>
       )}
     </>
   );
@@ -55,16 +68,13 @@ const DayMarkers = ({ marker }) => {
 export default DayMarkers;
 
 const styles = StyleSheet.create({
-  dots: {
-    width: ROW_WIDTH + 1,
-    minHeight: DOT,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: GAP,
+  dots: { fontSize: 8, lineHeight: 10, textAlign: "center" },
+  icons: {
+    fontSize: 13,
+    lineHeight: 20,
+    marginHorizontal: -4,
+    textAlign: "center",
   },
-  dot: { width: DOT, height: DOT, borderRadius: DOT / 2 },
-  more: { fontSize: 9, lineHeight: 9, fontWeight: "700" },
-  icons: { flexDirection: "row", alignItems: "center" },
+  finish: { fontSize: 19 },
+  more: { fontFamily: "System", fontSize: 12, fontWeight: "700" },
 });

@@ -18,6 +18,7 @@ const MonthHeader = ({ month, onTurn, onJump }) => {
 
   return (
     <Stepper
+      style={styles.header}
       back={{
         testID: "month-previous",
         label: t("calendar.previous"),
@@ -52,9 +53,10 @@ const MonthHeader = ({ month, onTurn, onJump }) => {
 export default MonthHeader;
 
 const styles = StyleSheet.create({
+  header: { marginHorizontal: -10 },
   name: {
     minHeight: TARGET,
-    maxWidth: "100%",
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: 4,
