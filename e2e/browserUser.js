@@ -134,6 +134,9 @@ export const browserUser = () => {
         color: hexOf(found.color),
       })),
     press,
+    touch: press,
+    scrollDown: () =>
+      page.mouse.move(200, 600).then(() => page.mouse.wheel(0, 400)),
     doubleTap,
     leaveApp: () =>
       page.evaluate(() => {

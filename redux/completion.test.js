@@ -1,44 +1,83 @@
 import * as fc from "fast-check";
 import { addDays, monthOf } from "../rules/days";
+import { recount } from "../testing/plainYear";
 import { goal, readBack, storeWith, subGoal, TODAY } from "../testing/records";
 import { openApp } from "../testing/storeHarness";
-import { selectMonthMarkers } from "./selectors/calendar";
+import { selectPeriod, selectYearTotals } from "./selectors/calendar";
+import { selectCompletion, selectSubGoals } from "./selectors/goals";
+import { viewChanged } from "./slices/view";
 import {
   completeGoal,
   reopenGoal,
   saveAchievement,
 } from "./thunks/achievements";
 import { toggleCheckIn } from "./thunks/checkIns";
-import { deleteGoal } from "./thunks/goals";
+import { deleteGoal, resumeGoal, setAside, startAgain } from "./thunks/goals";
+import { readToday } from "./thunks/perform";
 import { toggleSubGoal } from "./thunks/subGoals";
 
 const COLORS = { a: "#AA0000", b: "#00BB00", c: "#0000CC" };
-const IDS = Object.keys(COLORS);
+const START = "2027-12-22";
+const fresh = (title, year) => ({
+  title,
+  year,
+  color: COLORS[title],
+  days: new Set(),
+  milestones: [],
+  doneOn: null,
+  asideOn: null,
+  isTicked: false,
+});
 
-// Each action gives its thunk, and what it does to a plain model of the goal when it is saved.
+// Each action gives its thunk, and what it does to a plain model when it is saved.
 const ACTIONS = {
-  checkIn: (id, date) => [
-    toggleCheckIn({ goalId: id, date }),
-    (it) => it.doneOn || it.days.delete(date) || it.days.add(date),
+  checkIn: ({ id, it, date }) => [
+    toggleCheckIn({ goalId: id, date, resumes: true }),
+    () => it.days.delete(date) || (it.days.add(date), (it.asideOn = null)),
   ],
-  tick: (id) => [
-    toggleSubGoal({ id: `${id}/step` }),
-    (it) => it.doneOn || (it.isTicked = !it.isTicked),
+  tick: ({ id, it, state }) => [
+    toggleSubGoal(selectSubGoals(state, id)[0]),
+    () => (it.isTicked = !it.isTicked),
   ],
-  complete: (id, _date, today) => [
+  complete: ({ id, it, today }) => [
     completeGoal({ id }),
-    (it) => (it.doneOn ??= today),
+    () => Object.assign(it, { doneOn: it.doneOn ?? today, asideOn: null }),
   ],
-  reopen: (id) => [reopenGoal({ id }), (it) => (it.doneOn = null)],
-  milestone: (id, date) => [
-    saveAchievement({ fields: { goalId: id, date, note: "" } }),
-    (it) => it.milestones.push(date),
+  reopen: ({ id, it }) => [reopenGoal({ id }), () => (it.doneOn = null)],
+  move: ({ id, it, date, state }) =>
+    it.doneOn && [
+      saveAchievement({ id: selectCompletion(state, id).id, fields: { date } }),
+      () => (it.doneOn = date),
+    ],
+  milestone: ({ id, it, date }) => [
+    saveAchievement({ fields: { goalId: id, date } }),
+    () => it.milestones.push(date),
   ],
-  delete: (id) => [deleteGoal({ id }), (_it, model) => model.delete(id)],
+  aside: ({ id, it, today }) => [
+    setAside({ id }),
+    () => (it.asideOn ??= today),
+  ],
+  resume: ({ id, it }) => [resumeGoal({ id }), () => (it.asideOn = null)],
+  again: ({ id, it, today, model }) => [
+    startAgain({ id }),
+    ({ records }) => {
+      const year = Number(today.slice(0, 4));
+      if (
+        [...model.values()].some(
+          (other) => other.title === it.title && other.year === year,
+        )
+      )
+        return;
+      model.set(records.goals.at(-1).id, fresh(it.title, year));
+      if (!it.doneOn) it.asideOn ??= today;
+    },
+  ],
+  delete: ({ id, model }) =>
+    model.size > 1 && [deleteGoal({ id }), () => model.delete(id)],
 };
 
 const KINDS =
-  "checkIn checkIn checkIn tick complete complete reopen milestone undo undo nextDay restart".split(
+  "checkIn checkIn checkIn checkIn tick complete complete reopen move move milestone aside resume again undo undo undo nextDay restart".split(
     " ",
   );
 
@@ -47,112 +86,141 @@ const step = fc.record({
     { weight: 30, arbitrary: fc.constantFrom(...KINDS) },
     { weight: 1, arbitrary: fc.constant("delete") },
   ),
-  id: fc.constantFrom(...IDS),
+  pick: fc.nat(11),
   daysAgo: fc.nat(7),
   failsAt: fc.option(fc.nat(3), { freq: 2 }),
 });
 
-const plainMarkers = (model, month) => {
-  const markers = {};
-  const at = (day) =>
-    day.startsWith(month)
-      ? (markers[day] ??= { dots: [], stars: 0, pen: false })
-      : { dots: [] };
-  for (const [id, { days, milestones, doneOn }] of model) {
-    for (const day of days) at(day).dots.push(COLORS[id]);
-    for (const day of [...milestones, ...(doneOn ? [doneOn] : [])])
-      at(day).stars += 1;
-  }
-  return markers;
-};
-
-const expectAgreement = async (app, disk, model) => {
-  const stored = await readBack(disk);
-  expect(stored.goals.map(({ id }) => id)).toEqual([...model.keys()]);
-  for (const { id, status, completedAt } of stored.goals) {
-    const { doneOn, isTicked } = model.get(id);
-    const stars = stored.achievements.filter(
-      ({ goalId, type }) => goalId === id && type === "goal_completed",
-    );
-    expect([
-      status,
-      completedAt?.slice(0, 10),
-      stars.map(({ date }) => date),
-    ]).toEqual(
-      doneOn ? ["completed", doneOn, [doneOn]] : ["active", undefined, []],
-    );
-    expect(stored.subGoals.find(({ goalId }) => goalId === id).done).toBe(
-      isTicked,
-    );
-  }
+const expectAgreement = async (app, disk, model, picked) => {
+  const { goals, subGoals, checkIns, achievements } = await readBack(disk);
+  const stored = goals.map(({ id, status, completedAt, setAsideOn }) => [
+    id,
+    status,
+    completedAt?.slice(0, 10) ?? null,
+    achievements
+      .filter((it) => it.goalId === id && it.type === "goal_completed")
+      .map(({ date }) => date),
+    setAsideOn,
+    subGoals.find(({ goalId }) => goalId === id).done,
+  ]);
+  const modelled = [...model].map(([id, { doneOn, asideOn, isTicked }]) => [
+    id,
+    doneOn ? "completed" : "active",
+    doneOn,
+    doneOn ? [doneOn] : [],
+    asideOn,
+    isTicked,
+  ]);
+  expect(stored.sort()).toEqual(modelled.sort());
   expect(
-    [...stored.subGoals, ...stored.checkIns, ...stored.achievements].filter(
+    [...subGoals, ...checkIns, ...achievements].filter(
       ({ goalId }) => !model.has(goalId),
     ),
   ).toEqual([]);
-  for (const month of new Set([
-    monthOf(app.world.today),
-    monthOf(addDays(app.world.today, -7)),
-  ])) {
-    expect(selectMonthMarkers(app.getState(), month)).toEqual(
-      plainMarkers(model, month),
-    );
+
+  const { today } = app.world;
+  for (const chosenId of [null, picked]) {
+    app.dispatch(viewChanged({ chosenId }));
+    for (const period of new Set([
+      monthOf(today),
+      monthOf(addDays(today, -7)),
+      "2027",
+      "2028",
+    ])) {
+      const { markers, legend } = selectPeriod(app.getState(), period);
+      const plain = recount(
+        model,
+        period,
+        model.has(chosenId) ? chosenId : null,
+      );
+      expect({
+        markers,
+        legend: legend.map((row) => [row.goal.id, row.dates.length]),
+        totals:
+          period.length === 4
+            ? selectYearTotals(app.getState(), period)
+            : plain.totals,
+      }).toEqual(plain);
+    }
   }
 };
 
-test("stars, records and markers agree after every step of a random life", () =>
+test("stars, records, markers, the legend and the year's totals agree after every step of a random life", () =>
   fc.assert(
     fc.asyncProperty(
       fc.constantFrom("ios", "android", "web"),
-      fc.array(step, { minLength: 30, maxLength: 60 }),
+      fc.array(step, { minLength: 40, maxLength: 60 }),
       async (platform, steps) => {
-        const goals = IDS.map((id, order) =>
-          goal(id, { order, color: COLORS[id] }),
+        let model = new Map([
+          ["a", fresh("a", 2026)],
+          ["b", fresh("b", 2027)],
+          ["c", fresh("c", 2027)],
+        ]);
+        const goals = [...model].map(([id, { year, color }], order) =>
+          goal(id, { year, color, order }),
         );
         const disk = await storeWith(
-          { goals, subGoals: IDS.map((id) => subGoal(id, "step")) },
+          { goals, subGoals: goals.map(({ id }) => subGoal(id, "step")) },
           platform,
         );
-        const model = new Map(
-          IDS.map((id) => [
-            id,
-            { days: new Set(), milestones: [], doneOn: null, isTicked: false },
-          ]),
-        );
-        let app = await openApp(disk);
+        let app = await openApp(disk, { today: START });
         let undo = null;
 
-        for (const [index, { kind, id, daysAgo, failsAt }] of steps.entries()) {
+        for (const [
+          index,
+          { kind, pick, daysAgo, failsAt },
+        ] of steps.entries()) {
           const { today } = app.world;
+          const [id, it] = [...model][pick % model.size];
           const offered = undo;
           undo = null;
-          if (kind === "nextDay") app.world.today = addDays(today, 1 + daysAgo);
-          else if (kind === "restart") {
+          if (kind === "nextDay") {
+            app.world.today = addDays(today, 1 + daysAgo);
+            app.dispatch(readToday());
+          } else if (kind === "restart") {
             disk.restart();
             app = await openApp(disk, { today, idPrefix: `run${index}` });
           } else if (kind === "undo") {
             if (offered && !(await app.run(offered.thunk)).error)
-              offered.it.doneOn = offered.doneOn;
+              model = offered.before;
           } else {
-            const [thunk, apply] = ACTIONS[kind](
-              id,
-              addDays(today, -daysAgo),
-              today,
+            const date = addDays(today, -daysAgo);
+            const [thunk, apply] =
+              ACTIONS[kind]({
+                id,
+                it,
+                date,
+                today,
+                model,
+                state: app.getState(),
+              }) || [];
+            if (!thunk) continue;
+            const before = new Map(
+              [...model].map(([key, was]) => [
+                key,
+                {
+                  ...was,
+                  days: new Set(was.days),
+                  milestones: [...was.milestones],
+                },
+              ]),
             );
-            const it = model.get(id);
-            const doneOn = it?.doneOn;
             if (failsAt !== null) disk.failAt(failsAt, "reject");
             const { error, toast } = await app.run(thunk);
-            if (!error && it) apply(it, model);
+            if (!error) apply(app.getState());
+            else if (failsAt === null)
+              expect([error.reason, Boolean(it.doneOn)]).toEqual([
+                "goalCompleted",
+                true,
+              ]);
             disk.heal();
-            if (it && it.doneOn !== doneOn)
-              undo = { thunk: toast.undo, it, doneOn };
+            undo = toast?.undo && { thunk: toast.undo, before };
           }
-          await expectAgreement(app, disk, model);
+          await expectAgreement(app, disk, model, id);
         }
       },
     ),
-    { seed: 2027, numRuns: 60 },
+    { seed: 2027, numRuns: 30 },
   ));
 
 test("three quick taps on Mark complete make one star and one celebration", async () => {

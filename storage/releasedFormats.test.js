@@ -1,28 +1,49 @@
 // The fixtures are what released versions wrote. They never change, and every later release must open them.
 import { readFileSync } from "node:fs";
-import { readBack, sorted } from "../testing/records";
-import { createStoreStandIn } from "../testing/storeStandIn";
+import { goal, readBack, sorted } from "../testing/records";
+import { createStoreStandIn, PLATFORMS } from "../testing/storeStandIn";
+import { editorOn } from "../rules/drafts";
 import { readBackup } from "./backupFile";
+import { createRepository } from "./repository";
 
 const fixture = (name) =>
   readFileSync(require.resolve(`./fixtures/${name}.json`));
-const { format, schemaVersion, exportedAt, ...version1 } = JSON.parse(
-  fixture("backup-v1"),
-);
 
-test("a version 1 backup opens whole", () => {
-  expect([format, schemaVersion]).toEqual(["resolution-backup", 1]);
-  expect(readBackup(fixture("backup-v1")).records).toEqual(version1);
-});
+describe.each([1, 2])("version %i", (version) => {
+  const file = fixture(`backup-v${version}`);
+  const { format, schemaVersion, exportedAt, ...stored } = JSON.parse(file);
+  const goals = stored.goals.map((old) => ({
+    daysPerWeek: null,
+    setAsideOn: null,
+    ...old,
+  }));
+  const whole = { ...stored, goals };
 
-test("a version 1 device store opens whole, with its draft", async () => {
-  const store = createStoreStandIn(
-    "web",
-    new Map(Object.entries(JSON.parse(fixture("store-v1")))),
-  );
-  expect(await readBack(store)).toMatchObject({
-    ...sorted(version1),
-    damaged: [],
-    local: [{ id: "draft", fields: { text: "Not saved yet" } }],
+  test("a backup opens whole", () => {
+    expect([format, schemaVersion]).toEqual(["resolution-backup", version]);
+    expect(readBackup(file)).toEqual({ records: whole, exportedAt });
   });
+
+  test.each(PLATFORMS)(
+    "a device store opens whole on %s with its draft, 95%% full or not, and takes a change",
+    async (platform) => {
+      const store = createStoreStandIn(platform);
+      await store.multiSet(
+        Object.entries(JSON.parse(fixture(`store-v${version}`))),
+      );
+      const crowded = store.copy();
+      crowded.leaveRoom(Math.floor(crowded.used() / 19));
+      await createRepository(crowded).settle();
+      const opened = await createRepository(crowded).listAll();
+      expect(sorted(opened)).toMatchObject({ ...sorted(whole), damaged: [] });
+      expect(editorOn(opened, "2027-06-10", "2027-07-01").fields.text).toBe(
+        "Not saved yet",
+      );
+
+      await createRepository(store).put("goals", goal("new"));
+      expect(await readBack(store)).toMatchObject(
+        sorted({ ...whole, goals: [...goals, goal("new")] }),
+      );
+    },
+  );
 });

@@ -8,7 +8,12 @@ import {
 import { replaceAllData } from "../redux/thunks/backup";
 import { setCheckInNote, toggleCheckIn } from "../redux/thunks/checkIns";
 import { deleteEntry, moveEntry, saveEntry } from "../redux/thunks/diary";
-import { deleteGoal, moveGoal, saveGoal } from "../redux/thunks/goals";
+import {
+  deleteGoal,
+  moveGoal,
+  saveGoal,
+  setAside,
+} from "../redux/thunks/goals";
 import { changeSettings } from "../redux/thunks/settings";
 import {
   addSubGoal,
@@ -70,6 +75,21 @@ export const CHANGES = {
   "move goal": [
     () => moveGoal({ id: "a", targetId: "b" }),
     (it) => swap(it.goals),
+  ],
+  "set aside": [
+    () => setAside({ id: "a" }),
+    (it) => set(it.goals[0], { setAsideOn: TODAY }),
+  ],
+  "move completion": [
+    () =>
+      saveAchievement({
+        id: DATA.achievements[1].id,
+        fields: { date: day.date },
+      }),
+    (it) => {
+      set(it.goals[1], { completedAt: "2027-06-09T12:00:00.000Z" });
+      set(it.achievements[1], { date: day.date });
+    },
   ],
   "delete goal": [
     () => deleteGoal({ id: "a" }),

@@ -40,6 +40,16 @@ const fire = async (query, ...event) => {
   await settle();
 };
 
+/** A finger comes down on it: each view around it hears that first. */
+const touch = async (query, timeStamp = 0, pageX = 0) => {
+  const event = { timeStamp, nativeEvent: { pageX, pageY: 0 } };
+  for (const node of ancestors(await one(query))
+    .filter(isHost)
+    .reverse())
+    node.props.onStartShouldSetResponderCapture?.(event);
+  return event;
+};
+
 const boot = async () => {
   render(<App />);
   await one({ id: "frame" });
@@ -93,16 +103,22 @@ export const phoneUser = () => {
     /** The second tap lands where the first did, on `uncovered`: there is no layout here to say what that is. */
     async doubleTap(first, uncovered) {
       const start = performance.now();
-      for (const [query, timeStamp] of [
-        [first, start],
-        [uncovered, start + 200],
-      ]) {
-        const event = { timeStamp, nativeEvent: { pageX: start, pageY: 0 } };
-        for (const { props, type } of ancestors(await one(query)).reverse())
-          if (typeof type === "string")
-            props.onStartShouldSetResponderCapture?.(event);
-        await fire(query, "press", event);
+      await fire(first, "press", await touch(first, start, start));
+      await fire(
+        uncovered,
+        "press",
+        await touch(uncovered, start + 200, start),
+      );
+    },
+    touch,
+    /** With no layout, a list draws only its first rows. */
+    async scrollDown() {
+      const layout = { x: 0, y: 0, width: 390, height: 844 };
+      for (const list of screen.root.findAllByType("RCTScrollView")) {
+        fireEvent(list, "layout", { nativeEvent: { layout } });
+        fireEvent(list, "contentSizeChange", 390, 2000);
       }
+      await settle();
     },
     leaveApp: () =>
       act(async () =>
@@ -111,7 +127,7 @@ export const phoneUser = () => {
     find: async (query) =>
       locate(query).map((node) => ({
         text: textOf(node),
-        label: node.props.accessibilityLabel,
+        label: node.props.accessibilityLabel ?? node.props["aria-label"],
         checked: node.props.accessibilityState?.checked,
         path: node.props.d,
         forcedDirection: StyleSheet.flatten(node.props.style)?.writingDirection,

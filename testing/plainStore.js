@@ -42,7 +42,11 @@ export const plainRead = (store) => {
 export const version1Store = async (data, platform) => {
   const store = createStoreStandIn(platform);
   const root = { version: 1, revision: 0, pages: { local: [] } };
-  const lists = { ...data, settings: [{ id: "settings", ...data.settings }] };
+  const lists = {
+    ...data,
+    goals: data.goals.map(({ daysPerWeek, setAsideOn, ...goal }) => goal),
+    settings: [{ id: "settings", ...data.settings }],
+  };
   for (const name of [...LISTS, "settings"]) {
     const groups = new Map();
     for (const record of lists[name]) {

@@ -13,6 +13,8 @@ export const goal = (id, fields) => ({
   category: "other",
   color: "#1BA26E",
   status: "active",
+  daysPerWeek: null,
+  setAsideOn: null,
   order: 0,
   createdAt: NOW,
   updatedAt: NOW,
@@ -77,7 +79,7 @@ export const records = ({ settings, ...lists } = {}) => ({
 
 export const backupOf = (data) => ({
   format: "resolution-backup",
-  schemaVersion: 1,
+  schemaVersion: 2,
   exportedAt: NOW,
   ...records(data),
 });

@@ -21,6 +21,7 @@ export const userOf = (driver) => {
     tap: (query) => driver.press(asQuery(query)),
     doubleTap: (query, uncovered) =>
       driver.doubleTap(asQuery(query), asQuery(uncovered)),
+    touch: (query) => driver.touch(asQuery(query)),
     tapText: (text) => driver.press({ text }),
     tapLabel: (label) => driver.press({ label }),
     sees: (text) =>

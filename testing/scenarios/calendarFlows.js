@@ -30,18 +30,19 @@ export const calendarFlows = (user) => {
     await user.breakStore(null);
     await user.tapText("Retry");
     await user.reads("toast", /Goal completed/);
-    await user.sees("No active goals in 2027");
     await user.tapText("Undo");
-    await user.reads("goal-card", /Run/);
+    await user.counts("check-in-today", 1);
+    await user.counts("celebration", 0);
     expect((await user.stored()).achievements).toEqual([]);
   });
 
-  test("under reduce-motion no confetti falls", async () => {
+  test("under reduce-motion no confetti falls, and the app still returns", async () => {
     await user.start({ reduceMotion: true, data: { goals: [goal("Run")] } });
     await user.openGoal("Run");
     await user.tap("mark-complete");
-    await user.sees("No active goals in 2027");
+    await user.counts("reopen", 1);
     expect(await user.find({ id: "celebration" })).toEqual([]);
+    await user.sees("No active goals in 2027");
   });
 
   test("reopening names the year and keeps the rest, and Undo brings back the old date and star", async () => {
@@ -49,10 +50,7 @@ export const calendarFlows = (user) => {
     const before = await user.stored();
     await user.tap("tab-settings");
     await user.tapText("Completed goals");
-    await user.reads(
-      "completed-row",
-      /Completed Jun 8, 2027.*Best streak: 1 day/s,
-    );
+    await user.reads("completed-row", /Completed Jun 8, 2027.*1 check-in/s);
     await user.tap("completed-row");
     await user.reads("ring-percent", "100%");
     await user.counts("sub-goal-input", 0);
@@ -142,6 +140,7 @@ export const calendarFlows = (user) => {
     await user.marks(TODAY, "dot", 7);
     await user.marks(TODAY, "star", 1);
     await user.reads("marker-more", "+13", "+2");
+    await user.scrollDown();
     await user.reads({ id: "achievement-row", index: 0 }, /Note a/);
   });
 

@@ -1,4 +1,4 @@
-import { checkIn, goal, subGoal } from "../records";
+import { checkIn, checkInRun, goal, subGoal } from "../records";
 
 export const newYear = (user) => {
   const NEW_YEAR = "2028-01-01T00:01:00Z";
@@ -33,6 +33,49 @@ export const newYear = (user) => {
     expect((await user.stored()).goals).toContainEqual(
       expect.objectContaining({ title: "Late", year: 2028 }),
     );
+  });
+
+  test("from 20 December one row opens the year that is ending, until it is dismissed", async () => {
+    await user.start({
+      now: "2027-12-19T12:00:00Z",
+      data: {
+        goals: [goal("Run")],
+        checkIns: checkInRun("Run", "2027-12-01", 3),
+      },
+    });
+    await user.counts("goal-card", 1);
+    await user.counts("year-notice", 0);
+    await user.returnAt("2027-12-20T12:00:00Z");
+    await user.counts("year-notice", 1);
+    await user.returnAt("2028-01-31T12:00:00Z");
+    await user.tapText("Look back on 2027");
+    await user.reads("year-check-ins", "3");
+    await user.tap("tab-goals");
+    await user.tap("year-notice-dismiss");
+    await user.counts("year-notice", 0);
+    await user.returnAt("2028-12-20T12:00:00Z");
+    await user.sees("Look back on 2028");
+  });
+
+  test("Start again copies last year's goal once and sets it aside, and Undo keeps it running", async () => {
+    await user.start({
+      now: NEW_YEAR,
+      data: {
+        goals: [goal("Run", { targetDate: "2027-10-03" })],
+        subGoals: [subGoal("Run", "5k", { done: true })],
+        checkIns: checkInRun("Run", "2027-12-31", 40),
+      },
+    });
+    await user.openGoal("Run");
+    await user.doubleTap("start-again", "goal-check");
+    await user.reads("goal-card", /0 days.*0 of 1.*0%\s*Oct 3$/s);
+    await user.sees("Set aside (1)");
+    await user.tapText("Undo");
+    await user.reads("goal-streak", "40 days");
+    expect(await user.stored()).toMatchObject({
+      goals: [{ setAsideOn: null }],
+      subGoals: [{ done: true }],
+    });
   });
 
   test("taking back an old goal's last check-in leaves its card and its row in place", async () => {
