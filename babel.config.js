@@ -4,4 +4,15 @@ module.exports = (api) => ({
     ? ["dynamic-import-node"]
     : // Bundles only the Paper components that are imported.
       ["react-native-paper/babel"],
+  overrides: [
+    {
+      // What the app imports runs when it is first used. Metro's inline requires pass over default imports.
+      exclude: (file) =>
+        !file ||
+        /node_modules|\.test\.|testing/.test(file.slice(__dirname.length)),
+      plugins: [
+        ["@babel/plugin-transform-modules-commonjs", { lazy: () => true }],
+      ],
+    },
+  ],
 });

@@ -14,7 +14,12 @@ const LAYERS = [
   "constants",
 ];
 
-const TESTS = ["**/*.test.{js,jsx}", "testing/**", "e2e/**"];
+const TESTS = [
+  "**/*.test.{js,jsx}",
+  "testing/**",
+  "e2e/**",
+  "bench/counts.jsx",
+];
 
 const NOT_IN_HERMES = "Hermes, the phone's engine, does not have this.";
 

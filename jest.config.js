@@ -42,6 +42,19 @@ module.exports = {
   projects: [
     {
       displayName: "logic",
+      // Node runs this code as it is written, and far quicker so.
+      transform: {
+        "\\.js$": [
+          "babel-jest",
+          {
+            configFile: false,
+            plugins: [
+              "dynamic-import-node",
+              "@babel/plugin-transform-modules-commonjs",
+            ],
+          },
+        ],
+      },
       testMatch: [
         "<rootDir>/{rules,storage,redux,locales,constants,plugins}/**/*.test.js",
       ],

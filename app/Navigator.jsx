@@ -13,7 +13,7 @@ import TabNavigator from "./tabs/TabNavigator";
 
 const Stack = createNativeStackNavigator();
 
-// Metro runs a module when it is first used, so a screen's code waits for its first visit.
+// A module runs when it is first used (see babel.config.js), so a screen's code waits for its first visit.
 const SCREENS = {
   GoalDetail: () => GoalDetail,
   GoalForm: () => GoalForm,

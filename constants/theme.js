@@ -29,7 +29,7 @@ export const PALETTES = {
     primary: "#4CD3A0",
     onPrimary: "#06281B",
     tint: "#17332A",
-    banner: "#1D4435",
+    banner: "#225A43",
     hairline: "#26302C",
     track: "#333F3A",
     outline: "#6B7873",

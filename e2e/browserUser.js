@@ -4,16 +4,12 @@ import {
   launchChromium,
   PHONE_PAGE,
   serve,
+  shiftClock,
 } from "../testing/chromium";
 import { createStoreStandIn } from "../testing/storeStandIn";
 import { userOf } from "../testing/user";
 import { fingerOn } from "./finger";
-import {
-  breakLocalStorage,
-  describeAll,
-  fillLocalStorage,
-  shiftClock,
-} from "./inPage";
+import { breakLocalStorage, describeAll, fillLocalStorage } from "./inPage";
 
 const PATIENCE_MS = Number(process.env.PATIENCE ?? 15_000);
 

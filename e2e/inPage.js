@@ -26,16 +26,6 @@ export const breakLocalStorage = (kind) => {
   };
 };
 
-// Playwright's own clock would also replace each event's time, by which the app knows a double tap.
-export const shiftClock = (shift) => {
-  const Real = (window.RealDate ??= Date);
-  const now = () => Real.now() + shift;
-  window.Date = new Proxy(Real, {
-    construct: (_, args) => new Real(...(args.length ? args : [now()])),
-    get: (_, name) => (name === "now" ? now : Real[name]),
-  });
-};
-
 /** Fills the quota, as another program might, but for about `room` characters. */
 export const fillLocalStorage = (room) => {
   let filler = "";

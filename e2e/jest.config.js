@@ -14,5 +14,5 @@ module.exports = {
     ],
   },
   testTimeout: 180_000,
-  maxWorkers: 2,
+  maxWorkers: 3,
 };

@@ -1,6 +1,7 @@
 // What needs a real layout: what is in view, how text runs, and typing a date.
 import { entry, goal, subGoal, TODAY } from "../testing/records";
 import { browserUser } from "./browserUser";
+import { TOUR_DATA } from "./tour";
 
 const user = browserUser();
 const small = { viewport: { width: 360, height: 640 } };
@@ -42,6 +43,39 @@ test("the sub-goal box stays in view as rows are added", async () => {
     await expectInView({ text: `Step ${row}` });
     await expectInView({ id: "sub-goal-input" });
   }
+});
+
+test.each([320, 390])(
+  "at %i px no card moves when one is checked or mended",
+  async (width) => {
+    await user.start({
+      data: TOUR_DATA,
+      pageOptions: { viewport: { width, height: 1100 } },
+    });
+    await user.untilLoaded();
+    const places = () =>
+      user
+        .page()
+        .getByTestId("goal-check")
+        .evaluateAll((checks) =>
+          checks.map((it) => it.getBoundingClientRect().top),
+        );
+    const before = await places();
+    for (const step of [0, 1, 2]
+      .map((index) => ({ id: "goal-check", index }))
+      .concat("goal-rescue")) {
+      await user.tap(step);
+      await user.page().waitForTimeout(200);
+      expect(await places()).toEqual(before);
+    }
+  },
+);
+
+test("five usual cards fit on the screen", async () => {
+  await user.start({
+    data: { ...TOUR_DATA, settings: { lastBackupAt: `${TODAY}T08:00:00Z` } },
+  });
+  await expectInView({ id: "goal-percent", index: 4 });
 });
 
 test("Restore's refusal is in view on a small screen", async () => {

@@ -1,5 +1,3 @@
-import "moment/locale/en-gb";
-
 const MONTH_FIRST = [undefined, "US", "CA", "PH", "PR"];
 
 export default {
@@ -14,11 +12,13 @@ export default {
           },
         }
       : {
-          momentLocale: "en-gb",
+          momentLocale: "en",
+          weekStart: 1,
           patterns: {
             dayMonth: "D MMM",
             monthYear: "MMMM YYYY",
-            full: "dddd LL",
+            medium: "D MMM YYYY",
+            full: "dddd D MMMM YYYY",
           },
         },
   strings: {

@@ -26,7 +26,7 @@ export const loadLocale = async (code, region) => {
     code,
     tag,
     rtl,
-    usualWeekStart: () => weekStartOf(local.momentLocale),
+    usualWeekStart: () => local.weekStart ?? weekStartOf(local.momentLocale),
     format: createFormats(tag, local),
   };
 };

@@ -5,7 +5,7 @@ import { weakMapMemoize } from "@reduxjs/toolkit";
  * of parts are still raw. `explain` words a problem, and `listOf` joins texts.
  */
 export const translators = (translate, format) => {
-  // A month's grid asks for the same few texts a hundred times, and each look-up is slow.
+  // A month's grid asks for the same few texts a hundred times, across cells, where the compiler cannot help.
   const lookUp = weakMapMemoize((key, json) =>
     translate(key, json && JSON.parse(json)),
   );

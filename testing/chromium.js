@@ -52,3 +52,16 @@ export const fillStore = async (page, origin, store) => {
     JSON.stringify(store.entries()),
   );
 };
+
+/** Runs in the page. Playwright's own clock would also replace each event's time, by which the app knows a double tap. */
+export const shiftClock = (shift) => {
+  const Real = (window.RealDate ??= Date);
+  window.Date = class extends Real {
+    constructor(...args) {
+      super(...(args.length ? args : [Real.now() + shift]));
+    }
+    static now() {
+      return Real.now() + shift;
+    }
+  };
+};

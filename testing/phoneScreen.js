@@ -15,7 +15,7 @@ export const ancestors = (node) =>
   node.parent ? [node.parent, ...ancestors(node.parent)] : [];
 
 // Icons and markers are hidden from screen readers but in view. Covered screens are neither.
-const isCovered = (node) =>
+export const isCovered = (node) =>
   ancestors(node).some(
     ({ props, type }) =>
       props.inert ||

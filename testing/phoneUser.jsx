@@ -6,8 +6,7 @@ import {
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
 import App from "../App";
-// Compiled here, so that a cold cache does not use up the first test's patience.
-import "../components/ui/gestures";
+
 import { device } from "./device";
 import {
   ancestors,
@@ -36,7 +35,9 @@ const REAL = [
 ];
 
 const fire = async (query, ...event) => {
-  fireEvent(await one(query), ...event);
+  await one(query);
+  // Found afresh, since a list's rows may have mounted again during the wait.
+  fireEvent(locate(query)[0], ...event);
   await settle();
 };
 

@@ -25,6 +25,7 @@ const randomFrom = (seed) => () =>
 /**
  * `goals` goals checked on a `share` of the `days` days before `today`. With `renewed`,
  * each 365 days have goals of their own; without, the same goals run throughout.
+ * With `mixed`, goals have weekly aims and targets, some are set aside, and check-ins have notes.
  */
 export const history = ({
   today,
@@ -32,6 +33,7 @@ export const history = ({
   days,
   share,
   renewed,
+  mixed,
   subGoals = 4,
   entryEvery,
   entryChars,
@@ -56,6 +58,11 @@ export const history = ({
         category: CATEGORIES[(index + 1) % CATEGORIES.length],
         color: colors[index % colors.length],
         order: data.goals.length,
+        ...(mixed && {
+          daysPerWeek: index % 3 ? index % 6 || null : 3,
+          targetDate: addDays(today, 20 * index - 30),
+          setAsideOn: index % 7 === 6 ? addDays(today, -9) : null,
+        }),
       });
       data.goals.push(added);
       for (let order = 0; order < subGoals; order += 1) {
@@ -79,7 +86,12 @@ export const history = ({
       );
     for (const goalId of goalIds)
       if (random() < share)
-        data.checkIns.push(checkIn(goalId, date, { id: id() }));
+        data.checkIns.push(
+          checkIn(goalId, date, {
+            id: id(),
+            ...(mixed && ago % 4 === 0 && { note: "Felt good" }),
+          }),
+        );
     if (ago % 20 === 5)
       data.achievements.push(
         star(goalIds[ago % count], date, { id: id(), note: "A new best" }),
@@ -124,6 +136,14 @@ export const SIZES = {
     share: 0.8,
     entryEvery: 3,
     subGoals: 200,
+  },
+  mixed: {
+    goals: 20,
+    days: 900,
+    share: 0.55,
+    entryEvery: 1,
+    subGoals: 24,
+    mixed: true,
   },
   longStreak: { goals: 4, days: 3650, share: 1, entryEvery: 3 },
 };

@@ -32,10 +32,11 @@ const growth = (disk, [key, value]) =>
   value.length - (disk.get(key)?.length ?? 0);
 
 const web = (disk, { write, read }) => ({
-  full: new DOMException(
-    "Setting the value exceeded the quota.",
-    "QuotaExceededError",
-  ),
+  full: () =>
+    new DOMException(
+      "Setting the value exceeded the quota.",
+      "QuotaExceededError",
+    ),
   keys: () => read(() => [...disk.keys()]),
   get: (key) => read(() => disk.get(key)),
   set: (pairs) =>
@@ -48,7 +49,7 @@ const android = (disk, faults) => {
   const simple = web(disk, faults);
   return {
     ...simple,
-    full: new Error("database or disk is full (code 13 SQLITE_FULL)"),
+    full: () => new Error("database or disk is full (code 13 SQLITE_FULL)"),
     /** The first of the two tries has failed. */
     reopen: () => androidOpening().includes("deleteDatabase()") && disk.clear(),
     get: (key) => {
@@ -85,9 +86,10 @@ const ios = (disk, { write, read }) => {
     onEach([() => onEach(items, action), save], (step) => step());
   };
   return {
-    full: new Error(
-      'Failed to write value.Error Domain=NSCocoaErrorDomain Code=640 "The volume is out of space."',
-    ),
+    full: () =>
+      new Error(
+        'Failed to write value.Error Domain=NSCocoaErrorDomain Code=640 "The volume is out of space."',
+      ),
     keys: () => [...manifest.keys()],
     get: (key) => {
       if (manifest.get(key) !== IN_FILE) return manifest.get(key);

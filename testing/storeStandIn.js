@@ -31,7 +31,7 @@ export const createStoreStandIn = (platform = "web", disk = new Map()) => {
         room > 0 &&
         (state === "full" || (capacity && used() + room > capacity))
       )
-        throw engine.full;
+        throw engine.full();
       if (state === "crash" || kind === "reject")
         throw new Error("the write did not end successfully");
       apply();

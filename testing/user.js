@@ -19,8 +19,8 @@ export const userOf = (driver) => {
       });
     },
     tap: (query) => driver.press(asQuery(query)),
-    doubleTap: (query, uncovered) =>
-      driver.doubleTap(asQuery(query), asQuery(uncovered)),
+    doubleTap: (query, uncovered, gap) =>
+      driver.doubleTap(asQuery(query), asQuery(uncovered), gap),
     touch: (query) => driver.touch(asQuery(query)),
     tapText: (text) => driver.press({ text }),
     tapLabel: (label) => driver.press({ label }),

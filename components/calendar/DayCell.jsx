@@ -1,16 +1,81 @@
+import Feather from "@expo/vector-icons/Feather";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { washOf } from "../../constants/theme";
 import { selectToday } from "../../redux/selectors/basics";
+import { fitMarkers } from "../../rules/markers";
 import { useLocale, useTheme } from "../providers/contexts";
+import Icon from "../ui/Icon";
 import Label from "../ui/Label";
 import Tap from "../ui/Tap";
-import DayMarkers from "./DayMarkers";
+import Dot from "./Dot";
 
-/** react-native-calendars' `dayComponent`. Its own idea of today is not used. A completion's day is framed. */
+const DOTS_IN_A_ROW = 5;
+
+const More = ({ count }) => {
+  const { format } = useLocale();
+  return (
+    count > 0 && (
+      <Label
+        testID="marker-more"
+        kind="alert"
+        allowFontScaling={false}
+        style={[styles.letters, styles.more]}
+      >
+        +{format.digits(count)}
+      </Label>
+    )
+  );
+};
+
+/** Up to two rows of five dots, then the stars and the pen: all within a 320 px screen's 44 px column. */
+const Markers = ({ marker }) => {
+  const colors = useTheme();
+  const { dots, moreDots, stars, moreStars } = fitMarkers(marker);
+  return (
+    <>
+      {/* A dot is known by its colour, so one that the next month has too is not drawn again. */}
+      {dots.flatMap((color, index) => [
+        index % DOTS_IN_A_ROW === 0 && "\n",
+        <Dot
+          key={color + dots.slice(0, index).filter((it) => it === color).length}
+          color={color}
+        />,
+      ])}
+      <More count={moreDots} />
+      {(stars > 0 || marker.pen) && "\n"}
+      {Array.from({ length: stars }, (_, index) => (
+        <Icon
+          key={index}
+          testID="marker-star"
+          name="star"
+          tone="star"
+          size={marker.isFinish && index === 0 ? 18 : 13}
+          style={styles.sign}
+        />
+      ))}
+      <More count={moreStars} />
+      {/* Ionicons' pencil is a mere stroke at this size. */}
+      {marker.pen && (
+        <Feather
+          testID="marker-pen"
+          name="edit-2"
+          size={12}
+          color={colors.muted}
+          style={styles.sign}
+        />
+      )}
+    </>
+  );
+};
+
+/**
+ * react-native-calendars' `dayComponent`. Its own idea of today is not used. A completion's day is
+ * framed. The number and the markers are one text, because a phone makes no view for a text inside a text.
+ */
 const DayCell = ({ date, marking: marker, onPress }) => {
   const colors = useTheme();
-  const { t, format, listOf } = useLocale();
+  const { t, format, listOf, rtl } = useLocale();
   const today = useSelector(selectToday);
   const day = date.dateString;
   const isToday = day === today;
@@ -37,16 +102,18 @@ const DayCell = ({ date, marking: marker, onPress }) => {
         isToday && { backgroundColor: colors.tint },
       ]}
     >
-      <Label
-        kind={isToday ? "strong" : "body"}
-        tone={day > today ? "muted" : "text"}
-        centered
-        maxFontSizeMultiplier={1.6}
-        style={styles.number}
-      >
-        {format.digits(date.day)}
-      </Label>
-      {marker && <DayMarkers marker={marker} />}
+      <Icon dir={rtl ? "rtl" : "ltr"} size={7} style={styles.lines}>
+        <Label
+          kind={isToday ? "strong" : "body"}
+          tone={day > today ? "muted" : "text"}
+          allowFontScaling
+          maxFontSizeMultiplier={1.6}
+          style={[styles.letters, styles.number]}
+        >
+          {format.digits(date.day)}
+        </Label>
+        {marker && <Markers marker={marker} />}
+      </Icon>
     </Tap>
   );
 };
@@ -60,7 +127,10 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     borderWidth: 2,
     borderColor: "transparent",
-    alignItems: "center",
   },
-  number: { fontSize: 15 },
+  lines: { marginHorizontal: -4, textAlign: "center" },
+  letters: { fontFamily: "System", textAlign: "center" },
+  number: { fontSize: 15, lineHeight: 22 },
+  more: { fontSize: 12 },
+  sign: { lineHeight: 19 },
 });

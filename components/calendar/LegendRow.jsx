@@ -7,7 +7,7 @@ import Label from "../ui/Label";
 import { layout } from "../ui/layout";
 import Tap from "../ui/Tap";
 
-/** A goal, its colour and its days, of the `most` that any goal has. */
+/** A goal, its colour and its days. With `most`, the most days that any goal has, it also has a bar. */
 const LegendRow = ({ goal, count, most, chosenId, onPress }) => {
   const colors = useTheme();
   const { t } = useLocale();
@@ -42,12 +42,14 @@ const LegendRow = ({ goal, count, most, chosenId, onPress }) => {
       >
         {title}
       </Label>
-      <ProgressBar
-        percent={(100 * count) / most}
-        color={color}
-        style={styles.bar}
-      />
-      <Label kind="detail" tone="muted" style={styles.count}>
+      {most && (
+        <ProgressBar
+          percent={(100 * count) / most}
+          color={color}
+          style={styles.bar}
+        />
+      )}
+      <Label kind="detail" tone="muted" style={most && styles.count}>
         {t("common.days", { count })}
       </Label>
     </Tap>

@@ -33,11 +33,11 @@ const Weekdays = () => {
   );
 };
 
+/** With `disableMonthChange` the patched library follows `current`, so the cells stay from month to month. */
 const MonthGrid = ({ month, markers, onOpenDay }) => {
   const { weekStart } = useLocale();
   return (
     <Calendar
-      key={month}
       current={firstDayOf(month)}
       firstDay={weekStart}
       markedDates={markers}

@@ -47,10 +47,8 @@ const PeriodList = ({ month, isYear, onShow }) => {
   const listed = legend.filter(
     ({ goal }, index) => isOpen || index < LEGEND_ROWS || goal.id === chosenId,
   );
-  const most = legend.reduce(
-    (max, { dates }) => Math.max(max, dates.length),
-    1,
-  );
+  const most =
+    isYear && legend.reduce((max, { dates }) => Math.max(max, dates.length), 1);
   const rows = [
     ...listed.map(({ goal, dates }) => (
       <LegendRow

@@ -1,3 +1,4 @@
+import { useWindowDimensions } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 import { selectRunningGoals, selectYear } from "../../redux/selectors/goals";
 import { moveGoal } from "../../redux/thunks/goals";
@@ -12,7 +13,12 @@ import NoGoals from "./NoGoals";
 import Notices from "./Notices";
 import SetAsideGoals from "./SetAsideGoals";
 
+// The least that the list's surroundings and a card take, so that the first pass draws what shows and no more.
+const BARS_HEIGHT = 220;
+const CARD_HEIGHT = 90;
+
 const ActiveList = () => {
+  const { height } = useWindowDimensions();
   const { t } = useLocale();
   const year = useSelector(selectYear);
   const goals = useSelector(selectRunningGoals, shallowEqual);
@@ -37,7 +43,7 @@ const ActiveList = () => {
       ids={[...byId.keys()]}
       revealed={revealed}
       onMove={move}
-      initialNumToRender={8}
+      initialNumToRender={Math.ceil((height - BARS_HEIGHT) / CARD_HEIGHT)}
       contentContainerStyle={layout.pageWithAddButton}
       renderRow={(id, above) => (
         <>

@@ -48,7 +48,7 @@ const Run = ({
 /** The last seven days and the streak. A weekly aim leads with its week. Each fact keeps to one line, whose place depends on the width alone. */
 const CardEffort = ({ effort, color }) => {
   const { t } = useLocale();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const today = dayNumber(useSelector(selectToday));
   const { week, dayStreak } = effort;
 
@@ -74,6 +74,16 @@ const CardEffort = ({ effort, color }) => {
     streak: dayStreak,
   };
 
+  const isNarrow = width / fontScale < 360;
+  const quietDays = (
+    <View style={styles.pair}>
+      {flame}
+      <Run {...days} isQuiet />
+    </View>
+  );
+  // "In a row" gives way to a remark on the run.
+  const isPlain = week && !week.streak.isRecord && week.streak.current > 0;
+
   return (
     <View style={styles.facts}>
       <DayCells
@@ -86,20 +96,29 @@ const CardEffort = ({ effort, color }) => {
       />
       {week ? (
         <>
+          {isNarrow && quietDays}
           <Label testID="goal-week" kind="alert" numberOfLines={1} style={fact}>
             {t("week.count", { done: week.count, total: week.aim })}
           </Label>
           <View style={styles.ownLine}>
-            {week.streak.best !== 0 && (
+            {week.streak.best === 0 ? (
+              <Label
+                kind="detail"
+                tone="muted"
+                numberOfLines={1}
+                style={styles.shrinking}
+              >
+                {t("week.aim", { count: week.aim })}
+              </Label>
+            ) : (
               <Run
                 testID="goal-weeks"
-                text="inARow.weeks"
+                text={isPlain ? "inARow.weeks" : "common.weeks"}
                 streak={week.streak}
-                style={styles.weeks}
+                style={styles.shrinking}
               />
             )}
-            {flame}
-            <Run {...days} isQuiet />
+            {!isNarrow && quietDays}
           </View>
         </>
       ) : (
@@ -134,8 +153,8 @@ const styles = StyleSheet.create({
     width: "100%",
     flexDirection: "row",
     alignItems: "center",
-    gap: 5,
+    gap: 10,
   },
-  weeks: { flexShrink: 1, marginEnd: 6 },
+  pair: { flexDirection: "row", alignItems: "center", gap: 4 },
   shrinking: { flexShrink: 1 },
 });

@@ -38,10 +38,10 @@ const Efforts = ({ goal, ring }) => {
   const bestLabel = dayStreak.isRecord
     ? t("streak.newBest")
     : t("goal.bestStreak");
-  const weeksLabel = week?.streak.isRecord
+  const { current, best, isRecord } = week ? week.streak : dayStreak;
+  const weeksLabel = isRecord
     ? t("streak.newBest")
-    : week?.streak.best > week?.streak.current &&
-      t("streak.best", { total: week.streak.best });
+    : best > current && t("streak.best", { total: best });
 
   const leading = week
     ? [

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { shallowEqual, useSelector, useStore } from "react-redux";
 import { selectSubGoals } from "../../redux/selectors/goals";
@@ -65,6 +65,8 @@ const GoalBody = ({ goal, showsTitle, scroller, onAllDone }) => {
   });
   const isActive = !isCompleted(goal);
   const hasSteps = ids.length > 0;
+  // Sub-goals push the end of the page off the screen. Like rows out of view, it is then drawn afterwards.
+  const showsEnd = useDeferredValue(true, shownIds.length < 2);
 
   return (
     <SortableList
@@ -133,8 +135,8 @@ const GoalBody = ({ goal, showsTitle, scroller, onAllDone }) => {
             </SubGoalInput>
           )}
           <GoalHistory goal={goal} />
-          <GoalStory goalId={goalId} />
-          <GoalMenu goal={goal} />
+          {showsEnd && <GoalStory goalId={goalId} />}
+          {showsEnd && <GoalMenu goal={goal} />}
         </>
       }
     />

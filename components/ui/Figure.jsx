@@ -35,8 +35,8 @@ const styles = StyleSheet.create({
   figure: {
     flexGrow: 1,
     borderRadius: 10,
-    paddingHorizontal: 10,
+    paddingHorizontal: 9,
     paddingVertical: 9,
   },
-  value: { fontSize: 20 },
+  value: { fontSize: 19 },
 });

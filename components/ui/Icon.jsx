@@ -1,23 +1,47 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-
+import { StyleSheet, Text } from "react-native";
 import { useLocale, useTheme } from "../providers/contexts";
 import { layout } from "./layout";
 
-/** Hidden from screen readers unless told otherwise. Back and forward arrows mirror. */
-const Icon = ({ name, size = 22, tone = "text", color, style, ...rest }) => {
+/** Root.jsx loads it once, so an icon is a plain text and has no loading of its own. */
+export const ICON_FONT = Ionicons.font;
+
+export const glyphOf = (name) => String.fromCodePoint(Ionicons.glyphMap[name]);
+
+/** The glyph `name`, or `children` in the icons' font. Hidden from screen readers unless told otherwise. Arrows mirror. */
+const Icon = ({
+  name,
+  size = 22,
+  tone = "text",
+  color,
+  style,
+  children,
+  ...rest
+}) => {
   const colors = useTheme();
   const { rtl } = useLocale();
   const isMirrored = rtl && /back|forward|undo|play/.test(name);
   return (
-    <Ionicons
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      color={color ?? colors[tone]}
-      style={[isMirrored && layout.mirrored, style]}
+
+      allowFontScaling={false}
+      selectable={false}
+      style={[
+        styles.font,
+        { fontSize: size, color: color ?? colors[tone] },
+        isMirrored && layout.mirrored,
+        style,
+      ]}
       {...rest}
-    />
+    >
+      {children ?? glyphOf(name)}
+    </Text>
   );
 };
 
 export default Icon;
+
+const styles = StyleSheet.create({
+  font: { fontFamily: Ionicons.getFontFamily() },
+});

@@ -61,10 +61,10 @@ export const DragHandle = ({ title }) => {
   );
 };
 
-const Cell = ({ useDrag, index, move, children }) => {
+const Cell = ({ drag, index, move, children }) => {
   const colors = useTheme();
   const controls = {
-    drag: useDrag(),
+    drag,
     step: (by) => move({ from: index, to: index + by }),
   };
   return (
@@ -76,7 +76,7 @@ const Cell = ({ useDrag, index, move, children }) => {
 
 /** A list of ids that can be moved: `onMove(id, targetId)` saves the move. It scrolls to each new `revealed` ({ id }). */
 const SortableList = ({ ref, ids, revealed, renderRow, onMove, ...rest }) => {
-  const { Root, List, useDrag, noteTouch } = useGestures();
+  const { Root, List, Lift, noteTouch } = useGestures();
   const list = useRef(null);
   useImperativeHandle(ref, () => list.current);
   // A dropped row waits in its new place while the move is saved.
@@ -131,9 +131,13 @@ const SortableList = ({ ref, ids, revealed, renderRow, onMove, ...rest }) => {
         onScrollToIndexFailed={approach}
         windowSize={5}
         renderItem={({ item, index: place }) => (
-          <Cell useDrag={useDrag} index={place} move={move}>
-            {renderRow(item, rows[place - 1])}
-          </Cell>
+          <Lift>
+            {(drag) => (
+              <Cell drag={drag} index={place} move={move}>
+                {renderRow(item, rows[place - 1])}
+              </Cell>
+            )}
+          </Lift>
         )}
         {...rest}
       />

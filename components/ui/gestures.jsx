@@ -30,6 +30,9 @@ const List = (props) => {
   );
 };
 
+/** In a row of `List`, it gives `children` the function that lifts the row. */
+const Lift = ({ children }) => children(useReorderableDrag());
+
 /** Follows a sideways finger, then calls `onSwipe` with 1 for rightwards or -1. */
 const Swipe = ({ onSwipe, children }) => {
   const shift = useSharedValue(0);
@@ -64,6 +67,6 @@ const Swipe = ({ onSwipe, children }) => {
 export default {
   Root: GestureHandlerRootView,
   List,
-  useDrag: useReorderableDrag,
+  Lift,
   Swipe,
 };

@@ -2,11 +2,17 @@ import { useEffect, useState } from "react";
 import { FlatList, View } from "react-native";
 import { logFault } from "../../services/log";
 
-const PLAIN = { Root: View, List: FlatList, useDrag: () => {}, Swipe: View };
+const PLAIN = {
+  Root: View,
+  List: FlatList,
+  Lift: ({ children }) => children(),
+  Swipe: View,
+};
 const FIRST_FRAME_MS = 50;
 const TAP_MS = 600;
 
 let loaded = null;
+const load = async () => (loaded = (await import("./gestures")).default);
 
 /**
  * The parts of gestures.jsx. Their libraries cost a fifth of start-up, so the first list
@@ -22,12 +28,9 @@ export const useGestures = () => {
   useEffect(() => {
     if (parts !== PLAIN) return undefined;
     let isQuiet = true;
-    const adopt = (module) => {
-      loaded = module.default;
-      if (isQuiet) setParts(loaded);
-    };
+    const adopt = (gestures) => isQuiet && setParts(gestures);
     const timer = setTimeout(
-      () => import("./gestures").then(adopt, logFault),
+      () => load().then(adopt, logFault),
       touches ? TAP_MS : FIRST_FRAME_MS,
     );
     return () => {

@@ -1,0 +1,50 @@
+import { LANGUAGES } from "../locales/languages";
+import { browserUser } from "./browserUser";
+import { TOUR_DATA } from "./tour";
+
+const user = browserUser();
+
+const STEPS = [
+  ...[
+    { text: "Read" },
+    "edit-goal",
+    "back",
+    "add-several",
+    "back",
+    "mark-complete",
+    "days-taken",
+    "back",
+  ],
+  ...["filter-completed", "tab-calendar", "view-year"],
+];
+
+/** Runs in the page: texts that are a key or hold a placeholder, and those that leave the screen. */
+const flaws = () =>
+  [...document.querySelectorAll("[dir=auto]")]
+    .filter((it) => it.offsetParent && !it.closest('[aria-hidden="true"]'))
+    .filter((it) => {
+      const { left, right } = it.getBoundingClientRect();
+      return (
+        /{{|undefined|NaN|^[a-zA-Z]+\.[a-zA-Z]+$/.test(it.textContent) ||
+        left < -1 ||
+        right > window.innerWidth + 1
+      );
+    })
+    .map((it) => it.textContent);
+
+test.each(LANGUAGES)(
+  "the card, the page, the finish and the year fit 320 px in $name",
+  async ({ code }) => {
+    await user.start({
+      language: code,
+      data: TOUR_DATA,
+      reduceMotion: true,
+      pageOptions: { viewport: { width: 320, height: 700 } },
+    });
+    for (const step of STEPS) {
+      await user.tap(step);
+      expect([step, await user.page().evaluate(flaws)]).toEqual([step, []]);
+    }
+    await user.counts("year-map", 1);
+  },
+);
