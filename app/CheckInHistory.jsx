@@ -1,11 +1,38 @@
 import { FlatList } from "react-native";
 import { useSelector } from "react-redux";
-import CheckInRow from "../components/goalPage/CheckInRow";
 import { useRouteGoal } from "../components/goalPage/useRouteGoal";
+import { useNoteEditor } from "../components/goals/useCheckIn";
 import { useLocale } from "../components/providers/contexts";
+import Icon from "../components/ui/Icon";
 import { layout } from "../components/ui/layout";
+import Row from "../components/ui/Row";
 import Screen from "../components/ui/Screen";
+import { selectToday } from "../redux/selectors/basics";
 import { selectHistory } from "../redux/selectors/checkIns";
+import { checkInProblem } from "../rules/checkIns";
+
+/** One line of a goal's history. Inside the window a tap edits its note. */
+const CheckInRow = ({ goal, checkIn }) => {
+  const { t, format } = useLocale();
+  const editNote = useNoteEditor();
+  const isEditable = !checkInProblem(
+    goal,
+    checkIn.date,
+    useSelector(selectToday),
+  );
+  return (
+    <Row
+      testID="history-row"
+      title={format.day(checkIn.date, "full")}
+      titleKind="body"
+      detail={checkIn.note || (isEditable && t("checkIn.addNote"))}
+      trailing={
+        isEditable && <Icon name="create-outline" size={18} tone="muted" />
+      }
+      onPress={isEditable ? () => editNote(checkIn) : undefined}
+    />
+  );
+};
 
 const CheckInHistory = () => {
   const { t } = useLocale();

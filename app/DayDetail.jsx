@@ -4,7 +4,7 @@ import AchievementRow from "../components/calendar/AchievementRow";
 import DayCheckInRow from "../components/calendar/DayCheckInRow";
 import DayEntry from "../components/diary/DayEntry";
 import EventRow from "../components/goals/EventRow";
-import { useDiary } from "../components/hooks/useDiary";
+import { useDiary } from "../components/diary/useDiary";
 import { useLocale } from "../components/providers/contexts";
 import Icon from "../components/ui/Icon";
 import { layout } from "../components/ui/layout";

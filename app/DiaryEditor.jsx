@@ -1,5 +1,5 @@
 import EntryForm from "../components/diary/EntryForm";
-import { useDiary } from "../components/hooks/useDiary";
+import { useDiary } from "../components/diary/useDiary";
 import { useLocale } from "../components/providers/contexts";
 import Loading from "../components/ui/Loading";
 import Screen from "../components/ui/Screen";

@@ -8,7 +8,7 @@ import { useCompletion } from "../components/goalPage/useCompletion";
 import { useRouteGoal } from "../components/goalPage/useRouteGoal";
 import { useCheckIn } from "../components/goals/useCheckIn";
 import { useEffort } from "../components/goals/useEffort";
-import { useRevealInput } from "../components/hooks/useRevealInput";
+import { useRevealInput } from "../components/forms/useRevealInput";
 import { useLocale } from "../components/providers/contexts";
 import IconButton from "../components/ui/IconButton";
 import { layout } from "../components/ui/layout";

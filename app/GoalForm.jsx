@@ -10,19 +10,13 @@ import { useFields, useForm } from "../components/forms/useForm";
 import YearStepper from "../components/forms/YearStepper";
 import ColourField from "../components/forms/ColourField";
 import { useLocale, useTheme } from "../components/providers/contexts";
-import {
-  CATEGORIES,
-  CATEGORY_ICONS,
-  EXAMPLES,
-  GOAL_COLORS,
-} from "../constants/choices";
+import { CATEGORIES, CATEGORY_ICONS, EXAMPLES } from "../constants/choices";
 import { selectGoals } from "../redux/selectors/basics";
 import { selectGoal, selectYear } from "../redux/selectors/goals";
 import { saveGoal } from "../redux/thunks/goals";
+import { nextColor } from "../rules/goals";
 import { fieldProblems } from "../rules/validation";
 import { isTargetOutsideYear } from "../rules/years";
-
-const COLORS = Object.values(GOAL_COLORS);
 
 const GoalForm = ({ navigation, route }) => {
   const colors = useTheme();
@@ -30,10 +24,7 @@ const GoalForm = ({ navigation, route }) => {
   const { id, example } = route.params ?? {};
   const goal = useSelector((state) => selectGoal(state, id));
   const filterYear = useSelector(selectYear);
-  // New goals take the colours in turn, so that their dots differ on the calendar.
-  const color = useSelector(
-    (state) => COLORS[selectGoals(state).length % COLORS.length],
-  );
+  const color = useSelector((state) => nextColor(selectGoals(state)));
 
   // A new goal has no year of its own until the user steps to one.
   const { fields, field, changed } = useFields({

@@ -1,4 +1,5 @@
 import { useFonts } from "expo-font";
+import { Component } from "react";
 import { Platform } from "react-native";
 import { useSelector } from "react-redux";
 import DialogProvider from "../components/providers/DialogProvider";
@@ -6,10 +7,23 @@ import LocaleProvider from "../components/providers/LocaleProvider";
 import ThemeProvider from "../components/providers/ThemeProvider";
 import ToastProvider from "../components/providers/ToastProvider";
 import Frame from "../components/ui/Frame";
-import { ICON_FONT } from "../components/ui/Icon";
+import { ICON_FONTS } from "../components/ui/Icon";
 import CrashScreen from "./CrashScreen";
-import ErrorBoundary from "./ErrorBoundary";
 import Navigator from "./Navigator";
+
+/** React catches render errors only in a class, and logs them itself. */
+class ErrorBoundary extends Component {
+  state = { failure: null };
+
+  static getDerivedStateFromError(error) {
+    return { failure: { error } };
+  }
+
+  render() {
+    const { failure } = this.state;
+    return failure ? this.props.fallback(failure.error) : this.props.children;
+  }
+}
 
 const Overlays = ({ children }) => (
   <ToastProvider>
@@ -20,7 +34,7 @@ const Overlays = ({ children }) => (
 const Root = () => {
   const isOpen = useSelector((state) => state.records !== null);
   // A browser draws a text again when its font arrives. A phone does not.
-  const [hasFont, fontError] = useFonts(ICON_FONT);
+  const [hasFont, fontError] = useFonts(ICON_FONTS);
   if (!isOpen || !(hasFont || fontError || Platform.OS === "web")) return null;
 
   // The crash screen has dialogs and toasts of its own, since one of those may be what failed.

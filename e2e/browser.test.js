@@ -53,6 +53,26 @@ test("a finger drags one of 500 goals by its handle, and scrolls the list elsewh
   });
 });
 
+test("a tap that is under way when dragging arrives still checks in", async () => {
+  await user.start({ data: { goals: goalsNamed(2) } });
+  const page = user.page();
+  let deliver;
+  const held = new Promise((resolve) => (deliver = resolve));
+  await page.route("**/gestures-*", (route) =>
+    held.then(() => route.continue()),
+  );
+  await user.restart();
+  await user.locate({ id: "goal-check" }).hover();
+  await page.mouse.down();
+  const arrived = page.waitForResponse("**/gestures-*");
+  deliver();
+  await arrived;
+  await page.waitForTimeout(200);
+  await page.mouse.up();
+  await user.findsChecked("goal-check", true, false);
+  await user.untilLoaded();
+});
+
 test("a mouse drags a sub-goal", async () => {
   await startWithDragging({
     data: {
@@ -136,6 +156,6 @@ test("support shows the address and a mail link with real spaces", async () => {
       .getByRole("link", { name: "Open mail app" })
       .getAttribute("href"),
   ).toBe(
-    "mailto:support@example.com?subject=Goal%20Tracking%20Diary&body=App%20version%3A%201.0.0%0D%0AOS%3A%20Web%0D%0ALanguage%3A%20en",
+    "mailto:support@example.com?subject=Goal%20Tracking%20Diary&body=App%20version%3A%201.1.0%0D%0AOS%3A%20Web%0D%0ALanguage%3A%20en",
   );
 });

@@ -1,7 +1,15 @@
-import { combineSlices, configureStore } from "@reduxjs/toolkit";
-import { recordsReceived, recordsSlice } from "./slices/records";
+import { combineSlices, configureStore, createSlice } from "@reduxjs/toolkit";
 import { todaySlice } from "./slices/today";
 import { viewSlice } from "./slices/view";
+
+/** The repository's latest snapshot, or null until the store is open. Only saved data gets here. */
+const recordsSlice = createSlice({
+  name: "records",
+  initialState: null,
+  reducers: { recordsReceived: (_, { payload }) => payload },
+});
+
+const { recordsReceived } = recordsSlice.actions;
 
 export const createStore = (services) => {
   const store = configureStore({

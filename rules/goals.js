@@ -1,6 +1,7 @@
 // A rule that changes data takes the stored `records`, what the user asked for and
 // a `context` ({ today, now, newId, shown }). It returns a change, { put, remove }, each
 // a list of records by collection. An empty change means that nothing is left to do.
+import { GOAL_COLORS } from "../constants/choices";
 import { yearOf } from "./days";
 import { nextOrder, reordered } from "./lists";
 import { isCompleted } from "./progress";
@@ -28,6 +29,15 @@ export const requireActiveGoal = (records, goalId) => {
   const goal = requireGoal(records, goalId);
   if (isCompleted(goal)) throw new Refusal("goalCompleted");
   return goal;
+};
+
+/** The first of the colours that the fewest active goals have, so that dots differ on the calendar. */
+export const nextColor = (goals) => {
+  const uses = (color) =>
+    goals.filter((goal) => goal.color === color && !isCompleted(goal)).length;
+  return Object.values(GOAL_COLORS).reduce((best, color) =>
+    uses(color) < uses(best) ? color : best,
+  );
 };
 
 /** With no `id`, a new goal, which is this year's unless `fields` name another. */

@@ -1,6 +1,6 @@
 import { goal, NOW, subGoal, TODAY } from "../testing/records";
 import { completedGoals } from "./achievements";
-import { saveGoal } from "./goals";
+import { nextColor, saveGoal } from "./goals";
 import { startAgain } from "./years";
 
 const context = { today: TODAY, now: NOW, newId: () => "new" };
@@ -10,6 +10,16 @@ test("a new goal goes after every other", () => {
   expect(
     saveGoal(records, { fields: { title: "c" } }, context).put.goals,
   ).toMatchObject([{ order: 5, year: 2027 }]);
+});
+
+test("a new goal takes a colour that is free, and red last", () => {
+  const goals = [goal("first", { color: "#8B5CF6" })];
+  while (goals.length < 8)
+    goals.push(goal("next", { color: nextColor(goals) }));
+  expect([
+    new Set(goals.map(({ color }) => color)).size,
+    goals[7].color,
+  ]).toEqual([8, "#F43F5E"]);
 });
 
 test("completed goals are listed newest first", () => {

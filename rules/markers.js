@@ -2,7 +2,7 @@
 import { isCompletion } from "./achievements";
 import { dayNumber } from "./days";
 import { checkInsOf } from "./goals";
-import { inOrder, newestFirst } from "./lists";
+import { groupBy, inOrder, newestFirst } from "./lists";
 import { bestRun } from "./streaks";
 
 const MAX_DOTS = 10;
@@ -12,23 +12,24 @@ const MAX_STARS = 2;
 export const achievementsIn = (achievements, period) =>
   newestFirst(achievements.filter(({ date }) => date.startsWith(period)));
 
-/** The goals with a check-in or a star in the period, and any that is `chosen`, in their order: { goal, dates }. */
+/** The goals with a check-in or a star in the period, and any that is `chosen`, in their order: { goal, stars, dates }. */
 const legendOf = (records, period, today, chosen) => {
-  const starred = new Set(
-    achievementsIn(records.achievements, period).map(({ goalId }) => goalId),
+  const starred = groupBy(
+    achievementsIn(records.achievements, period),
+    ({ goalId }) => goalId,
   );
   // "~" sorts after every day of the period.
   const last = today < `${period}~` ? today : `${period}~`;
   return inOrder(records.goals)
     .map((goal) => ({
       goal,
+      stars: starred.get(goal.id)?.length ?? 0,
       dates: checkInsOf(records, goal.id)
         .filter(({ date }) => date >= period && date <= last)
         .map(({ date }) => date),
     }))
     .filter(
-      ({ goal, dates }) =>
-        dates.length || starred.has(goal.id) || goal.id === chosen,
+      ({ goal, dates, stars }) => dates.length || stars || goal.id === chosen,
     );
 };
 

@@ -4,9 +4,11 @@ import { daysBetween, localDayOf, yearOf } from "./days";
 
 const dismissedOn = (local, id) => local.find((it) => it.id === id)?.date;
 
-/** Counted from the latest backup or dismissal, or else from the oldest record. */
+/** Counted from the latest backup or dismissal, or else from the first goal or entry. */
 export const isBackupDue = ({ goals, diary, settings, local }, today) => {
-  const created = goals.concat(diary ?? []).map(({ createdAt }) => createdAt);
+  const created = goals
+    .concat(diary?.[0] ?? [])
+    .map(({ createdAt }) => createdAt);
   if (!created.length) return false;
   const oldest = created.reduce((a, b) => (b < a ? b : a));
   return [

@@ -4,3 +4,11 @@ export const applyAppearance = (_choice, palette) => {
     backgroundColor: palette.ground,
   });
 };
+
+/** I18nManager is a stub in the browser: the root view's `dir` mirrors the layout. */
+export const applyDirection = ({ rtl, tag }) => {
+  Object.assign(document.documentElement, {
+    lang: tag,
+    dir: rtl ? "rtl" : "ltr",
+  });
+};

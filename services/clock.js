@@ -1,5 +1,5 @@
 import { AppState } from "react-native";
-import { dayOnDevice } from "./timeZone";
+import { dayOnDevice } from "./deviceLocale";
 
 const MINUTE = 60_000;
 

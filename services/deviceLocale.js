@@ -1,4 +1,5 @@
-import { useCalendars, useLocales } from "expo-localization";
+import { getCalendars, useCalendars, useLocales } from "expo-localization";
+import { localDayOf, zonedDayOf } from "../rules/days";
 
 /** Language tags, best first. */
 export const useDeviceLanguages = () =>
@@ -8,4 +9,19 @@ export const useDeviceLanguages = () =>
 export const useDeviceWeekStart = () => {
   const [{ firstWeekday }] = useCalendars();
   return firstWeekday ? firstWeekday - 1 : null;
+};
+
+/**
+ * Hermes caches the time zone and React Native never resets it (facebook/hermes
+ * issue 1751), so after a flight `Date` stays in the old zone. The system's own
+ * zone decides, and `Date` only where Intl does not know that zone's name.
+ */
+export const dayOnDevice = (instant) => {
+  try {
+    return (
+      zonedDayOf(instant, getCalendars()[0].timeZone) ?? localDayOf(instant)
+    );
+  } catch {
+    return localDayOf(instant);
+  }
 };

@@ -9,3 +9,5 @@ export const useDeviceWeekStart = () => {
     return null;
   }
 };
+
+export { localDayOf as dayOnDevice } from "../rules/days";

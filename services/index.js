@@ -1,13 +1,27 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getRandomValues } from "expo-crypto";
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+} from "expo-haptics";
 import { v4 } from "uuid";
 import { tabs } from "../storage/browserTabs";
 import { createRepository } from "../storage/repository";
 import { clock } from "./clock";
 import { readNote, writeNote } from "./faultNotes";
 import { files } from "./files";
-import { haptics } from "./haptics";
 import { logFault as log } from "./log";
+
+// A device with no motor is no reason to show an error after a good save.
+const ignore = () => {};
+
+const haptics = {
+  tick: () => impactAsync(ImpactFeedbackStyle.Light).catch(ignore),
+  success: () =>
+    notificationAsync(NotificationFeedbackType.Success).catch(ignore),
+};
 
 const orLog = (work) => {
   try {

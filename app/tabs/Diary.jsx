@@ -1,20 +1,23 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
-import EntryRow from "../../components/diary/EntryRow";
+import MoodTile from "../../components/diary/MoodTile";
+import { useDiary } from "../../components/diary/useDiary";
 import Input from "../../components/forms/Input";
 import { inputBox } from "../../components/forms/inputStyle";
-import { useDiary } from "../../components/hooks/useDiary";
 import { useLocale, useTheme } from "../../components/providers/contexts";
 import AddButton from "../../components/ui/AddButton";
 import EmptyState from "../../components/ui/EmptyState";
 import { layout } from "../../components/ui/layout";
 import LinkRow from "../../components/ui/LinkRow";
 import Loading from "../../components/ui/Loading";
+import Row from "../../components/ui/Row";
 import Screen from "../../components/ui/Screen";
 import { GUTTER } from "../../constants/theme";
 import { selectDrafts, selectEntries } from "../../redux/selectors/diary";
 import { viewChanged } from "../../redux/slices/view";
+import { firstLine } from "../../rules/diary";
 import { searchEntries } from "../../rules/search";
 
 const ENTRIES_PER_STEP = 150;
@@ -30,6 +33,21 @@ const useSearch = (entries, query) => {
   }, [entries, isSearching, reach]);
   const reached = isSearching ? (entries?.slice(0, reach) ?? []) : entries;
   return { found: searchEntries(reached, query), isSearching };
+};
+
+const EntryRow = ({ entry: { date, mood, text } }) => {
+  const navigation = useNavigation();
+  const { format } = useLocale();
+  return (
+    <Row
+      testID="diary-row"
+      leading={<MoodTile mood={mood} />}
+      title={format.day(date, "medium")}
+      detail={firstLine(text)}
+      detailLines={1}
+      onPress={() => navigation.navigate("DiaryEditor", { date })}
+    />
+  );
 };
 
 const renderEntry = ({ item }) => <EntryRow entry={item} />;

@@ -7,8 +7,8 @@ import Label from "../ui/Label";
 import { layout } from "../ui/layout";
 import Tap from "../ui/Tap";
 
-/** A goal, its colour and its days. With `most`, the most days that any goal has, it also has a bar. */
-const LegendRow = ({ goal, count, most, chosenId, onPress }) => {
+/** A goal, its colour and its days, or its stars if it has only those. With `most`, the most days that any goal has, it also has a bar. */
+const LegendRow = ({ goal, count, stars, most, chosenId, onPress }) => {
   const colors = useTheme();
   const { t } = useLocale();
   const { id, title, color } = goal;
@@ -42,7 +42,7 @@ const LegendRow = ({ goal, count, most, chosenId, onPress }) => {
       >
         {title}
       </Label>
-      {most && (
+      {most && count > 0 && (
         <ProgressBar
           percent={(100 * count) / most}
           color={color}
@@ -50,7 +50,9 @@ const LegendRow = ({ goal, count, most, chosenId, onPress }) => {
         />
       )}
       <Label kind="detail" tone="muted" style={most && styles.count}>
-        {t("common.days", { count })}
+        {count || !stars
+          ? t("common.days", { count })
+          : t("counts.achievements", { count: stars })}
       </Label>
     </Tap>
   );

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { selectChosenGoal, selectPeriod } from "../../redux/selectors/calendar";
 import { addMonths } from "../../rules/days";
-import { useDiary } from "../hooks/useDiary";
+import { useDiary } from "../diary/useDiary";
 import { useLocale } from "../providers/contexts";
 import FoldRow from "../ui/FoldRow";
 import Label from "../ui/Label";
@@ -50,10 +50,10 @@ const PeriodList = ({ month, isYear, onShow }) => {
   const most =
     isYear && legend.reduce((max, { dates }) => Math.max(max, dates.length), 1);
   const rows = [
-    ...listed.map(({ goal, dates }) => (
+    ...listed.map(({ goal, dates, stars }) => (
       <LegendRow
         key={`goal ${goal.id}`}
-        {...{ goal, most, chosenId }}
+        {...{ goal, stars, most, chosenId }}
         count={dates.length}
         onPress={choose}
       />

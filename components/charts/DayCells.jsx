@@ -2,6 +2,7 @@ import Svg, { Path } from "react-native-svg";
 import { useLocale, useTheme } from "../providers/contexts";
 
 const ROUNDING = 3;
+const OVERFLOWING = { overflow: "visible", flexShrink: 0 };
 
 // The share of a cell that each state fills, so that states differ by more than colour.
 const LOOKS = {
@@ -15,9 +16,17 @@ const LOOKS = {
 
 /**
  * Days as a grid of cells that runs the way the language does, in one path for each state.
- * `rows` are lists of states, and `children(centreOf)` draws on top. It stretches to its `style`.
+ * `rows` are lists of states, and `children(centreOf)` draws on top. It stretches to `width`.
  */
-const DayCells = ({ rows, columns, step, cell, color, style, children }) => {
+const DayCells = ({
+  rows,
+  columns,
+  step,
+  cell,
+  color,
+  width = columns * step.x,
+  children,
+}) => {
   const colors = useTheme();
   const { rtl } = useLocale();
   const centreOf = (row, column) => [
@@ -30,12 +39,12 @@ const DayCells = ({ rows, columns, step, cell, color, style, children }) => {
   rows.forEach((states, row) =>
     states.forEach((state, column) => {
       const { size, isHollow } = LOOKS[state];
-      const [width, height] = [cell.x, cell.y].map((side) =>
+      const [across, down] = [cell.x, cell.y].map((side) =>
         Math.max(0.1, Math.round(side * size) - (isHollow ? 1 : ROUNDING)),
       );
       const [x, y] = centreOf(row, column);
       paths[state] =
-        `${paths[state] ?? ""}M${x - width / 2} ${y - height / 2}h${width}v${height}h${-width}z`;
+        `${paths[state] ?? ""}M${x - across / 2} ${y - down / 2}h${across}v${down}h${-across}z`;
     }),
   );
 
@@ -45,7 +54,8 @@ const DayCells = ({ rows, columns, step, cell, color, style, children }) => {
       viewBox={`0 0 ${columns * step.x} ${rows.length * step.y}`}
       preserveAspectRatio="none"
       height={rows.length * step.y}
-      style={style}
+      width={width}
+      style={OVERFLOWING}
     >
       {Object.entries(paths).map(([state, d]) => {
         const { tone, opacity, isHollow } = LOOKS[state];

@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
 import { useLocale, useTheme } from "../providers/contexts";
 
@@ -8,23 +9,25 @@ const ProgressBar = ({ percent, color, style }) => {
   const colors = useTheme();
   const { rtl } = useLocale();
   return (
-    <Svg aria-hidden height={HEIGHT} style={style}>
-      <Rect
-        width="100%"
-        height={HEIGHT}
-        rx={HEIGHT / 2}
-        fill={colors.hairline}
-      />
-      {percent > 0 && (
+    <View style={style}>
+      <Svg aria-hidden width="100%" height={HEIGHT}>
         <Rect
-          x={`${rtl ? 100 - percent : 0}%`}
-          width={`${percent}%`}
+          width="100%"
           height={HEIGHT}
           rx={HEIGHT / 2}
-          fill={color}
+          fill={colors.hairline}
         />
-      )}
-    </Svg>
+        {percent > 0 && (
+          <Rect
+            x={`${rtl ? 100 - percent : 0}%`}
+            width={`${percent}%`}
+            height={HEIGHT}
+            rx={HEIGHT / 2}
+            fill={color}
+          />
+        )}
+      </Svg>
+    </View>
   );
 };
 

@@ -97,16 +97,18 @@ const YearMap = ({ year, stateOf, stars, color, checkIns, onOpenMonth }) => {
         >
           {months.map((month) => named(month, "month")).join("\n")}
         </Label>
-        <DayCells
-          rows={months.map((month) => dayNumbersOf(month).map(stateOf))}
-          columns={31}
-          step={step}
-          cell={{ x: step.x - 2, y: step.y - (onOpenMonth ? 6 : 3) }}
-          color={color}
-          style={styles.cells}
-        >
-          {drawStars}
-        </DayCells>
+        <View style={layout.fill}>
+          <DayCells
+            rows={months.map((month) => dayNumbersOf(month).map(stateOf))}
+            columns={31}
+            step={step}
+            cell={{ x: step.x - 2, y: step.y - (onOpenMonth ? 6 : 3) }}
+            color={color}
+            width="100%"
+          >
+            {drawStars}
+          </DayCells>
+        </View>
       </View>
       {onOpenMonth && (
         <View style={StyleSheet.absoluteFill}>
@@ -130,5 +132,4 @@ export default YearMap;
 
 const styles = StyleSheet.create({
   map: { flexDirection: "row", gap: 6 },
-  cells: { flex: 1, minWidth: 0, overflow: "visible" },
 });

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import { useRevealInput } from "../hooks/useRevealInput";
+import { useRevealInput } from "./useRevealInput";
 import { useLocale } from "../providers/contexts";
 import IconButton from "../ui/IconButton";
 import { layout } from "../ui/layout";

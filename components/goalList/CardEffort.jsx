@@ -19,12 +19,13 @@ const Run = ({
   text,
   testID,
   isQuiet,
+  lines = 1,
   style,
 }) => {
   const { t } = useLocale();
   const quiet = { kind: "detail", tone: "muted" };
   return (
-    <Label {...quiet} numberOfLines={1} style={style}>
+    <Label {...quiet} numberOfLines={lines} style={style}>
       <Label
         testID={testID}
         {...(current && !isQuiet ? { kind: "alert" } : quiet)}
@@ -68,7 +69,10 @@ const CardEffort = ({ effort, color }) => {
       tone={isLit ? "flame" : "muted"}
     />
   );
+  // Large text wraps, since it would otherwise be cut short.
+  const lines = fontScale > 1.3 ? 0 : 1;
   const days = {
+    lines,
     testID: "goal-streak",
     text: "common.days",
     streak: dayStreak,
@@ -92,12 +96,16 @@ const CardEffort = ({ effort, color }) => {
         step={STEP}
         cell={CELL}
         color={color}
-        style={styles.days}
       />
       {week ? (
         <>
           {isNarrow && quietDays}
-          <Label testID="goal-week" kind="alert" numberOfLines={1} style={fact}>
+          <Label
+            testID="goal-week"
+            kind="alert"
+            numberOfLines={lines}
+            style={fact}
+          >
             {t("week.count", { done: week.count, total: week.aim })}
           </Label>
           <View style={styles.ownLine}>
@@ -113,6 +121,7 @@ const CardEffort = ({ effort, color }) => {
             ) : (
               <Run
                 testID="goal-weeks"
+                lines={lines}
                 text={isPlain ? "inARow.weeks" : "common.weeks"}
                 streak={week.streak}
                 style={styles.shrinking}
@@ -141,7 +150,7 @@ const styles = StyleSheet.create({
     columnGap: 8,
     rowGap: 5,
   },
-  days: { width: DAYS * STEP.x },
+
   fact: {
     flexGrow: 1,
     flexShrink: 1,

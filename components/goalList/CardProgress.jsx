@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     columnGap: 10,
     rowGap: 4,
   },
-  bar: { flexGrow: 1, flexBasis: 40, width: 40 },
+  bar: { flexGrow: 1, flexBasis: 40 },
   badge: {
     flexShrink: 1,
     borderRadius: 10,

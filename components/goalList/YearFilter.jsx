@@ -62,6 +62,7 @@ const YearFilter = () => {
         items={years.map((value) => ({ value, label: format.digits(value) }))}
         placeholder={format.digits(year)}
         renderListItem={YearRow}
+        closeOnBackPressed
         listMode="SCROLLVIEW"
         dropDownDirection="BOTTOM"
         maxHeight={7.5 * TARGET}
@@ -70,7 +71,9 @@ const YearFilter = () => {
           accessibilityRole: "button",
           "aria-label": `${t("common.year")} ${format.digits(year)}`,
           "aria-expanded": isOpen,
-          onPress: (event) => admitsTap(YearRow, event) && setIsOpen(!isOpen),
+          // Opening and closing count as two controls, so a double tap leaves the list open.
+          onPress: (event) =>
+            admitsTap(`year list ${isOpen}`, event) && setIsOpen(!isOpen),
         }}
         containerStyle={[styles.place, { width: 52 + 42 * fontScale }]}
         style={[styles.button, { backgroundColor: colors.tint }]}

@@ -2,9 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { TARGET } from "../../constants/theme";
-import { selectCompletion } from "../../redux/selectors/goals";
+import { selectCompletion, selectSubGoals } from "../../redux/selectors/goals";
 import { reopenGoal } from "../../redux/thunks/achievements";
 import { finishOf } from "../../rules/achievements";
+import { countDone } from "../../rules/progress";
 import ProgressRing from "../charts/ProgressRing";
 import { bestRunOf, counted, useEffort } from "../goals/useEffort";
 import { useAction } from "../hooks/useAction";
@@ -28,6 +29,9 @@ const FinishTop = ({ goal }) => {
   const { took = null, early } = star
     ? finishOf(goal, star.date, effort.firstDay)
     : {};
+  const steps = useSelector((state) =>
+    countDone(selectSubGoals(state, goal.id)),
+  );
   const best = bestRunOf(effort);
 
   return (
@@ -61,6 +65,13 @@ const FinishTop = ({ goal }) => {
         )}
       </View>
       <Figures>
+        {effort.total === 0 && steps > 0 && (
+          <Figure
+            value={format.number(steps)}
+            label={t("subGoals.title")}
+            color={color}
+          />
+        )}
         {effort.total !== 0 && (
           <Figure
             testID="total-check-ins"

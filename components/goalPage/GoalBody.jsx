@@ -23,8 +23,8 @@ import SubGoalRow from "./SubGoalRow";
 
 const FOLDED_FROM = 5;
 
-/** The sub-goals that were finished when the page opened, if they are many. One ticked since stays where it is. */
-const useFold = (goalId, ids) => {
+/** The sub-goals that were finished when the page opened or the goal was completed, if they are many. One ticked since stays where it is. */
+const useFold = (goalId, ids, isActive) => {
   const store = useStore();
   const finishedNow = () =>
     new Set(
@@ -32,10 +32,16 @@ const useFold = (goalId, ids) => {
         done ? id : [],
       ),
     );
-  const [fold, setFold] = useState(() => {
+  const foldNow = () => {
     const finished = finishedNow();
     return finished.size >= FOLDED_FROM ? { finished, isOpen: false } : null;
-  });
+  };
+  const [fold, setFold] = useState(foldNow);
+  const [wasActive, setWasActive] = useState(isActive);
+  if (wasActive !== isActive) {
+    setWasActive(isActive);
+    setFold(foldNow());
+  }
   return {
     fold,
     shownIds:
@@ -57,13 +63,14 @@ const GoalBody = ({ goal, showsTitle, scroller, onAllDone }) => {
   const isPartial = useSelector((state) =>
     state.records.damaged.includes("subGoals"),
   );
-  const { fold, shownIds, toggle } = useFold(goalId, ids);
+  const isActive = !isCompleted(goal);
+  const { fold, shownIds, toggle } = useFold(goalId, ids, isActive);
   const [revealed, setRevealed] = useState(null);
   const run = useAction((thunk) => thunk, {
     about: goal.title,
     onDone: (outcome) => outcome?.finished && onAllDone(),
   });
-  const isActive = !isCompleted(goal);
+
   const hasSteps = ids.length > 0;
   // Sub-goals push the end of the page off the screen. Like rows out of view, it is then drawn afterwards.
   const showsEnd = useDeferredValue(true, shownIds.length < 2);

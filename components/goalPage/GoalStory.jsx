@@ -4,7 +4,7 @@ import { useSelector } from "react-redux";
 import { selectStory } from "../../redux/selectors/checkIns";
 import { selectCompletionDay } from "../../redux/selectors/goals";
 import EventRow from "../goals/EventRow";
-import { useDiary } from "../hooks/useDiary";
+import { useDiary } from "../diary/useDiary";
 import { useLocale } from "../providers/contexts";
 import FoldRow from "../ui/FoldRow";
 import SectionTitle from "../ui/SectionTitle";

@@ -1,15 +1,15 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { i18n, loadLocale } from "../../locales";
 import { chooseLanguage } from "../../locales/languages";
 import { translators } from "../../locales/translators";
 import { selectSettings } from "../../redux/selectors/basics";
+import { applyDirection } from "../../services/appearance";
 import {
   useDeviceLanguages,
   useDeviceWeekStart,
 } from "../../services/deviceLocale";
-import { applyDirection } from "../../services/direction";
 import { logFault } from "../../services/log";
 import { LocaleContext } from "./contexts";
 
@@ -40,10 +40,11 @@ const LocaleProvider = ({ children }) => {
   }, [code, region]);
 
   const weekStart = chosenStart ?? deviceStart ?? locale?.usualWeekStart();
-  const value = useMemo(
-    () => locale && { ...locale, ...translators(t, locale.format), weekStart },
-    [locale, t, weekStart],
-  );
+  const value = locale && {
+    ...locale,
+    ...translators(t, locale.format),
+    weekStart,
+  };
 
   return value && <LocaleContext value={value}>{children}</LocaleContext>;
 };

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { washOf } from "../../constants/theme";
 import { useTheme } from "../providers/contexts";
 import Label from "./Label";
@@ -34,6 +34,8 @@ const styles = StyleSheet.create({
   figures: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   figure: {
     flexGrow: 1,
+    // A browser enlarges text without telling `fontScale`.
+    ...Platform.select({ web: { minWidth: "min-content" } }),
     borderRadius: 10,
     paddingHorizontal: 9,
     paddingVertical: 9,

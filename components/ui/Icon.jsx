@@ -1,10 +1,11 @@
+import Feather from "@expo/vector-icons/Feather";
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { StyleSheet, Text } from "react-native";
 import { useLocale, useTheme } from "../providers/contexts";
 import { layout } from "./layout";
 
-/** Root.jsx loads it once, so an icon is a plain text and has no loading of its own. */
-export const ICON_FONT = Ionicons.font;
+/** Root.jsx loads them once, so an icon is a plain text and has no loading of its own. Feather has the calendar's pen. */
+export const ICON_FONTS = { ...Ionicons.font, ...Feather.font };
 
 export const glyphOf = (name) => String.fromCodePoint(Ionicons.glyphMap[name]);
 

@@ -20,7 +20,13 @@ const PillButton = ({ label, icon, look = "primary", style, ...rest }) => {
       {...rest}
     >
       {icon && <Icon name={icon} size={18} tone={ink} />}
-      <Label kind="strong" tone={ink} centered style={styles.label}>
+      <Label
+        kind="strong"
+        tone={ink}
+        centered
+        maxFontSizeMultiplier={1.6}
+        style={styles.label}
+      >
         {label}
       </Label>
     </Tap>
@@ -40,5 +46,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

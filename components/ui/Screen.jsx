@@ -38,6 +38,7 @@ const Screen = ({ title, isTab, actions, overlay, footer, children }) => {
           kind={isTab ? "screen" : "heading"}
           centered={!isTab}
           numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
           {title}

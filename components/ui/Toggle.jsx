@@ -25,6 +25,7 @@ const Toggle = ({ options, value, onChange, style }) => {
             <Label
               kind={isSelected ? "strong" : "body"}
               tone={isSelected ? "primary" : "muted"}
+              maxFontSizeMultiplier={1.5}
               style={styles.label}
               centered
             >

@@ -5,7 +5,7 @@ import { ADD_BUTTON_ROOM, GUTTER } from "../../constants/theme";
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   /** The quiet button beside a main one. */
-  aside: { maxWidth: "46%", paddingHorizontal: 6 },
+  aside: { maxWidth: "50%", paddingHorizontal: 6 },
   gutter: { paddingHorizontal: GUTTER },
   page: { paddingHorizontal: GUTTER, paddingBottom: 24 },
   pageWithAddButton: {

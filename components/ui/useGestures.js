@@ -14,6 +14,8 @@ const TAP_MS = 600;
 let loaded = null;
 const load = async () => (loaded = (await import("./gestures")).default);
 
+const partsOf = (isReady) => (isReady ? loaded : PLAIN);
+
 /**
  * The parts of gestures.jsx. Their libraries cost a fifth of start-up, so the first list
  * is drawn with plain parts and they load next. Its rows then mount again, which would
@@ -22,25 +24,23 @@ const load = async () => (loaded = (await import("./gestures")).default);
  * `Root` goes outside any list. Inside one, Android's scrolling takes a curved swipe.
  */
 export const useGestures = () => {
-  const [parts, setParts] = useState(loaded ?? PLAIN);
   const [touches, setTouches] = useState(0);
+  // The count of touches when the parts were ready. If it has moved on, they wait again.
+  const [readyAt, setReadyAt] = useState(loaded ? 0 : null);
+  const isReady = readyAt === touches;
 
   useEffect(() => {
-    if (parts !== PLAIN) return undefined;
-    let isQuiet = true;
-    const adopt = (gestures) => isQuiet && setParts(gestures);
+    if (isReady) return undefined;
     const timer = setTimeout(
-      () => load().then(adopt, logFault),
+      () =>
+        load().then(() => setReadyAt((at) => Math.max(at, touches)), logFault),
       touches ? TAP_MS : FIRST_FRAME_MS,
     );
-    return () => {
-      isQuiet = false;
-      clearTimeout(timer);
-    };
-  }, [parts, touches]);
+    return () => clearTimeout(timer);
+  }, [isReady, touches]);
 
   const noteTouch = () => {
-    if (parts === PLAIN) setTouches(touches + 1);
+    if (!isReady) setTouches(touches + 1);
   };
-  return { ...parts, noteTouch };
+  return { ...partsOf(isReady), noteTouch };
 };

@@ -10,7 +10,7 @@ const initialState = {
   revealed: null,
   /** Check-ins and ticks ({ goalId, date }) taken back today. They keep their rows on screen. */
   held: [],
-  /** What is in each goal's "Add sub-goal" box. */
+  /** What is in each goal's "Add sub-goal" box. Keys have a prefix, since an id may be "constructor". */
   typed: {},
   /** The calendar: its month, null to follow today, whether it shows that month's year, and its one goal. */
   month: null,

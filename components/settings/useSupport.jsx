@@ -1,7 +1,8 @@
 import { setStringAsync } from "expo-clipboard";
-
+import { appInfo } from "../../services/appInfo";
+import { composeMail } from "../../services/mail";
 import Dialog from "../dialogs/Dialog";
-import { useLocale, useToasts } from "../providers/contexts";
+import { useDialog, useLocale, useToasts } from "../providers/contexts";
 import Label from "../ui/Label";
 import PillButton from "../ui/PillButton";
 
@@ -37,4 +38,18 @@ const SupportDialog = ({ address, link, onClose }) => {
   );
 };
 
-export default SupportDialog;
+/** The mail holds the app version, the OS and the language, and none of the user's data. */
+export const useSupport = () => {
+  const ask = useDialog();
+  const { t, code } = useLocale();
+  return async () => {
+    const { name, version, system, supportEmail } = appInfo();
+    const body = t("support.body", { version, system, language: code });
+    const { opened, link } = await composeMail({
+      to: supportEmail,
+      subject: name,
+      body,
+    });
+    if (!opened) ask(SupportDialog, { address: supportEmail, link });
+  };
+};

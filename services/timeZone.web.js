@@ -1,1 +1,0 @@
-export { localDayOf as dayOnDevice } from "../rules/days";
