@@ -13,11 +13,26 @@ const ES_MODULES = [
   "standard-navigation",
 ];
 
+// Inside Jest's sandbox every use of a global is a slow call, unless it is handed in.
+const sandboxInjectedGlobals = [
+  "Array",
+  "Error",
+  "JSON",
+  "Map",
+  "Math",
+  "Object",
+  "Set",
+  "String",
+  "Symbol",
+];
+
 const phone = (platform) => ({
+  sandboxInjectedGlobals,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/{app,components}/**/*.test.jsx"],
-  // The preset's own caller, and the React Compiler as in the app's builds.
+  // The preset's own caller, and the React Compiler as in the app's builds. Imports are
+  // eager, so that compiling them on a cold cache does not use up a test's patience.
   transform: {
     "\\.[jt]sx?$": [
       "babel-jest",
@@ -27,6 +42,7 @@ const phone = (platform) => ({
           bundler: "metro",
           platform,
           supportsReactCompiler: true,
+          isEager: !process.env.LAZY_IMPORTS,
         },
       },
     ],
@@ -42,6 +58,7 @@ module.exports = {
   projects: [
     {
       displayName: "logic",
+      sandboxInjectedGlobals,
       // Node runs this code as it is written, and far quicker so.
       transform: {
         "\\.js$": [

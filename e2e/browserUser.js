@@ -11,7 +11,7 @@ import { userOf } from "../testing/user";
 import { fingerOn } from "./finger";
 import { breakLocalStorage, describeAll, fillLocalStorage } from "./inPage";
 
-const PATIENCE_MS = Number(process.env.PATIENCE ?? 15_000);
+const PATIENCE_MS = 15_000;
 
 // Under a dialog, or on a tab behind the one that shows.
 const COVERED = '[inert] *, [aria-hidden="true"]:has([role="heading"]) *';

@@ -90,6 +90,8 @@ export const phoneUser = () => {
     platform: Platform.OS,
     eventually,
     async launch({ now, expectsErrors, ...state }) {
+      // Compiled here, for the same reason as the eager imports in jest.config.js.
+      require("../components/ui/gestures");
       jest.useFakeTimers({
         now: new Date(now),
         doNotFake: REAL,

@@ -18,15 +18,7 @@ const LOOKS = {
  * Days as a grid of cells that runs the way the language does, in one path for each state.
  * `rows` are lists of states, and `children(centreOf)` draws on top. It stretches to `width`.
  */
-const DayCells = ({
-  rows,
-  columns,
-  step,
-  cell,
-  color,
-  width = columns * step.x,
-  children,
-}) => {
+const DayCells = ({ rows, columns, step, cell, color, width, children }) => {
   const colors = useTheme();
   const { rtl } = useLocale();
   const centreOf = (row, column) => [
@@ -54,7 +46,7 @@ const DayCells = ({
       viewBox={`0 0 ${columns * step.x} ${rows.length * step.y}`}
       preserveAspectRatio="none"
       height={rows.length * step.y}
-      width={width}
+      width={width ?? columns * step.x}
       style={OVERFLOWING}
     >
       {Object.entries(paths).map(([state, d]) => {
