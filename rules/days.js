@@ -8,8 +8,12 @@ const MS_PER_DAY = 86_400_000;
 
 const parse = (day) => moment.utc(day, DAY, "en", true);
 
+// Years of records repeat the same few thousand days many times over.
+const knownDays = new Map();
+
 /** Days since 1970. Loops over history use these: a moment per date is 30 times slower. */
-export const dayNumber = (day) => Date.parse(day) / MS_PER_DAY;
+export const dayNumber = (day) =>
+  knownDays.get(day) ?? Date.parse(day) / MS_PER_DAY;
 export const dayFromNumber = (number) =>
   new Date(number * MS_PER_DAY).toISOString().slice(0, 10);
 
@@ -61,16 +65,13 @@ export const sampleWeek = (weekStart) =>
     addDays("2023-01-01", weekStart + index),
   );
 
-// Years of records repeat the same few thousand days many times over.
-const knownDays = new Set();
-
 export const isDay = (value) => {
   if (knownDays.has(value)) return true;
   if (typeof value !== "string" || !/^\d{4}-\d\d-\d\d$/.test(value))
     return false;
   // An engine may read 30 February as a day in March.
   if (new Date(value).getUTCDate() !== Number(value.slice(8))) return false;
-  knownDays.add(value);
+  knownDays.set(value, dayNumber(value));
   return true;
 };
 

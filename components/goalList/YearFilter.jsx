@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import DropDownPicker from "react-native-dropdown-picker";
 import { useDispatch, useSelector } from "react-redux";
 import { GUTTER, TARGET } from "../../constants/theme";
@@ -10,12 +10,6 @@ import { useLocale, useTheme } from "../providers/contexts";
 import Icon from "../ui/Icon";
 import Label from "../ui/Label";
 import Tap from "../ui/Tap";
-import { admitsTap } from "../ui/taps";
-
-const ARROWS = {
-  ArrowDownIconComponent: () => <Icon name="chevron-down" size={16} />,
-  ArrowUpIconComponent: () => <Icon name="chevron-up" size={16} />,
-};
 
 const YearRow = ({ item, label, isSelected, onPress }) => (
   <Tap
@@ -28,15 +22,43 @@ const YearRow = ({ item, label, isSelected, onPress }) => (
   </Tap>
 );
 
-/** It lies over the whole screen: Android scrolls only what is inside its parent, and a tap anywhere else closes the list. */
-const YearFilter = () => {
+const YearList = ({ year, setIsOpen }) => {
   const dispatch = useDispatch();
+  const colors = useTheme();
+  const { format } = useLocale();
+  const years = useSelector(selectYears);
+  return (
+    <DropDownPicker
+      open
+      setOpen={setIsOpen}
+      value={year}
+      setValue={(update) => dispatch(showYear(update(year)))}
+      items={years.map((value) => ({ value, label: format.digits(value) }))}
+
+      renderListItem={YearRow}
+      closeOnBackPressed
+      listMode="SCROLLVIEW"
+      dropDownDirection="BOTTOM"
+      maxHeight={7.5 * TARGET}
+      style={styles.unused}
+      containerStyle={styles.stretched}
+      dropDownContainerStyle={[
+        styles.list,
+        { backgroundColor: colors.raised, borderColor: colors.outline },
+      ]}
+    />
+  );
+};
+
+/**
+ * It lies over the whole screen: Android scrolls only what is inside its parent, and a tap anywhere
+ * else closes the list. The dropdown's own button is not used, since it knows nothing of double taps or roles.
+ */
+const YearFilter = () => {
   const navigation = useNavigation();
   const colors = useTheme();
   const { t, format } = useLocale();
-  const { fontScale } = useWindowDimensions();
   const year = useSelector(selectYear);
-  const years = useSelector(selectYears);
   const [isOpen, setIsOpen] = useState(false);
 
   useEffect(
@@ -53,38 +75,22 @@ const YearFilter = () => {
           style={StyleSheet.absoluteFill}
         />
       )}
-      <DropDownPicker
-        testID="year-filter"
-        open={isOpen}
-        setOpen={setIsOpen}
-        value={year}
-        setValue={(update) => dispatch(showYear(update(year)))}
-        items={years.map((value) => ({ value, label: format.digits(value) }))}
-        placeholder={format.digits(year)}
-        renderListItem={YearRow}
-        closeOnBackPressed
-        listMode="SCROLLVIEW"
-        dropDownDirection="BOTTOM"
-        maxHeight={7.5 * TARGET}
-        props={{
-          // TouchableOpacity does not pass `role` on.
-          accessibilityRole: "button",
-          "aria-label": `${t("common.year")} ${format.digits(year)}`,
-          "aria-expanded": isOpen,
-          // Opening and closing count as two controls, so a double tap leaves the list open.
-          onPress: (event) =>
-            admitsTap(`year list ${isOpen}`, event) && setIsOpen(!isOpen),
-        }}
-        containerStyle={[styles.place, { width: 52 + 42 * fontScale }]}
-        style={[styles.button, { backgroundColor: colors.tint }]}
-        arrowIconContainerStyle={styles.arrow}
-        dropDownContainerStyle={[
-          styles.list,
-          { backgroundColor: colors.raised, borderColor: colors.outline },
-        ]}
-        textStyle={[styles.text, { color: colors.text }]}
-        {...ARROWS}
-      />
+      <View style={styles.place}>
+        <Tap
+          testID="year-filter"
+          aria-label={`${t("common.year")} ${format.digits(year)}`}
+          aria-expanded={isOpen}
+          isOnce
+          onPress={() => setIsOpen(!isOpen)}
+          style={[styles.row, styles.button, { backgroundColor: colors.tint }]}
+        >
+          <Label kind="strong" maxFontSizeMultiplier={1.5}>
+            {format.digits(year)}
+          </Label>
+          <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={16} />
+        </Tap>
+        {isOpen && <YearList year={year} setIsOpen={setIsOpen} />}
+      </View>
     </View>
   );
 };
@@ -93,16 +99,24 @@ export default YearFilter;
 
 const styles = StyleSheet.create({
   layer: { zIndex: 2, pointerEvents: "box-none" },
-  place: { alignSelf: "flex-end", marginTop: 8, marginEnd: GUTTER },
-  button: { minHeight: TARGET, borderWidth: 0, borderRadius: 10, gap: 5 },
-  arrow: { marginLeft: 0 },
-  list: { position: "relative", top: 0, borderRadius: 10 },
-  text: { fontSize: 15, fontWeight: "700", textAlign: "center" },
+  place: { alignSelf: "flex-end", marginTop: 8, marginEnd: GUTTER, gap: 4 },
+  button: { borderRadius: 10 },
+  unused: { display: "none" },
+  stretched: { width: "auto" },
+  list: {
+    position: "relative",
+    top: 0,
+    width: "auto",
+    borderRadius: 10,
+    borderTopLeftRadius: 10,
+    borderTopRightRadius: 10,
+  },
   row: {
     minHeight: TARGET,
-    paddingHorizontal: 12,
+    paddingHorizontal: 14,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
+    gap: 8,
   },
 });

@@ -5,6 +5,7 @@ import Row from "./Row";
 const FoldRow = ({ isOpen, ...row }) => (
   <Row
     aria-expanded={isOpen}
+    isOnce
     titleKind="body"
     titleTone="muted"
     trailing={

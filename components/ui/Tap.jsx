@@ -5,12 +5,14 @@ import { admitsTap } from "./taps";
 /**
  * Anything that can be tapped: it has a role, shows that it is pressed, and ignores the
  * second half of another control's double tap. One that takes another's place needs its own `key`.
+ * One that `isOnce` ignores its own second tap too.
  */
 const Tap = ({
   role = "button",
   style,
   pressedStyle,
   disabled,
+  isOnce,
   onPress,
   ...rest
 }) => {
@@ -26,7 +28,9 @@ const Tap = ({
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={(event) => admitsTap(id, event) && onPress?.()}
+      onPress={(event) =>
+        admitsTap(isOnce ? Symbol(id) : id, event) && onPress?.()
+      }
       onKeyDown={onKeyDown}
       style={({ pressed }) => [
         style,
