@@ -64,7 +64,7 @@ export const browserUser = () => {
     return index === undefined ? shown : shown.nth(index);
   };
   const one = (query) => locate(query).first();
-  const { press, doubleTap } = fingerOn(() => page, one);
+  const { spotOf, press, doubleTap } = fingerOn(() => page, one);
   // A phone has the whole app installed. A browser has it once the gestures have come.
   const untilLoaded = async () => {
     await page
@@ -154,10 +154,8 @@ export const browserUser = () => {
       await page.mouse.up();
     },
     async columnOf(id) {
-      const { x, width } = await one({ id }).boundingBox();
-      const column = Math.ceil(
-        ((x + width / 2) / page.viewportSize().width) * 7,
-      );
+      const { x } = await spotOf({ id });
+      const column = Math.ceil((x / page.viewportSize().width) * 7);
       return (await isMirrored()) ? 8 - column : column;
     },
     async look() {

@@ -6,19 +6,25 @@ export const fingerOn = (pageOf, one) => {
   const pause = (until) =>
     pageOf().waitForTimeout(Math.max(0, until - Date.now()));
 
-  // Like a person, it does not tap one spot twice in a double tap's time unless it means to.
-  const aim = async (query) => {
-    const spot = await one(query).evaluate((element) => {
+  // Rows mount again when the gestures arrive, so an element just found may have left the page.
+  const spotOf = async (query) =>
+    (await one(query).evaluate((element) => {
       element.scrollIntoViewIfNeeded();
       const { x, y, width, height } = element.getBoundingClientRect();
-      return { x: x + width / 2, y: y + height / 2 };
-    });
+      return width && { x: x + width / 2, y: y + height / 2 };
+    })) || spotOf(query);
+
+  // Like a person, it does not tap one spot twice in a double tap's time unless it means to.
+  const aim = async (query) => {
+    const spot = await spotOf(query);
     if (Math.hypot(spot.x - last.x, spot.y - last.y) < 60)
       await pause(last.time + ECHO_MS);
     return spot;
   };
 
   return {
+    spotOf,
+
     async press(query) {
       const spot = await aim(query);
       await one(query).click();
