@@ -34,7 +34,6 @@ const YearList = ({ year, setIsOpen }) => {
       value={year}
       setValue={(update) => dispatch(showYear(update(year)))}
       items={years.map((value) => ({ value, label: format.digits(value) }))}
-
       renderListItem={YearRow}
       closeOnBackPressed
       listMode="SCROLLVIEW"
@@ -99,7 +98,7 @@ export default YearFilter;
 
 const styles = StyleSheet.create({
   layer: { zIndex: 2, pointerEvents: "box-none" },
-  place: { alignSelf: "flex-end", marginTop: 8, marginEnd: GUTTER, gap: 4 },
+  place: { alignSelf: "flex-end", marginTop: 8, marginEnd: GUTTER },
   button: { borderRadius: 10 },
   unused: { display: "none" },
   stretched: { width: "auto" },
@@ -108,8 +107,6 @@ const styles = StyleSheet.create({
     top: 0,
     width: "auto",
     borderRadius: 10,
-    borderTopLeftRadius: 10,
-    borderTopRightRadius: 10,
   },
   row: {
     minHeight: TARGET,
