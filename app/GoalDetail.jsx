@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { useDelete } from "../components/dialogs/questions";
 import Celebration from "../components/goalPage/Celebration";
-
 import GoalBody from "../components/goalPage/GoalBody";
 import { useCompletion } from "../components/goalPage/useCompletion";
 import { useRouteGoal } from "../components/goalPage/useRouteGoal";

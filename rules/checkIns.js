@@ -3,7 +3,6 @@ import { addDays, yearOf } from "./days";
 import { checkInsOf, isSetAside, requireGoal, setAside } from "./goals";
 import { inOrder } from "./lists";
 import { isCompleted } from "./progress";
-
 import { refuseAny, tidyText } from "./validation";
 import { activeGoals } from "./years";
 

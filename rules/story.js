@@ -1,5 +1,4 @@
 import { isCompletion } from "./achievements";
-
 import { firstLine } from "./diary";
 import { ownedBy } from "./goals";
 import { newestFirst } from "./lists";

@@ -6,7 +6,6 @@ import {
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
 import App from "../App";
-
 import { device } from "./device";
 import {
   ancestors,

@@ -1,9 +1,7 @@
 import { useNavigationState } from "@react-navigation/native";
 import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
-
 import PeriodList from "../../components/calendar/PeriodList";
-
 import { useLocale } from "../../components/providers/contexts";
 import IconButton from "../../components/ui/IconButton";
 import { layout } from "../../components/ui/layout";

@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLocale, useTheme } from "../../components/providers/contexts";
 import Icon from "../../components/ui/Icon";
-
 import Tap from "../../components/ui/Tap";
 import { TAB_BAR_HEIGHT } from "../../constants/theme";
 import Calendar from "./Calendar";

@@ -7,10 +7,8 @@ import {
   View,
 } from "react-native";
 import ConfettiCannon from "react-native-confetti-cannon";
-
 import { GOAL_COLORS } from "../../constants/choices";
 import { PALETTES } from "../../constants/theme";
-
 import { CELEBRATION_MS } from "./useCompletion";
 
 const BURST_MS = 350;

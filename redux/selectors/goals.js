@@ -5,7 +5,6 @@ import {
   isCompletion,
 } from "../../rules/achievements";
 import { yearOf } from "../../rules/days";
-
 import { isSetAside } from "../../rules/goals";
 import { groupBy, indexById, inOrder } from "../../rules/lists";
 import { isCompleted, progressPercent } from "../../rules/progress";

@@ -1,6 +1,5 @@
 import * as rules from "../../rules/diary";
 import { replaceDrafts } from "../../rules/drafts";
-
 import { searchEntries } from "../../rules/search";
 import { viewChanged } from "../slices/view";
 import { perform } from "./perform";
