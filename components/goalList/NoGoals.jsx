@@ -37,7 +37,6 @@ const NoGoals = () => {
             testID="example"
             leading={<GoalTile goal={goal} />}
             title={t(`examples.${example}`)}
-
             onPress={() => navigation.navigate("GoalForm", { example })}
           />
         ))}

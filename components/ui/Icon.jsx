@@ -25,7 +25,6 @@ const Icon = ({
   return (
     <Text
       aria-hidden
-
       allowFontScaling={false}
       selectable={false}
       style={[
