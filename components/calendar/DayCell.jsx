@@ -1,16 +1,22 @@
 import Feather from "@expo/vector-icons/Feather";
-import { StyleSheet } from "react-native";
+import { StyleSheet, Text } from "react-native";
 import { useSelector } from "react-redux";
 import { washOf } from "../../constants/theme";
 import { selectToday } from "../../redux/selectors/basics";
 import { fitMarkers } from "../../rules/markers";
 import { useLocale, useTheme } from "../providers/contexts";
-import Icon from "../ui/Icon";
+import Icon, { glyphOf } from "../ui/Icon";
 import Label from "../ui/Label";
 import Tap from "../ui/Tap";
-import Dot from "./Dot";
 
 const DOTS_IN_A_ROW = 5;
+
+/** A check-in. A glyph counts as a left-to-right letter, so a mirrored row must be told its order. */
+const Dot = ({ color }) => (
+  <Text testID="marker-dot" style={{ color }}>
+    {useLocale().rtl ? `\u202E${glyphOf("ellipse")}\u202C` : glyphOf("ellipse")}
+  </Text>
+);
 
 const More = ({ count }) => {
   const { format } = useLocale();

@@ -1,5 +1,4 @@
 import { Platform, StyleSheet, Text } from "react-native";
-import { PALETTES } from "../../constants/theme";
 import { useTheme } from "../providers/contexts";
 
 /** All text. `tone` names a colour of the palette. */
@@ -10,7 +9,7 @@ const Label = ({ kind = "body", tone = "text", centered, style, ...rest }) => {
       style={[
         centered ? styles.centered : styles.start,
         styles[kind],
-        TONES[colors.scheme][tone],
+        { color: colors[tone] },
         style,
       ]}
       {...rest}
@@ -19,22 +18,6 @@ const Label = ({ kind = "body", tone = "text", centered, style, ...rest }) => {
 };
 
 export default Label;
-
-const tonesOf = (palette) =>
-  StyleSheet.create(
-    Object.fromEntries(
-      [
-        "text",
-        "muted",
-        "primary",
-        "onPrimary",
-        "ground",
-        "banner",
-        "error",
-      ].map((tone) => [tone, { color: palette[tone] }]),
-    ),
-  );
-const TONES = { light: tonesOf(PALETTES.light), dark: tonesOf(PALETTES.dark) };
 
 const styles = StyleSheet.create({
   // A phone swaps left and right in a mirrored layout by itself.
