@@ -376,6 +376,7 @@ export default {
       outsideWindow:
         "Check-ins can only be changed for today and the 7 days before.",
       goalCompleted: "This goal is completed. Reopen it to make changes.",
+      changedSince: "That has changed in the meantime, so nothing was done.",
       gone: "This item no longer exists.",
       saveFailed: "Couldn't save. Nothing was changed.",
       saveUnsure:

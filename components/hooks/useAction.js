@@ -29,7 +29,7 @@ const attempt = async (owner, args) => {
     });
     return owner.current?.onFailed?.(refusal, ...args);
   }
-  toasts.settle(outcome?.toast);
+  toasts.showOutcome(outcome);
   owner.current?.onDone?.(outcome, ...args);
 };
 

@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { useRecordsListener } from "../hooks/useRecordsListener";
 import { layout } from "../ui/layout";
 import { DialogContext } from "./contexts";
 
-const dialogsOn = (show) => {
+const createDialogs = (show) => {
   let open = null;
   let count = 0;
   return {
@@ -16,17 +17,24 @@ const dialogsOn = (show) => {
           show(null);
           resolve(answer);
         };
-        open = { owner, close };
-        show(<Dialog key={(count += 1)} {...props} onClose={close} />);
+        open = { owner, close, stillHolds: props?.stillHolds };
+        count += 1;
+        show(<Dialog key={count} {...props} onClose={close} />);
       }),
-    withdraw: (owner) => void (open?.owner === owner && open.close()),
+    withdraw(owner) {
+      if (open?.owner === owner) open.close();
+    },
+    dropStale(records) {
+      if (open?.stillHolds && !open.stillHolds(records)) open.close();
+    },
   };
 };
 
 /** Shows one dialog at a time over the whole app. `Alert` does nothing in a browser. */
 const DialogProvider = ({ children }) => {
   const [dialog, setDialog] = useState(null);
-  const [dialogs] = useState(() => dialogsOn(setDialog));
+  const [dialogs] = useState(() => createDialogs(setDialog));
+  useRecordsListener(dialogs.dropStale);
   const isCovered = dialog !== null;
   return (
     <DialogContext value={dialogs}>

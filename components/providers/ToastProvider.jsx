@@ -5,32 +5,42 @@ import { useSelector } from "react-redux";
 import { ADD_BUTTON_ROOM, GUTTER, TAB_BAR_HEIGHT } from "../../constants/theme";
 import { selectDamage } from "../../redux/selectors/basics";
 import { useAction } from "../hooks/useAction";
+import { useRecordsListener } from "../hooks/useRecordsListener";
 import Toast from "../ui/Toast";
 import { ToastContext, useLocale } from "./contexts";
 
 /**
- * A toast is { message, values, about, isError } and at most one of `undo` (a thunk),
- * `offer` ({ label, thunkOf }) and `retry`. `message` is a key in the locale files, and
- * `about` the title of its goal. An Undo waits under newer toasts, so two deletes in a
- * row can both be taken back.
+ * A toast is { message, values, about, isError }. `message` is a key in the locale files, and
+ * `about` is the title of its goal. It has at most one button: `undo` (a thunk), `offer`
+ * ({ label, thunkOf }) or `retry`. An Undo or an offer waits under newer toasts for as long as
+ * its `stillHolds` test passes, so two deletes in a row can both be taken back.
  */
-const toastsOn = (update) => {
+const createToasts = (setStack) => {
   let count = 0;
-  const keep = (test) =>
-    update((stack) => (stack.every(test) ? stack : stack.filter(test)));
+  const keepOnly = (test) =>
+    setStack((stack) => (stack.every(test) ? stack : stack.filter(test)));
   const show = (toast) => {
-    const key = (count += 1);
-    update((stack) => [{ ...toast, key }, ...stack.filter(({ undo }) => undo)]);
+    count += 1;
+    const shown = { ...toast, key: count };
+    setStack((stack) => [
+      shown,
+      ...stack.filter(({ undo, offer }) => undo || offer),
+    ]);
   };
   return {
     show,
     fail: ({ reason, values }, more) =>
       show({ message: `errors.${reason}`, values, isError: true, ...more }),
-    /** After a save, an earlier Retry could repeat or reverse it. */
-    settle: (toast) => (toast ? show(toast) : keep(({ retry }) => !retry)),
-    withdraw: (owner) => keep((toast) => toast.owner !== owner),
-    take: (taken) => keep((toast) => toast !== taken),
-    clear: () => keep(() => false),
+    /** Shows a saved change's `toast`, with any `laterToasts` under it. An earlier Retry goes, since it could now reverse the change. */
+    showOutcome({ toast, laterToasts = [] } = {}) {
+      keepOnly(({ retry }) => !retry);
+      if (toast) [toast, ...laterToasts].reverse().forEach(show);
+    },
+    dropStale: (records) =>
+      keepOnly(({ stillHolds }) => !stillHolds || stillHolds(records)),
+    withdraw: (owner) => keepOnly((toast) => toast.owner !== owner),
+    dismiss: (dismissed) => keepOnly((toast) => toast !== dismissed),
+    clear: () => keepOnly(() => false),
   };
 };
 
@@ -38,7 +48,7 @@ const Latest = ({ toast, toasts }) => {
   const { bottom } = useSafeAreaInsets();
   const run = useAction((thunk) => thunk);
   const act = (thunk) => {
-    toasts.take(toast);
+    toasts.dismiss(toast);
     return thunk ? run(thunk) : toast.retry();
   };
   // It floats clear of the add button and pinned buttons.
@@ -46,7 +56,12 @@ const Latest = ({ toast, toasts }) => {
   return (
     <View role="status" style={[styles.place, { bottom: height }]}>
       {toast && (
-        <Toast key={toast.key} toast={toast} onAct={act} onEnd={toasts.clear} />
+        <Toast
+          key={toast.key}
+          toast={toast}
+          onAct={act}
+          onEnd={toasts.dismiss}
+        />
       )}
     </View>
   );
@@ -54,9 +69,9 @@ const Latest = ({ toast, toasts }) => {
 
 const ToastProvider = ({ children }) => {
   const [stack, setStack] = useState([]);
-  const [toasts] = useState(() => toastsOn(setStack));
+  const [toasts] = useState(() => createToasts(setStack));
+  useRecordsListener(toasts.dropStale);
   const damage = useSelector(selectDamage);
-
   const { isStandIn } = useLocale();
 
   useEffect(() => {

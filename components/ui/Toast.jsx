@@ -23,9 +23,9 @@ const Toast = ({ toast, onAct, onEnd }) => {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(spoken);
-    const timer = setTimeout(onEnd, duration);
+    const timer = setTimeout(() => onEnd(toast), duration);
     return () => clearTimeout(timer);
-  }, [spoken, duration, onEnd]);
+  }, [spoken, duration, onEnd, toast]);
 
   return (
     <View
@@ -34,7 +34,7 @@ const Toast = ({ toast, onAct, onEnd }) => {
     >
       <Tap
         accessibilityHint={t("common.close")}
-        onPress={onEnd}
+        onPress={() => onEnd(toast)}
         style={styles.message}
       >
         {isError && <Icon name="alert-circle" size={20} tone="ground" />}

@@ -1,3 +1,5 @@
+import { Refusal } from "../../rules/refusal";
+import { affectedBy, inverseOf, whileUnchanged } from "../../rules/undo";
 import { requireValid } from "../../rules/validation";
 import { selectGoal } from "../selectors/goals";
 import { dayTurned } from "../slices/today";
@@ -10,17 +12,31 @@ export const readToday =
     return today;
   };
 
+/** A toast's `undo` thunk for a saved change, and the `stillHolds` test that says how long it is safe. */
+const undoOf = (change, before, saved) => {
+  const inverse = inverseOf(change, before);
+  const stillHolds = whileUnchanged(
+    (records) => affectedBy(inverse, records),
+    saved,
+  );
+  return { undo: perform(() => inverse, null, { stillHolds }), stillHolds };
+};
+
 /**
- * The one path of a change: at its turn `rule` decides from the stored records, and the
- * repository saves. It rejects if either refuses. Otherwise, if anything changed, it
- * resolves with the outcome that `after` gives, whose `toast` the screen shows.
+ * Every change goes through this thunk. Once earlier changes are saved, `rule` decides from the
+ * stored records and the repository saves the result. The thunk rejects if either refuses.
+ *
+ * `needs` names collections that must be read first. `stillHolds` is the test of the Undo, offer or
+ * question that led here (see rules/undo.js). If anything changed, the thunk resolves with what
+ * `after` returns, and the screen shows that outcome's `toast`.
  */
 export const perform =
-  (rule, input, { needs, after } = {}) =>
+  (rule, input, { needs, stillHolds, after } = {}) =>
   async (dispatch, getState, services) => {
     const { repository, clock, newId } = services;
     let before;
     const change = await repository.batch((records) => {
+      if (stillHolds && !stillHolds(records)) throw new Refusal("changedSince");
       before = records;
       const context = {
         today: dispatch(readToday()),
@@ -31,12 +47,15 @@ export const perform =
       return requireValid(rule(records, input, context));
     }, needs);
     if (!change.put && !change.remove) return undefined;
-    const titleOf = (goalId) => selectGoal({ records: before }, goalId)?.title;
     return after?.(change, {
       ...services,
       dispatch,
       getState,
       before,
-      titleOf,
+      titleOf: (goalId) => selectGoal({ records: before }, goalId)?.title,
+      withUndo: (toast) => ({
+        ...toast,
+        ...undoOf(change, before, getState().records),
+      }),
     });
   };
