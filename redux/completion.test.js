@@ -5,7 +5,7 @@ import { goal, readBack, storeWith, subGoal, TODAY } from "../testing/records";
 import { openApp } from "../testing/storeHarness";
 import { selectPeriod, selectYearTotals } from "./selectors/calendar";
 import { selectCompletion, selectSubGoals } from "./selectors/goals";
-import { viewChanged } from "./slices/view";
+import { goalChosen } from "./slices/calendar";
 import {
   completeGoal,
   reopenGoal,
@@ -120,7 +120,7 @@ const expectAgreement = async (app, disk, model, picked) => {
 
   const { today } = app.world;
   for (const chosenId of [null, picked]) {
-    app.dispatch(viewChanged({ chosenId }));
+    app.dispatch(goalChosen(chosenId));
     for (const period of new Set([
       monthOf(today),
       monthOf(addDays(today, -7)),

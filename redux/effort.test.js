@@ -2,6 +2,7 @@ import * as fc from "fast-check";
 import { checkIn, goal, storeWith } from "../testing/records";
 import { openApp } from "../testing/storeHarness";
 import { selectDueToday, selectEffort } from "./selectors/checkIns";
+import { localeLoaded } from "./slices/locale";
 import { toggleCheckIn } from "./thunks/checkIns";
 import { readToday } from "./thunks/perform";
 
@@ -72,7 +73,11 @@ describe.each([null, 1, 2, 3, 4, 5, 6])(
             const it = goal("g", { daysPerWeek: aim });
             const checkIns = [...checked].map((day) => checkIn("g", day));
             const app = await openApp(
-              await storeWith({ goals: [it], checkIns }),
+              await storeWith({
+                goals: [it],
+                checkIns,
+                settings: { weekStart: null },
+              }),
               { today: START },
             );
 
@@ -84,17 +89,16 @@ describe.each([null, 1, 2, 3, 4, 5, 6])(
               app.dispatch(readToday());
               if (daysAgo !== undefined) {
                 const date = shifted(today, -daysAgo);
-                await app.dispatch(
-                  toggleCheckIn({ goalId: "g", date, weekStart: 0 }),
-                );
+                await app.dispatch(toggleCheckIn({ goalId: "g", date }));
                 if (!checked.delete(date)) checked.add(date);
               }
               const weekStarts = [0, 1, 2, 3, 4, 5, 6];
               const shown = weekStarts.map((weekStart) => {
+                app.dispatch(localeLoaded({ usualWeekStart: weekStart }));
                 const { week, dayStreak, keptPercent, isChecked } =
-                  selectEffort(app.getState(), it, weekStart);
+                  selectEffort(app.getState(), it);
                 const { current, best } = week?.streak ?? dayStreak;
-                const banner = selectDueToday(app.getState(), weekStart);
+                const banner = selectDueToday(app.getState());
                 return {
                   current,
                   best,

@@ -1,4 +1,6 @@
 import { combineSlices, configureStore, createSlice } from "@reduxjs/toolkit";
+import { calendarSlice } from "./slices/calendar";
+import { localeSlice } from "./slices/locale";
 import { todaySlice } from "./slices/today";
 import { viewSlice } from "./slices/view";
 
@@ -13,7 +15,13 @@ const { recordsReceived } = recordsSlice.actions;
 
 export const createStore = (services) => {
   const store = configureStore({
-    reducer: combineSlices(recordsSlice, todaySlice, viewSlice),
+    reducer: combineSlices(
+      recordsSlice,
+      todaySlice,
+      localeSlice,
+      viewSlice,
+      calendarSlice,
+    ),
     preloadedState: { today: services.clock.today() },
     // Both checks walk every record on every action, and the check-ins are in a Map.
     middleware: (defaults) =>

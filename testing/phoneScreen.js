@@ -7,7 +7,7 @@ export const eventually = (assertion) =>
     interval: 20,
     onTimeout: (error) => error,
   });
-export const settle = () =>
+export const finishPendingWork = () =>
   act(() => new Promise((resolve) => setTimeout(resolve, 10)));
 
 export const isHost = (node) => typeof node.type === "string";

@@ -13,7 +13,7 @@ import {
   isHost,
   locate,
   one,
-  settle,
+  finishPendingWork,
   textOf,
 } from "./phoneScreen";
 import { userOf } from "./user";
@@ -37,7 +37,7 @@ const fire = async (query, ...event) => {
   await one(query);
   // Found afresh, since a list's rows may have mounted again during the wait.
   fireEvent(locate(query)[0], ...event);
-  await settle();
+  await finishPendingWork();
 };
 
 /** A finger comes down on it: each view around it hears that first. */
@@ -53,7 +53,7 @@ const touch = async (query, timeStamp = 0, pageX = 0) => {
 const boot = async () => {
   render(<App />);
   await one({ id: "frame" });
-  await settle();
+  await finishPendingWork();
 };
 
 const restart = async () => {
@@ -120,7 +120,7 @@ export const phoneUser = () => {
         fireEvent(list, "layout", { nativeEvent: { layout } });
         fireEvent(list, "contentSizeChange", 390, 2000);
       }
-      await settle();
+      await finishPendingWork();
     },
     leaveApp: () =>
       act(async () =>

@@ -10,21 +10,26 @@ import Screen from "../../components/ui/Screen";
 import Toggle from "../../components/ui/Toggle";
 import { TARGET } from "../../constants/theme";
 import { selectChosenGoal } from "../../redux/selectors/calendar";
-import { viewChanged } from "../../redux/slices/view";
+import {
+  goalChosen,
+  monthChosen,
+  yearViewChosen,
+} from "../../redux/slices/calendar";
 import { monthOf } from "../../rules/days";
 
 /** While it shows one goal alone, that goal's name is its title. */
 const Calendar = ({ route }) => {
   const dispatch = useDispatch();
   const { t } = useLocale();
-  const month = useSelector(({ view, today }) => view.month ?? monthOf(today));
-  const showsYear = useSelector(({ view }) => view.showsYear);
+  const month = useSelector(
+    ({ calendar, today }) => calendar.month ?? monthOf(today),
+  );
+  const showsYear = useSelector(({ calendar }) => calendar.showsYear);
   const chosen = useSelector(selectChosenGoal);
   // Behind another tab the grid is not kept, so a check-in there redraws nothing here.
   const isShown = useNavigationState(
     ({ routes, index }) => routes[index].key === route.key,
   );
-  const show = (changed) => dispatch(viewChanged(changed));
 
   return (
     <Screen
@@ -38,14 +43,14 @@ const Calendar = ({ route }) => {
               icon="close-circle"
               tone="muted"
               label={t("calendar.showAll")}
-              onPress={() => show({ chosenId: null })}
+              onPress={() => dispatch(goalChosen(null))}
             />
           )}
           <PillButton
             testID="month-today"
             look="soft"
             label={t("common.today")}
-            onPress={() => show({ month: null })}
+            onPress={() => dispatch(monthChosen(null))}
             style={styles.today}
           />
         </>
@@ -57,10 +62,10 @@ const Calendar = ({ route }) => {
           { value: true, label: t("common.year"), testID: "view-year" },
         ]}
         value={showsYear}
-        onChange={(value) => show({ showsYear: value })}
+        onChange={(value) => dispatch(yearViewChosen(value))}
         style={layout.gutter}
       />
-      {isShown && <PeriodList month={month} isYear={showsYear} onShow={show} />}
+      {isShown && <PeriodList month={month} isYear={showsYear} />}
     </Screen>
   );
 };

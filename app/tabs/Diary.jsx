@@ -16,7 +16,7 @@ import Row from "../../components/ui/Row";
 import Screen from "../../components/ui/Screen";
 import { GUTTER } from "../../constants/theme";
 import { selectDrafts, selectEntries } from "../../redux/selectors/diary";
-import { viewChanged } from "../../redux/slices/view";
+import { diarySearched } from "../../redux/slices/view";
 import { firstLine } from "../../rules/diary";
 import { searchEntries } from "../../rules/search";
 
@@ -78,7 +78,7 @@ const Diary = ({ navigation }) => {
         label={t("diary.search")}
         placeholder={t("diary.search")}
         value={query}
-        onChange={(typed) => dispatch(viewChanged({ query: typed }))}
+        onChange={(typed) => dispatch(diarySearched(typed))}
         inputMode="search"
         autoCorrect={false}
         style={[inputBox(colors), styles.search]}

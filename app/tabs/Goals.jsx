@@ -10,7 +10,7 @@ import { layout } from "../../components/ui/layout";
 import Screen from "../../components/ui/Screen";
 import Toggle from "../../components/ui/Toggle";
 import { selectYear } from "../../redux/selectors/goals";
-import { viewChanged } from "../../redux/slices/view";
+import { statusFiltered } from "../../redux/slices/view";
 
 const Goals = ({ navigation }) => {
   const dispatch = useDispatch();
@@ -31,7 +31,7 @@ const Goals = ({ navigation }) => {
         <Toggle
           options={filters}
           value={status}
-          onChange={(value) => dispatch(viewChanged({ status: value }))}
+          onChange={(value) => dispatch(statusFiltered(value))}
         />
       </View>
       {status === "active" ? <ActiveList /> : <CompletedList year={year} />}

@@ -24,7 +24,7 @@ const More = ({ count }) => {
     count > 0 && (
       <Label
         testID="marker-more"
-        kind="alert"
+        kind="detailBold"
         allowFontScaling={false}
         style={[styles.letters, styles.more]}
       >

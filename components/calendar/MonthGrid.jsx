@@ -1,6 +1,8 @@
 import { StyleSheet, View } from "react-native";
 // The package's index would also load its agenda, its timeline and all of lodash.
 import Calendar from "react-native-calendars/src/calendar";
+import { useSelector } from "react-redux";
+import { selectWeekStart } from "../../redux/selectors/basics";
 import { firstDayOf, sampleWeek } from "../../rules/days";
 import { useLocale } from "../providers/contexts";
 import Label from "../ui/Label";
@@ -12,7 +14,8 @@ const THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
 
 /** Hidden from screen readers: each day says its own weekday. */
 const Weekdays = () => {
-  const { format, weekStart } = useLocale();
+  const { format } = useLocale();
+  const weekStart = useSelector(selectWeekStart);
   return (
     <View aria-hidden style={styles.weekdays}>
       {sampleWeek(weekStart).map((day) => (
@@ -35,7 +38,7 @@ const Weekdays = () => {
 
 /** With `disableMonthChange` the patched library follows `current`, so the cells stay from month to month. */
 const MonthGrid = ({ month, markers, onOpenDay }) => {
-  const { weekStart } = useLocale();
+  const weekStart = useSelector(selectWeekStart);
   return (
     <Calendar
       current={firstDayOf(month)}

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import { selectChosenGoal, selectPeriod } from "../../redux/selectors/calendar";
+import { goalChosen, monthChosen } from "../../redux/slices/calendar";
 import { addMonths } from "../../rules/days";
 import { useDiary } from "../diary/useDiary";
 import { useLocale } from "../providers/contexts";
@@ -20,10 +21,11 @@ import YearView from "./YearView";
 const LEGEND_ROWS = 10;
 
 /** A month or its year, and under either the same legend and list of achievements. */
-const PeriodList = ({ month, isYear, onShow }) => {
+const PeriodList = ({ month, isYear }) => {
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const { t, rtl } = useLocale();
-  const { Root, Swipe, noteTouch } = useGestures();
+  const { Root, Swipe, postponeGestures } = useGestures();
   const list = useRef(null);
   const period = isYear ? month.slice(0, 4) : month;
   const { legend, achievements, markers } = useSelector((state) =>
@@ -34,11 +36,11 @@ const PeriodList = ({ month, isYear, onShow }) => {
   useDiary();
 
   const openDay = (date) => navigation.navigate("DayDetail", { date });
-  const turn = (by) => onShow({ month: addMonths(month, by) });
+  const turn = (by) => dispatch(monthChosen(addMonths(month, by)));
 
   // A goal chosen far down a long legend would change a grid that is out of view. The legend folds, with that goal in it.
   const choose = (id) => {
-    onShow({ chosenId: id === chosenId ? null : id });
+    dispatch(goalChosen(id === chosenId ? null : id));
     if (!isOpen) return;
     setIsOpen(false);
     list.current.scrollToOffset({ offset: 0, animated: false });
@@ -85,7 +87,10 @@ const PeriodList = ({ month, isYear, onShow }) => {
   ].filter(Boolean);
 
   return (
-    <Root style={layout.fill} onStartShouldSetResponderCapture={noteTouch}>
+    <Root
+      style={layout.fill}
+      onStartShouldSetResponderCapture={postponeGestures}
+    >
       <FlatList
         ref={list}
         data={rows}
@@ -96,18 +101,13 @@ const PeriodList = ({ month, isYear, onShow }) => {
         ListHeaderComponent={
           <>
             {isYear ? (
-              <YearView
-                month={month}
-                markers={markers}
-                stars={achievements}
-                onShow={onShow}
-              />
+              <YearView month={month} markers={markers} stars={achievements} />
             ) : (
               <>
                 <MonthHeader
                   month={month}
                   onTurn={turn}
-                  onJump={(picked) => onShow({ month: picked })}
+                  onJump={(picked) => dispatch(monthChosen(picked))}
                 />
                 <Swipe onSwipe={(side) => turn(rtl ? side : -side)}>
                   <MonthGrid

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import { selectToday } from "../../redux/selectors/basics";
 import {
   selectChosenGoal,
   selectYearTotals,
 } from "../../redux/selectors/calendar";
 import { selectEffort } from "../../redux/selectors/checkIns";
+import { monthChosen, yearViewChosen } from "../../redux/slices/calendar";
 import { addMonths, yearOf } from "../../rules/days";
 import { dayState } from "../../rules/effort";
 import { shadesOf } from "../../rules/markers";
@@ -15,15 +16,14 @@ import { useLocale, useTheme } from "../providers/contexts";
 import Figure, { Figures } from "../ui/Figure";
 
 /** The year that `month` is in. One goal alone is drawn as on its own page. */
-const YearView = ({ month, markers, stars, onShow }) => {
+const YearView = ({ month, markers, stars }) => {
+  const dispatch = useDispatch();
   const colors = useTheme();
-  const { t, format, weekStart } = useLocale();
+  const { t, format } = useLocale();
   const year = yearOf(month);
   const today = useSelector(selectToday);
   const chosen = useSelector(selectChosenGoal);
-  const effort = useSelector(
-    (state) => chosen && selectEffort(state, chosen, weekStart),
-  );
+  const effort = useSelector((state) => chosen && selectEffort(state, chosen));
   const totals = useSelector((state) =>
     selectYearTotals(state, month.slice(0, 4)),
   );
@@ -55,7 +55,7 @@ const YearView = ({ month, markers, stars, onShow }) => {
         <YearStepper
           value={year}
           onChange={(to) =>
-            onShow({ month: addMonths(month, 12 * (to - year)) })
+            dispatch(monthChosen(addMonths(month, 12 * (to - year))))
           }
         />
       </View>
@@ -72,7 +72,10 @@ const YearView = ({ month, markers, stars, onShow }) => {
         stars={stars}
         checkIns={totals.checkIns}
         color={color}
-        onOpenMonth={(opened) => onShow({ month: opened, showsYear: false })}
+        onOpenMonth={(opened) => {
+          dispatch(monthChosen(opened));
+          dispatch(yearViewChosen(false));
+        }}
       />
     </View>
   );

@@ -44,7 +44,7 @@ const CompletedRow = ({ goal, date }) => {
       trailing={<Icon name="star" size={20} tone="star" />}
       onPress={() => navigation.navigate("GoalDetail", { id: goal.id })}
     >
-      {figures.length > 0 && <Label kind="alert">{listOf(figures)}</Label>}
+      {figures.length > 0 && <Label kind="detailBold">{listOf(figures)}</Label>}
     </Row>
   );
 };

@@ -18,16 +18,23 @@ const MAX_WIDTH = 420;
 /**
  * Paper's Modal, which its Dialog wraps: only here can the backdrop's spoken name be
  * translated. The cancel button answers false. A tap outside, Back or Escape answers
- * nothing, and is ignored while the dialog `isHeld`.
+ * nothing, and is ignored while the dialog `hasUnsavedInput`.
  */
-const Dialog = ({ title, onClose, cancel, isHeld, buttons, children }) => {
+const Dialog = ({
+  title,
+  onClose,
+  cancel,
+  hasUnsavedInput,
+  buttons,
+  children,
+}) => {
   const colors = useTheme();
   const { t } = useLocale();
   const box = useRef(null);
   // On iOS, Paper gives `width` to one view and `maxWidth` to another inside it.
   const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * MARGIN);
 
-  const dismiss = () => !isHeld && onClose();
+  const dismiss = () => !hasUnsavedInput && onClose();
 
   useEffect(() => {
     if (Platform.OS === "web" && !box.current.contains(document.activeElement))

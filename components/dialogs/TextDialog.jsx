@@ -29,7 +29,7 @@ const TextDialog = ({
     <Dialog
       title={title}
       onClose={onClose}
-      isHeld={typed !== text}
+      hasUnsavedInput={typed !== text}
       buttons={
         <>
           {canDelete && (

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { Keyboard, Platform } from "react-native";
 import { useSelector } from "react-redux";
-import { selectToday } from "../../redux/selectors/basics";
+import { selectToday, selectWeekStart } from "../../redux/selectors/basics";
 import { useDialog, useLocale } from "../providers/contexts";
 import DateDialog from "./DateDialog";
 import PickerButton from "./PickerButton";
@@ -10,7 +10,7 @@ import { pickerProps } from "./pickerProps";
 const DateInput = ({ value, onChange, ...button }) => {
   const ask = useDialog();
   const { t, format } = useLocale();
-  const { weekStart } = useLocale();
+  const weekStart = useSelector(selectWeekStart);
   const today = useSelector(selectToday);
 
   const open = async () => {

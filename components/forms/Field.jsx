@@ -8,7 +8,7 @@ const Field = ({ label, problem, warning, children }) => {
   const { explain } = useLocale();
   return (
     <View style={styles.field}>
-      <Label kind="alert" tone="muted">
+      <Label kind="detailBold" tone="muted">
         {label}
       </Label>
       {children}

@@ -28,7 +28,7 @@ const Run = ({
     <Label {...quiet} numberOfLines={lines} style={style}>
       <Label
         testID={testID}
-        {...(current && !isQuiet ? { kind: "alert" } : quiet)}
+        {...(current && !isQuiet ? { kind: "detailBold" } : quiet)}
       >
         {counted(t, text, current)}
       </Label>
@@ -38,7 +38,7 @@ const Run = ({
         t("counts.separator") + t("streak.best", { total: best })}
       {!isQuiet && isRecord && (
         <Label
-          kind="alert"
+          kind="detailBold"
           tone="primary"
         >{`\u2002${t("streak.newBest")}`}</Label>
       )}
@@ -102,7 +102,7 @@ const CardEffort = ({ effort, color }) => {
           {isNarrow && quietDays}
           <Label
             testID="goal-week"
-            kind="alert"
+            kind="detailBold"
             numberOfLines={lines}
             style={fact}
           >

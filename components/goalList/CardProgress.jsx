@@ -34,7 +34,7 @@ const CardProgress = ({ goal }) => {
       </Label>
       {isOverdue(goal, today) ? (
         <Label
-          kind="alert"
+          kind="detailBold"
           tone="error"
           style={[
             styles.badge,

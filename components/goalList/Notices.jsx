@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useDispatch, useSelector } from "react-redux";
-import { viewChanged } from "../../redux/slices/view";
+import { yearOpened } from "../../redux/slices/calendar";
 import { dismissNotice } from "../../redux/thunks/settings";
 import { isBackupDue, yearToLookBackOn } from "../../rules/notices";
 import { useAction } from "../hooks/useAction";
@@ -52,9 +52,7 @@ const YearRow = ({ year }) => {
   const navigation = useNavigation();
   const { say } = useLocale();
   const open = () => {
-    dispatch(
-      viewChanged({ month: `${year}-12`, showsYear: true, chosenId: null }),
-    );
+    dispatch(yearOpened(year));
     navigation.navigate("calendar");
   };
   return (
@@ -62,7 +60,7 @@ const YearRow = ({ year }) => {
       id="year"
       icon="sparkles-outline"
       title={say("goals.lookBack", { year })}
-      titleKind="alert"
+      titleKind="detailBold"
       onPress={open}
     />
   );

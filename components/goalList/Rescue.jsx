@@ -13,10 +13,9 @@ import Tap from "../ui/Tap";
 
 const Offer = ({ goal, makes, today, onTaken }) => {
   const colors = useTheme();
-  const { t, weekStart } = useLocale();
+  const { t } = useLocale();
   const mend = useSubmit(
-    () =>
-      toggleCheckIn({ goalId: goal.id, date: addDays(today, -1), weekStart }),
+    () => toggleCheckIn({ goalId: goal.id, date: addDays(today, -1) }),
     { about: goal.title },
   );
   return (
@@ -26,7 +25,7 @@ const Offer = ({ goal, makes, today, onTaken }) => {
       style={[styles.chip, { backgroundColor: washOf(goal.color, colors) }]}
     >
       <Icon name="arrow-undo-outline" size={16} />
-      <Label kind="alert" style={styles.text}>
+      <Label kind="detailBold" style={styles.text}>
         {t("rescue.offer", { count: makes })}
       </Label>
     </Tap>

@@ -10,10 +10,10 @@ import Label from "../ui/Label";
 /** It fills as the day's goals are checked, and turns solid with the last. */
 const TodayBanner = () => {
   const colors = useTheme();
-  const { t, weekStart } = useLocale();
+  const { t } = useLocale();
   const hasGoals = useSelector((state) => selectRunningGoals(state).length > 0);
   const { done, total } = useSelector(
-    (state) => selectDueToday(state, weekStart),
+    (state) => selectDueToday(state),
     shallowEqual,
   );
   if (!hasGoals) return null;

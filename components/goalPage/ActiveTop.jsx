@@ -117,7 +117,7 @@ const Target = ({ date }) => {
       <Label kind="detail" tone="muted">
         {say("goal.target", { day: date })}
       </Label>
-      <Label kind="alert" tone={left < 0 ? "error" : "text"}>
+      <Label kind="detailBold" tone={left < 0 ? "error" : "text"}>
         {left ? t(key, { count: Math.abs(left) }) : t("goal.dueToday")}
       </Label>
     </View>

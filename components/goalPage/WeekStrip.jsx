@@ -45,7 +45,7 @@ const StripDay = ({ date, isToday, isChecked, color, onPress }) => {
         ]}
       >
         <Label
-          kind="alert"
+          kind="detailBold"
           tone={isChecked ? "ground" : "muted"}
           centered
           maxFontSizeMultiplier={1.4}

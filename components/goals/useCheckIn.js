@@ -11,9 +11,8 @@ import { useDialog, useLocale } from "../providers/contexts";
  */
 export const useCheckIn = (goal, resumes) => {
   const dispatch = useDispatch();
-  const { weekStart } = useLocale();
   const toggle = useAction(
-    (date) => toggleCheckIn({ goalId: goal.id, date, weekStart, resumes }),
+    (date) => toggleCheckIn({ goalId: goal.id, date, resumes }),
     { about: goal.title },
   );
   return (date) => toggle(date ?? dispatch(readToday()));
@@ -21,7 +20,7 @@ export const useCheckIn = (goal, resumes) => {
 
 export const useNoteEditor = () => {
   const ask = useDialog();
-  const { t, format, weekStart } = useLocale();
+  const { t, format } = useLocale();
   return ({ goalId, date, note }) =>
     ask(TextDialog, {
       title: format.day(date, "full"),
@@ -30,6 +29,6 @@ export const useNoteEditor = () => {
       shape: ["checkIns", "note"],
       multiline: true,
       thunkOf: (typed) =>
-        setCheckInNote({ goalId, date, note: typed, weekStart, resumes: true }),
+        setCheckInNote({ goalId, date, note: typed, resumes: true }),
     });
 };

@@ -1,11 +1,9 @@
 import { useSelector } from "react-redux";
 import { selectEffort } from "../../redux/selectors/checkIns";
-import { useLocale } from "../providers/contexts";
 
 /** See rules/effort.js. Its figures are null while some check-ins cannot be read. */
 export const useEffort = (goal) => {
-  const { weekStart } = useLocale();
-  return useSelector((state) => selectEffort(state, goal, weekStart));
+  return useSelector((state) => selectEffort(state, goal));
 };
 
 /** Words `count` by a plural `key`. */

@@ -1,10 +1,11 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import { i18n, loadLocale } from "../../locales";
 import { chooseLanguage } from "../../locales/languages";
 import { translators } from "../../locales/translators";
 import { selectSettings } from "../../redux/selectors/basics";
+import { localeLoaded } from "../../redux/slices/locale";
 import { applyDirection } from "../../services/appearance";
 import {
   useDeviceLanguages,
@@ -18,10 +19,9 @@ const orEnglish = async (error) => {
   return { ...(await loadLocale("en")), isStandIn: true };
 };
 
-/** Its `weekStart`, 0 for Sunday, is the user's choice, the device's, or the language's. */
 const LocaleProvider = ({ children }) => {
+  const dispatch = useDispatch();
   const choice = useSelector((state) => selectSettings(state).language);
-  const chosenStart = useSelector((state) => selectSettings(state).weekStart);
   const deviceStart = useDeviceWeekStart();
   const { code, region } = chooseLanguage(choice, useDeviceLanguages());
   const [locale, setLocale] = useState(null);
@@ -33,17 +33,19 @@ const LocaleProvider = ({ children }) => {
       .catch(orEnglish)
       .then((loaded) => {
         if (!isWanted) return;
+        const usualWeekStart = deviceStart ?? loaded.usualWeekStart();
+        dispatch(localeLoaded({ tag: loaded.tag, usualWeekStart }));
         setLocale(loaded);
         applyDirection(loaded);
       });
-    return () => (isWanted = false);
-  }, [code, region]);
+    return () => {
+      isWanted = false;
+    };
+  }, [code, region, deviceStart, dispatch]);
 
-  const weekStart = chosenStart ?? deviceStart ?? locale?.usualWeekStart();
   const value = locale && {
     ...locale,
     ...translators(t, locale.format),
-    weekStart,
   };
 
   return value && <LocaleContext value={value}>{children}</LocaleContext>;

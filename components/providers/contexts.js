@@ -8,15 +8,16 @@ export const ToastContext = createContext(null);
 /** The palette in force. */
 export const useTheme = () => use(ThemeContext);
 
-/** { t, say, explain, listOf, format, tag, code, rtl, weekStart } */
+/** { t, say, explain, listOf, format, tag, code, rtl } */
 export const useLocale = () => use(LocaleContext);
 
-/** { show, fail, settle, withdraw }: see ToastProvider. */
+/** The functions that show and dismiss toasts: see ToastProvider. */
 export const useToasts = () => use(ToastContext);
 
 /**
  * `ask(Dialog, props)` shows a dialog and resolves with what it passes to `onClose`.
- * The dialog closes, unanswered, if the component that asked goes away.
+ * The dialog closes, unanswered, if the component that asked goes away, or if the records
+ * stop passing `props.stillHolds` (see rules/undo.js).
  */
 export const useDialog = () => {
   const dialogs = use(DialogContext);

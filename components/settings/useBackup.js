@@ -6,10 +6,9 @@ import { useDialog, useLocale } from "../providers/contexts";
 
 /** What the thunks of Backup, Restore and Unlock need from the screens, and `countsOf`, which words a set of records. */
 export const useBackupWords = () => {
-  const { t, listOf, weekStart } = useLocale();
+  const { t, listOf } = useLocale();
   const lists = [...new Set(["goals", "diary", ...RECORD_LISTS])];
   return {
-    weekStart,
     recoveredTitle: t("backup.recoveredGoal"),
     countsOf: (records) =>
       listOf(

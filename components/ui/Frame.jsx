@@ -5,7 +5,7 @@ import { useSelector } from "react-redux";
 import { useLocale, useTheme } from "../providers/contexts";
 import { layout } from "./layout";
 import Loading from "./Loading";
-import { noteTouch } from "./taps";
+import { recordTouch } from "./taps";
 
 /** The app's ground. It shrinks above the keyboard, so pinned buttons, dialogs and toasts stay in view. */
 const Frame = ({ children }) => {
@@ -21,7 +21,7 @@ const Frame = ({ children }) => {
     <KeyboardAvoidingView
       testID="frame"
       behavior="padding"
-      onStartShouldSetResponderCapture={noteTouch}
+      onStartShouldSetResponderCapture={recordTouch}
       style={[layout.fill, ground]}
     >
       <View

@@ -34,6 +34,6 @@ const styles = StyleSheet.create({
   body: { fontSize: 16 },
   strong: { fontSize: 15, fontWeight: "700" },
   detail: { fontSize: 13 },
-  alert: { fontSize: 13, fontWeight: "700" },
+  detailBold: { fontSize: 13, fontWeight: "700" },
   tiny: { fontSize: 11 },
 });

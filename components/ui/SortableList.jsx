@@ -76,7 +76,7 @@ const Cell = ({ drag, index, move, children }) => {
 
 /** A list of ids that can be moved: `onMove(id, targetId)` saves the move. It scrolls to each new `revealed` ({ id }). */
 const SortableList = ({ ref, ids, revealed, renderRow, onMove, ...rest }) => {
-  const { Root, List, Lift, noteTouch } = useGestures();
+  const { Root, List, Lift, postponeGestures } = useGestures();
   const list = useRef(null);
   useImperativeHandle(ref, () => list.current);
   // A dropped row waits in its new place while the move is saved.
@@ -118,7 +118,7 @@ const SortableList = ({ ref, ids, revealed, renderRow, onMove, ...rest }) => {
 
   const takeOver = () => {
     reached.current = revealed;
-    noteTouch();
+    postponeGestures();
   };
 
   return (

@@ -8,7 +8,7 @@ let touch = null;
 let lastTap = null;
 
 /** For the root view, which hears every touch begin and takes none. */
-export const noteTouch = ({ timeStamp, nativeEvent: { pageX, pageY } }) => {
+export const recordTouch = ({ timeStamp, nativeEvent: { pageX, pageY } }) => {
   touch = { x: pageX, y: pageY, time: timeStamp };
   return false;
 };

@@ -19,7 +19,7 @@ const partsOf = (isReady) => (isReady ? loaded : PLAIN);
 /**
  * The parts of gestures.jsx. Their libraries cost a fifth of start-up, so the first list
  * is drawn with plain parts and they load next. Its rows then mount again, which would
- * drop a tap under way: `noteTouch` puts that off, as React.lazy could not.
+ * drop a tap under way: `postponeGestures` puts that off, as React.lazy could not.
  *
  * `Root` goes outside any list. Inside one, Android's scrolling takes a curved swipe.
  */
@@ -39,8 +39,8 @@ export const useGestures = () => {
     return () => clearTimeout(timer);
   }, [isReady, touches]);
 
-  const noteTouch = () => {
+  const postponeGestures = () => {
     if (!isReady) setTouches(touches + 1);
   };
-  return { ...partsOf(isReady), noteTouch };
+  return { ...partsOf(isReady), postponeGestures };
 };

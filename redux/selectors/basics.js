@@ -7,6 +7,10 @@ export const selectCheckIns = (state) => state.records.checkIns;
 export const selectAchievements = (state) => state.records.achievements;
 export const selectSettings = (state) => state.records.settings;
 
+/** The first weekday in force, where 0 is Sunday. */
+export const selectWeekStart = (state) =>
+  selectSettings(state).weekStart ?? state.locale.usualWeekStart;
+
 export const selectHeld = (state) => state.view.held;
 
 /** What decides which goals a list has. It keeps its identity while only the diary or a setting changes. */

@@ -14,7 +14,7 @@ import { selectGoal } from "./goals";
 
 /** The goal that the calendar shows alone, for as long as it exists. */
 export const selectChosenGoal = (state) =>
-  selectGoal(state, state.view.chosenId);
+  selectGoal(state, state.calendar.chosenId);
 
 const selectChosenId = (state) => selectChosenGoal(state)?.id;
 

@@ -12,6 +12,7 @@ import {
   selectGoalRecords,
   selectHeld,
   selectToday,
+  selectWeekStart,
 } from "./basics";
 import { selectDiary } from "./diary";
 import {
@@ -33,11 +34,11 @@ const withoutFigures = weakMapMemoize((effort) => ({
   week: effort.week && { ...effort.week, streak: UNKNOWN },
 }));
 
-export const selectEffort = (state, goal, weekStart) => {
+export const selectEffort = (state, goal) => {
   const effort = efforts(
     checkInsOf(state.records, goal.id),
     state.today,
-    weekStart,
+    selectWeekStart(state),
     goal.daysPerWeek,
     selectCompletionDay(state, goal.id) ?? goal.setAsideOn,
   );
@@ -46,12 +47,8 @@ export const selectEffort = (state, goal, weekStart) => {
     : effort;
 };
 
-export const selectDueToday = (state, weekStart) =>
-  dueToday(
-    selectRunningGoals(state).map((goal) =>
-      selectEffort(state, goal, weekStart),
-    ),
-  );
+export const selectDueToday = (state) =>
+  dueToday(selectRunningGoals(state).map((goal) => selectEffort(state, goal)));
 
 const histories = weakMapMemoize((checkIns, today) =>
   newestFirst(checkIns.filter(({ date }) => date <= today)),

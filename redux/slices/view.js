@@ -12,10 +12,6 @@ const initialState = {
   held: [],
   /** What is in each goal's "Add sub-goal" box. Keys have a prefix, since an id may be "constructor". */
   typed: {},
-  /** The calendar: its month, null to follow today, whether it shows that month's year, and its one goal. */
-  month: null,
-  showsYear: false,
-  chosenId: null,
   query: "",
   isBusy: false,
 };
@@ -25,7 +21,21 @@ export const viewSlice = createSlice({
   name: "view",
   initialState,
   reducers: {
-    viewChanged: (view, { payload }) => ({ ...view, ...payload }),
+    yearFiltered(view, { payload }) {
+      view.year = payload;
+    },
+    statusFiltered(view, { payload }) {
+      view.status = payload;
+    },
+    goalRevealed(view, { payload: id }) {
+      view.revealed = { id };
+    },
+    diarySearched(view, { payload }) {
+      view.query = payload;
+    },
+    busyChanged(view, { payload }) {
+      view.isBusy = payload;
+    },
     viewReset: () => initialState,
     rowHeld: (view, { payload }) => void view.held.push(payload),
     subGoalTyped: (view, { payload: { goalId, text } }) => {
@@ -39,8 +49,16 @@ export const viewSlice = createSlice({
     }),
 });
 
-export const { viewChanged, viewReset, rowHeld, subGoalTyped } =
-  viewSlice.actions;
+export const {
+  yearFiltered,
+  statusFiltered,
+  goalRevealed,
+  diarySearched,
+  busyChanged,
+  viewReset,
+  rowHeld,
+  subGoalTyped,
+} = viewSlice.actions;
 
 export const selectTypedSubGoal = (state, goalId) =>
   state.view.typed[`goal ${goalId}`] ?? "";

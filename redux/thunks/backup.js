@@ -1,11 +1,11 @@
-// `words` are what only the screens know: { recoveredTitle, weekStart }, the name of a
-// goal that stands in for a lost one, and the first weekday in force.
+// `words.recoveredTitle` is the translated name of a goal that stands in for a lost one.
 import { MAX_BACKUP_BYTES, MAX_BACKUP_MB } from "../../constants/limits";
 import { restorableRecords } from "../../rules/integrity";
 import { Refusal, refusalOf } from "../../rules/refusal";
 import { RECORD_LISTS } from "../../rules/shapes";
 import { backupName, readBackup, writeBackup } from "../../storage/backupFile";
-import { viewChanged, viewReset } from "../slices/view";
+import { selectWeekStart } from "../selectors/basics";
+import { busyChanged, viewReset } from "../slices/view";
 import { readToday } from "./perform";
 import { changeSettings } from "./settings";
 
@@ -13,12 +13,12 @@ import { changeSettings } from "./settings";
 const PAINT_MS = 40;
 
 const whileBusy = async (dispatch, work) => {
-  dispatch(viewChanged({ isBusy: true }));
+  dispatch(busyChanged(true));
   try {
     await new Promise((resolve) => setTimeout(resolve, PAINT_MS));
     return await work();
   } finally {
-    dispatch(viewChanged({ isBusy: false }));
+    dispatch(busyChanged(false));
   }
 };
 
@@ -51,7 +51,7 @@ export const backUp =
       const settings = {
         ...stored.settings,
         ...changed,
-        weekStart: words.weekStart,
+        weekStart: selectWeekStart(getState()),
       };
       const records = { ...restorableRecords(stored, context), settings };
       return files

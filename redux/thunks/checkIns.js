@@ -1,6 +1,7 @@
 import * as rules from "../../rules/checkIns";
 import { landmarkOf } from "../../rules/effort";
 import { requireGoal } from "../../rules/goals";
+import { selectWeekStart } from "../selectors/basics";
 import { selectEffort } from "../selectors/checkIns";
 import { rowHeld } from "../slices/view";
 import { saveAchievement } from "./achievements";
@@ -15,14 +16,10 @@ const undoOffer = (undone, today) =>
   };
 
 /** The toast's own text becomes the milestone's note. */
-const starOffer = ({ goalId, date, weekStart }, before) => {
+const starOffer = ({ goalId, date }, before) => {
   const { goals, achievements } = before.records;
-  const effort = selectEffort(
-    before,
-    requireGoal({ goals }, goalId),
-    weekStart,
-  );
-  const landmark = landmarkOf(effort, date, weekStart);
+  const effort = selectEffort(before, requireGoal({ goals }, goalId));
+  const landmark = landmarkOf(effort, date, selectWeekStart(before));
   if (
     !landmark ||
     achievements.some((it) => it.goalId === goalId && it.date === landmark.date)
@@ -39,7 +36,7 @@ const starOffer = ({ goalId, date, weekStart }, before) => {
   };
 };
 
-/** `input` is { goalId, date, weekStart, resumes }. */
+/** `input` is { goalId, date, resumes }. */
 const checkingIn = (rule, input) =>
   perform(rule, input, {
     after: ({ remove }, { before, getState, haptics, titleOf }) => {
@@ -49,7 +46,7 @@ const checkingIn = (rule, input) =>
       haptics.tick();
       const toast = remove
         ? undoOffer(remove.checkIns[0], today)
-        : starOffer(input, { records: before, today });
+        : starOffer(input, { ...getState(), records: before });
       return toast
         ? { toast: { ...toast, about: titleOf(input.goalId) } }
         : undefined;

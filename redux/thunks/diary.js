@@ -1,7 +1,7 @@
 import * as rules from "../../rules/diary";
 import { replaceDrafts } from "../../rules/drafts";
 import { searchEntries } from "../../rules/search";
-import { viewChanged } from "../slices/view";
+import { diarySearched } from "../slices/view";
 import { perform } from "./perform";
 
 const needs = ["diary"];
@@ -9,7 +9,7 @@ const needs = ["diary"];
 /** A saved entry is never hidden by an old search. */
 const after = ({ put }, { dispatch, getState }) => {
   if (put && !searchEntries(put.diary, getState().view.query).length)
-    dispatch(viewChanged({ query: "" }));
+    dispatch(diarySearched(""));
 };
 
 /** The day's draft goes in the same change as its entry, so a kill cannot leave it behind. */

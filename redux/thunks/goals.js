@@ -3,14 +3,12 @@ import { unlinkedEntries } from "../../rules/diary";
 import * as rules from "../../rules/goals";
 import * as years from "../../rules/years";
 import { selectListedGoalIds } from "../selectors/goals";
-import { viewChanged } from "../slices/view";
+import { goalRevealed, statusFiltered, yearFiltered } from "../slices/view";
 import { perform } from "./perform";
 
 /** Picking the current year follows today again, into the next one. */
 export const showYear = (year) => (dispatch, getState) =>
-  dispatch(
-    viewChanged({ year: year === yearOf(getState().today) ? null : year }),
-  );
+  dispatch(yearFiltered(year === yearOf(getState().today) ? null : year));
 
 /** Brings the list to a change's first goal, unless it was on the list and still is. */
 const revealGoal = ({ put }, { dispatch, getState, titleOf }) => {
@@ -18,9 +16,9 @@ const revealGoal = ({ put }, { dispatch, getState, titleOf }) => {
   const isListed = selectListedGoalIds(getState()).includes(id);
   if (!isListed) {
     dispatch(showYear(year));
-    dispatch(viewChanged({ status }));
+    dispatch(statusFiltered(status));
   }
-  if (!isListed || !titleOf(id)) dispatch(viewChanged({ revealed: { id } }));
+  if (!isListed || !titleOf(id)) dispatch(goalRevealed(id));
 };
 
 /** Dead links already count for nothing. This clears them out: at once, or in steps as small as a full store needs. */

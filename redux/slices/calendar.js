@@ -1,0 +1,37 @@
+import { createSlice } from "@reduxjs/toolkit";
+import { viewReset } from "./view";
+
+const initialState = {
+  /** The month on show, or null to follow today. */
+  month: null,
+  /** Whether the calendar shows that month's whole year. */
+  showsYear: false,
+  /** The goal that the calendar shows alone, if any. */
+  chosenId: null,
+};
+
+/** What the Calendar tab remembers, and never stores. */
+export const calendarSlice = createSlice({
+  name: "calendar",
+  initialState,
+  reducers: {
+    monthChosen(calendar, { payload }) {
+      calendar.month = payload;
+    },
+    yearViewChosen(calendar, { payload }) {
+      calendar.showsYear = payload;
+    },
+    goalChosen(calendar, { payload }) {
+      calendar.chosenId = payload;
+    },
+    yearOpened: (_, { payload: year }) => ({
+      month: `${year}-12`,
+      showsYear: true,
+      chosenId: null,
+    }),
+  },
+  extraReducers: (builder) => builder.addCase(viewReset, () => initialState),
+});
+
+export const { monthChosen, yearViewChosen, goalChosen, yearOpened } =
+  calendarSlice.actions;
