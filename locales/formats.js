@@ -1,14 +1,36 @@
 import { formatDay, yearOf } from "../rules/days";
 
+/** Stands for a figure that cannot be known, because its records are damaged. Such a figure is null. */
+export const UNKNOWN = "–";
+
+// An Intl.NumberFormat is slow to make on a phone, so each language has one.
+const numberFormats = new Map();
+
+/** A number as the language `tag` writes it, with up to two decimals. */
+export const formatNumber = (value, tag) => {
+  if (value === null) return UNKNOWN;
+  if (!numberFormats.has(tag)) {
+    numberFormats.set(
+      tag,
+      new Intl.NumberFormat(tag, { maximumFractionDigits: 2 }),
+    );
+  }
+  return numberFormats.get(tag).format(value);
+};
+
 /** Numbers come from Intl and dates from moment. Dates take the numbers' digits, so the two agree. */
 export const createFormats = (tag, { momentLocale, patterns }) => {
-  const numbers = new Intl.NumberFormat(tag);
+  const number = (value) => formatNumber(value, tag);
+
   const percents = new Intl.NumberFormat(tag, { style: "percent" });
-  const digits = Array.from({ length: 10 }, (_, digit) =>
-    numbers.format(digit),
-  );
-  const withDigits = (text) =>
-    String(text).replace(/\d/g, (digit) => digits[digit]);
+  const percent = (value) =>
+    value === null ? UNKNOWN : percents.format(value / 100);
+
+  const localDigits = Array.from({ length: 10 }, (_, digit) => number(digit));
+  /** Changes the digits alone. This suits a year or a day of the month, which takes no separators. */
+  const digits = (text) =>
+    String(text).replace(/\d/g, (digit) => localDigits[digit]);
+
   const styles = {
     medium: "ll",
     weekday: "dddd",
@@ -18,16 +40,11 @@ export const createFormats = (tag, { momentLocale, patterns }) => {
     ...patterns,
   };
   const day = (date, style) =>
-    withDigits(formatDay(date, momentLocale, styles[style]));
-  return {
-    /** Null is a figure that cannot be known. */
-    percent: (value) => (value === null ? "–" : percents.format(value / 100)),
-    number: (value) => (value === null ? "–" : numbers.format(value)),
-    /** A year or a day of the month, which takes no separators. */
-    digits: withDigits,
-    day,
-    /** The year shows only when it is not today's. */
-    nearDay: (date, today) =>
-      day(date, yearOf(date) === yearOf(today) ? "dayMonth" : "medium"),
-  };
+    digits(formatDay(date, momentLocale, styles[style]));
+
+  /** The year shows only when it is not today's. */
+  const nearDay = (date, today) =>
+    day(date, yearOf(date) === yearOf(today) ? "dayMonth" : "medium");
+
+  return { number, percent, digits, day, nearDay };
 };

@@ -2,7 +2,7 @@ import "./pluralRules";
 import { createInstance } from "i18next";
 import { weekStartOf } from "../rules/days";
 import en from "./en";
-import { createFormats } from "./formats";
+import { createFormats, formatNumber } from "./formats";
 import { languageOf } from "./languages";
 
 export const i18n = createInstance({
@@ -12,6 +12,12 @@ export const i18n = createInstance({
   // Texts are never markup, and nothing inside a value is read as a placeholder.
   interpolation: { escapeValue: false, skipOnVariables: true },
   initAsync: false,
+});
+
+// The texts' only format is "number". i18next's own formatter would make an Intl.NumberFormat for each text.
+i18n.use({
+  type: "formatter",
+  format: (value, _format, tag) => formatNumber(value, tag),
 });
 i18n.init();
 

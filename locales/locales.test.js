@@ -2,6 +2,7 @@ import appConfig from "../app.json";
 import en from "./en";
 import { i18n, loadLocale } from "./index";
 import { chooseLanguage, LANGUAGES } from "./languages";
+import { translators } from "./translators";
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 
@@ -106,4 +107,38 @@ test.each([
     format.day("2027-03-05", "medium"),
     i18n.t("common.days", { count: 1826, lng: tag }),
   ]).toEqual([date, days]);
+});
+
+const speak = async (code, region) => {
+  const { format, tag } = await loadLocale(code, region);
+  return { format, ...translators(i18n.getFixedT(tag), format) };
+};
+
+test.each([
+  ["en", "US", "1,024.25 of 0.3"],
+  ["de", "DE", "1.024,25 von 0,3"],
+])("%s-%s writes up to two decimals", async (code, region, text) => {
+  const { t } = await speak(code, region);
+  expect(t("common.outOf", { done: 1024.254, total: 0.1 + 0.2 })).toBe(text);
+});
+
+test.each(LANGUAGES)("$code shows null as a dash", async ({ code }) => {
+  const { t, format } = await speak(code);
+  expect([
+    format.number(null),
+    format.percent(null),
+    t("common.days", { count: null }),
+  ]).toEqual(["–", "–", "–"]);
+  expect(t("common.outOf", { done: null, total: 3 })).toBe(
+    t("common.outOf", { done: 7, total: 3 }).replace(format.number(7), "–"),
+  );
+});
+
+test("texts with numbers share their language's Intl.NumberFormat", async () => {
+  const { t } = await speak("en", "NZ");
+  const constructor = jest.spyOn(Intl, "NumberFormat");
+  expect(t("common.days", { count: 1234 })).toBe("1,234 days");
+  expect(t("common.outOf", { done: 5, total: 6 })).toBe("5 of 6");
+  expect(constructor).not.toHaveBeenCalled();
+  constructor.mockRestore();
 });

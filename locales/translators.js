@@ -1,4 +1,5 @@
 import { weakMapMemoize } from "@reduxjs/toolkit";
+import { UNKNOWN } from "./formats";
 
 /**
  * `t` is i18next's. `say` is for messages from outside the screens, whose years, days and lists
@@ -9,7 +10,9 @@ export const translators = (translate, format) => {
   const lookUp = weakMapMemoize((key, json) =>
     translate(key, json && JSON.parse(json)),
   );
-  const t = (key, values) => lookUp(key, JSON.stringify(values));
+  // An unknown count has no plural form, so the dash stands for the whole text.
+  const t = (key, values) =>
+    values?.count === null ? UNKNOWN : lookUp(key, JSON.stringify(values));
 
   const listOf = (texts) => texts.join(t("counts.separator"));
 
