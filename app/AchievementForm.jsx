@@ -16,14 +16,22 @@ import {
   selectGoals,
   selectToday,
 } from "../redux/selectors/basics";
-import { deleteMilestone, saveAchievement } from "../redux/thunks/achievements";
-import { achievementProblems, isCompletion } from "../rules/achievements";
+import { selectHistory } from "../redux/selectors/checkIns";
+import {
+  deleteAchievement,
+  saveAchievement,
+} from "../redux/thunks/achievements";
+import {
+  achievementProblems,
+  isCompletion,
+  isDeletable,
+} from "../rules/achievements";
 
-/** A new milestone, on `goalId` and `date` if given, or the achievement `id`. A completion keeps its goal. */
+/** Edits the achievement `id`, or makes a new milestone on any `goalId` and `date` given. A completion keeps its goal. */
 const AchievementForm = ({ navigation, route }) => {
   const { id, goalId, date } = route.params;
   const ask = useDialog();
-  const { t, format } = useLocale();
+  const { t, say, format } = useLocale();
   const today = useSelector(selectToday);
   const goals = useSelector(selectGoals);
   const stored = useSelector((state) =>
@@ -38,13 +46,18 @@ const AchievementForm = ({ navigation, route }) => {
     date: stored?.date ?? date ?? today,
   });
   const goal = goals.find((candidate) => candidate.id === fields.goalId);
+  const latestCheckIn = useSelector(
+    (state) => isFinish && selectHistory(state, fields.goalId)[0],
+  );
+  const isBeforeCheckIn =
+    Boolean(latestCheckIn && fields.date) && fields.date < latestCheckIn.date;
   const saved = id ? changed : fields;
   const form = useForm({
     changed,
     problems: achievementProblems(saved, today),
     thunkOf: () => saveAchievement({ id, fields: saved }),
   });
-  const remove = useDelete(() => deleteMilestone({ id }), {
+  const remove = useDelete(() => deleteAchievement({ id }), {
     onDone: form.leave,
   });
   const askToDelete = () =>
@@ -86,13 +99,12 @@ const AchievementForm = ({ navigation, route }) => {
       </Screen>
     );
 
+  const milestoneTitle = id ? "milestone.edit" : "milestone.mark";
   return (
     <FormScreen
-      title={t(
-        isFinish ? "completion.star" : id ? "milestone.edit" : "milestone.mark",
-      )}
+      title={t(isFinish ? "completion.star" : milestoneTitle)}
       form={form}
-      onDelete={id && !isFinish ? askToDelete : undefined}
+      onDelete={stored && isDeletable(stored) ? askToDelete : undefined}
     >
       <Field label={t("milestone.goal")} problem={form.problemOf("goalId")}>
         <PickerButton
@@ -118,6 +130,10 @@ const AchievementForm = ({ navigation, route }) => {
         testID="milestone-date"
         label={t("common.date")}
         problem={form.problemOf("date")}
+        warning={
+          isBeforeCheckIn &&
+          say("completion.beforeCheckIn", { day: latestCheckIn.date })
+        }
         {...field("date")}
       />
     </FormScreen>

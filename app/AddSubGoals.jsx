@@ -4,16 +4,23 @@ import { useFields, useForm } from "../components/forms/useForm";
 import { useLocale } from "../components/providers/contexts";
 import Notice from "../components/ui/Notice";
 import { addSubGoals } from "../redux/thunks/subGoals";
-import { plannedTitles } from "../rules/subGoals";
+import { decimalMarkOf } from "../rules/numbers";
+import { planSeveral } from "../rules/typedLists";
 
 const AddSubGoals = ({ route }) => {
   const { t, format } = useLocale();
   const { fields, field, changed } = useFields({ text: "", count: "" });
-  const { titles, problems } = plannedTitles(fields, format.digits);
+  const { planned, problems } = planSeveral(fields, {
+    digits: format.digits,
+    decimalMark: decimalMarkOf(format.number),
+  });
+  const titles = planned.map(({ title, done }) =>
+    done ? `✓ ${title}` : title,
+  );
   const form = useForm({
     changed,
     problems,
-    thunkOf: () => addSubGoals({ goalId: route.params.id, titles }),
+    thunkOf: () => addSubGoals({ goalId: route.params.id, planned }),
   });
   const preview = [
     t("counts.subGoals", { count: titles.length }),

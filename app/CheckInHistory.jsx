@@ -1,35 +1,32 @@
 import { FlatList } from "react-native";
 import { useSelector } from "react-redux";
 import { useRouteGoal } from "../components/goalPage/useRouteGoal";
-import { useNoteEditor } from "../components/goals/useCheckIn";
+import { useCheckInDetail } from "../components/goals/useAmountText";
+import { useCheckIn } from "../components/goals/useCheckIn";
 import { useLocale } from "../components/providers/contexts";
 import Icon from "../components/ui/Icon";
 import { layout } from "../components/ui/layout";
 import Row from "../components/ui/Row";
 import Screen from "../components/ui/Screen";
-import { selectToday } from "../redux/selectors/basics";
 import { selectHistory } from "../redux/selectors/checkIns";
-import { checkInProblem } from "../rules/checkIns";
+import { isCompleted } from "../rules/progress";
 
-/** One line of a goal's history. Inside the window a tap edits its note. */
+/** One line of a goal's history. While the goal is active, a tap edits the check-in's note and amount. */
 const CheckInRow = ({ goal, checkIn }) => {
   const { t, format } = useLocale();
-  const editNote = useNoteEditor();
-  const isEditable = !checkInProblem(
-    goal,
-    checkIn.date,
-    useSelector(selectToday),
-  );
+  const { edit } = useCheckIn(goal);
+  const detail = useCheckInDetail(goal, checkIn);
+  const isEditable = !isCompleted(goal);
   return (
     <Row
       testID="history-row"
       title={format.day(checkIn.date, "full")}
       titleKind="body"
-      detail={checkIn.note || (isEditable && t("checkIn.addNote"))}
+      detail={detail || (isEditable && t("checkIn.addNote"))}
       trailing={
         isEditable && <Icon name="create-outline" size={18} tone="muted" />
       }
-      onPress={isEditable ? () => editNote(checkIn) : undefined}
+      onPress={isEditable ? () => edit(checkIn.date) : undefined}
     />
   );
 };

@@ -15,6 +15,7 @@ import SectionTitle from "../components/ui/SectionTitle";
 import { selectToday } from "../redux/selectors/basics";
 import {
   selectAchievementsOn,
+  selectChosenGoal,
   selectStepsOn,
 } from "../redux/selectors/calendar";
 import { selectCheckInRows } from "../redux/selectors/checkIns";
@@ -31,6 +32,7 @@ const DayDetail = ({ navigation, route }) => {
     selectAchievementsOn(state, date),
   );
   const steps = useSelector((state) => selectStepsOn(state, date));
+  const goalId = useSelector((state) => selectChosenGoal(state)?.id);
   const entry = entryOn(useDiary() ?? [], date);
   const problem = dayProblem(date, today);
   const openGoal = (id) => navigation.navigate("GoalDetail", { id });
@@ -64,7 +66,9 @@ const DayDetail = ({ navigation, route }) => {
               look="quiet"
               icon="star-outline"
               label={t("milestone.mark")}
-              onPress={() => navigation.navigate("AchievementForm", { date })}
+              onPress={() =>
+                navigation.navigate("AchievementForm", { date, goalId })
+              }
               style={layout.aside}
             />
           )}

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
+import { useStore } from "react-redux";
 import { useDelete } from "../components/dialogs/questions";
 import Celebration from "../components/goalPage/Celebration";
 import GoalBody from "../components/goalPage/GoalBody";
@@ -7,6 +8,7 @@ import { useCompletion } from "../components/goalPage/useCompletion";
 import { useRouteGoal } from "../components/goalPage/useRouteGoal";
 import { useCheckIn } from "../components/goals/useCheckIn";
 import { useEffort } from "../components/goals/useEffort";
+import { useGoalName } from "../components/goals/useGoalName";
 import { useRevealInput } from "../components/forms/useRevealInput";
 import { useLocale } from "../components/providers/contexts";
 import IconButton from "../components/ui/IconButton";
@@ -15,13 +17,14 @@ import PillButton from "../components/ui/PillButton";
 import Screen from "../components/ui/Screen";
 import { deleteGoal } from "../redux/thunks/goals";
 import { isCompleted } from "../rules/progress";
+import { goalWithHistory, whileUnchanged } from "../rules/undo";
 
 /** A longer title might be cut short in the header, so it heads the page instead. */
 const HEADER_CHARS = 24;
 
 const CheckInButton = ({ goal }) => {
   const { t } = useLocale();
-  const toggle = useCheckIn(goal, true);
+  const { toggle } = useCheckIn(goal, { isOnGoalPage: true });
   const look = useEffort(goal).isChecked
     ? {
         look: "soft",
@@ -43,19 +46,22 @@ const CheckInButton = ({ goal }) => {
 const GoalPage = ({ goal }) => {
   const navigation = useNavigation();
   const { t } = useLocale();
+  const store = useStore();
   const scroller = useRevealInput();
-  const { complete, offer, stay, isCelebrating } = useCompletion(
-    goal,
-    scroller,
-  );
+  const { complete, stay, isCelebrating } = useCompletion(goal, scroller);
   const isActive = !isCompleted(goal);
-  const isTitleInHeader = isActive && goal.title.length <= HEADER_CHARS;
+  const name = useGoalName(goal);
+  const isTitleInHeader = isActive && name.length <= HEADER_CHARS;
   const remove = useDelete(() => deleteGoal(goal), { about: goal.title });
   const askToDelete = () =>
     remove({
       title: t("goal.deleteTitle"),
-      subject: goal.title,
+      subject: name,
       body: t("goal.deleteBody"),
+      stillHolds: whileUnchanged(
+        (records) => goalWithHistory(records, goal.id),
+        store.getState().records,
+      ),
     });
 
   return (
@@ -66,7 +72,7 @@ const GoalPage = ({ goal }) => {
       onKeyDownCapture={stay}
     >
       <Screen
-        title={isTitleInHeader && goal.title}
+        title={isTitleInHeader && name}
         actions={
           <>
             <IconButton
@@ -101,9 +107,8 @@ const GoalPage = ({ goal }) => {
       >
         <GoalBody
           goal={goal}
-          showsTitle={!isTitleInHeader}
+          name={!isTitleInHeader && name}
           scroller={scroller}
-          onAllDone={offer}
         />
       </Screen>
       {isCelebrating && <Celebration />}

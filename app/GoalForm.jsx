@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import Chips from "../components/forms/Chips";
@@ -8,41 +9,61 @@ import { inputBox } from "../components/forms/inputStyle";
 import TextField from "../components/forms/TextField";
 import { useFields, useForm } from "../components/forms/useForm";
 import YearStepper from "../components/forms/YearStepper";
-import ColourField from "../components/forms/ColourField";
+import ColourField from "../components/goalForm/ColourField";
+import CountFields from "../components/goalForm/CountFields";
+import ExampleLink from "../components/goalForm/ExampleLink";
+import RhythmField, {
+  KeepsPastField,
+} from "../components/goalForm/RhythmField";
+import { useOpenedGoal } from "../components/goalForm/useOpenedGoal";
 import { useLocale, useTheme } from "../components/providers/contexts";
-import { CATEGORIES, CATEGORY_ICONS, EXAMPLES } from "../constants/choices";
-import { selectGoals } from "../redux/selectors/basics";
+import Notice from "../components/ui/Notice";
+import { CATEGORIES } from "../constants/choices";
+import { selectToday } from "../redux/selectors/basics";
+import { selectFirstCheckInDay } from "../redux/selectors/checkIns";
 import { selectGoal, selectYear } from "../redux/selectors/goals";
 import { saveGoal } from "../redux/thunks/goals";
-import { nextColor } from "../rules/goals";
-import { fieldProblems } from "../rules/validation";
+import { noonOf } from "../rules/days";
+import { readGoalForm } from "../rules/goalForm";
+import { decimalMarkOf } from "../rules/numbers";
+import { paceDays } from "../rules/pace";
 import { isTargetOutsideYear } from "../rules/years";
 
 const GoalForm = ({ navigation, route }) => {
   const colors = useTheme();
   const { t, say, format } = useLocale();
   const { id, example } = route.params ?? {};
-  const goal = useSelector((state) => selectGoal(state, id));
+  const today = useSelector(selectToday);
   const filterYear = useSelector(selectYear);
-  const color = useSelector((state) => nextColor(selectGoals(state)));
+  const goal = useSelector((state) => selectGoal(state, id));
+  const firstCheckIn = useSelector(
+    (state) => goal && selectFirstCheckInDay(state, goal),
+  );
 
-  // A new goal has no year of its own until the user steps to one.
-  const { fields, field, changed } = useFields({
-    title: goal?.title ?? "",
-    description: goal?.description ?? "",
-    targetDate: goal?.targetDate ?? null,
-    color: goal?.color ?? color,
-    category: goal?.category ?? null,
-    daysPerWeek: goal?.daysPerWeek ?? null,
-    ...(goal && { year: goal.year }),
-    ...(example && { title: t(`examples.${example}`), ...EXAMPLES[example] }),
-  });
+  const opened = useOpenedGoal(goal, example);
+  const { fields, field, changed } = useFields(opened.fields);
   const year = fields.year ?? filterYear;
-  const saved = id ? changed : fields;
+  const createdAt = goal?.createdAt ?? noonOf(today);
+  const { saved, rhythm, count, problems } = readGoalForm(
+    fields,
+    id ? changed : fields,
+    decimalMarkOf(format.number),
+  );
+
+  const [keepsPast, setKeepsPast] = useState(true);
+  const asksAboutPast = Boolean(rhythm && firstCheckIn) && firstCheckIn < today;
+
   const form = useForm({
     changed,
-    problems: fieldProblems("goals", saved),
-    thunkOf: () => saveGoal({ id, fields: saved }),
+    problems,
+    thunkOf: () =>
+      saveGoal({
+        id,
+        fields: saved,
+        rhythm,
+        keepsPast: asksAboutPast && keepsPast,
+        planned: opened.planned,
+      }),
     exit: () => navigation.popTo("Tabs", { screen: "goals" }),
   });
 
@@ -56,12 +77,27 @@ const GoalForm = ({ navigation, route }) => {
         problem={form.problemOf("title")}
         {...field("title")}
       />
-      <TextField
-        testID="goal-description-input"
-        label={t("goal.description")}
-        lines={2}
-        problem={form.problemOf("description")}
-        {...field("description")}
+      {opened.planned.length > 0 && (
+        <Notice icon="list-outline">
+          {t("counts.subGoals", { count: opened.planned.length })}
+        </Notice>
+      )}
+      <RhythmField
+        opened={opened.fields.rhythm}
+        problem={form.problemOf("rhythm")}
+        {...field("rhythm")}
+      />
+      {asksAboutPast && (
+        <KeepsPastField value={keepsPast} onChange={setKeepsPast} />
+      )}
+      <CountFields
+        field={field}
+        problemOf={form.problemOf}
+        count={count}
+        days={paceDays(
+          { year, createdAt, targetDate: fields.targetDate || null },
+          firstCheckIn,
+        )}
       />
       <DateField
         testID="goal-target-input"
@@ -74,38 +110,29 @@ const GoalForm = ({ navigation, route }) => {
         }
         {...field("targetDate")}
       />
+      <ColourField {...field("color")} />
       <Chips
-        label={t("week.howOften")}
-        hint={
-          fields.daysPerWeek
-            ? t("week.aim", { count: fields.daysPerWeek })
-            : t("week.hint")
-        }
-        options={[
-          { value: null, label: t("week.everyDay") },
-          ...[1, 2, 3, 4, 5, 6].map((count) => ({
-            value: count,
-            label: format.digits(count),
-            spoken: t("week.aim", { count }),
-          })),
-        ]}
-        {...field("daysPerWeek")}
+        isSpread
+        label={t("goal.category")}
+        options={CATEGORIES.map((value) => ({
+          value,
+          label: t(`categories.${value}`),
+        }))}
+        {...field("category")}
+      />
+      <TextField
+        testID="goal-description-input"
+        label={t("goal.description")}
+        lines={2}
+        problem={form.problemOf("description")}
+        {...field("description")}
       />
       <Field label={t("common.year")}>
         <View style={[inputBox(colors), styles.year]}>
           <YearStepper {...field("year")} value={year} />
         </View>
       </Field>
-      <ColourField {...field("color")} />
-      <Chips
-        label={t("goal.category")}
-        options={CATEGORIES.map((value) => ({
-          value,
-          label: t(`categories.${value}`),
-          icon: CATEGORY_ICONS[value],
-        }))}
-        {...field("category")}
-      />
+      {!id && <ExampleLink />}
     </FormScreen>
   );
 };

@@ -7,11 +7,10 @@ export const CATEGORY_ICONS = {
 };
 export const CATEGORIES = Object.keys(CATEGORY_ICONS);
 
-/** Each has a contrast of 3 or more on both grounds. New goals take them in turn, and red, which warns, last. */
+/** Each has a contrast of 3 or more on both grounds. */
 export const GOAL_COLORS = {
   green: "#1BA26E",
   purple: "#8B5CF6",
-
   blue: "#1E88E5",
   orange: "#E8650C",
   teal: "#0E9AA7",
@@ -20,13 +19,12 @@ export const GOAL_COLORS = {
   red: "#F43F5E",
 };
 
-/** The first launch's examples. Their titles are under `examples` in the locale files. */
-export const EXAMPLES = {
-  meditate: { category: "habit", color: GOAL_COLORS.purple },
-  run: { category: "fitness", color: GOAL_COLORS.green, daysPerWeek: 3 },
-  read: { category: "learning", color: GOAL_COLORS.blue },
-  cook: { category: "health", color: GOAL_COLORS.orange, daysPerWeek: 5 },
-};
+/** New goals take these in turn. Grey looks like a miss and red like a warning, so neither is given by default. */
+export const DEFAULT_COLORS = Object.values(GOAL_COLORS).filter(
+  (color) => color !== GOAL_COLORS.grey && color !== GOAL_COLORS.red,
+);
+
+export const RHYTHM_KINDS = ["day", "week", "month", "any"];
 
 /** Moods 1 to 5. */
 export const MOOD_FACES = ["😞", "🙁", "😐", "🙂", "😄"];

@@ -3,17 +3,31 @@ export const MAX_LENGTH = {
   title: 100,
   description: 500,
   note: 200,
+  unit: 12,
   diary: 5000,
 };
 
-/** How many days before today a check-in can still be added, edited or undone. */
+/** How many days before today a check-in can still be added or removed. */
 export const WINDOW_DAYS = 7;
 
 /** A run this long, broken by yesterday alone, gets the offer to mend it. */
 export const RESCUE_DAYS = 3;
 
-/** Runs that the app offers to star. */
-export const LANDMARKS = { days: [7, 30, 100, 365], weeks: [4, 12, 26, 52] };
+/** The streaks that the app offers to star. */
+export const LANDMARKS = {
+  days: [7, 30, 100, 365],
+  weeks: [4, 12, 26, 52],
+  months: [3, 6, 12],
+};
+
+/** The most days that a rhythm can ask of a week, and of a month. */
+export const MAX_TIMES = { week: 6, month: 20 };
+
+/** The largest amount or target. */
+export const MAX_NUMBER = 999_999_999;
+
+/** With this many sub-goals and a target date, a goal has a pace. */
+export const MIN_SUB_GOALS_FOR_PACE = 10;
 
 /** Sub-goals in one "Add several". A goal may have any number. */
 export const MAX_AT_ONCE = 1000;

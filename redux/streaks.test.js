@@ -2,7 +2,7 @@ import * as fc from "fast-check";
 import { zonedDayOf } from "../rules/days";
 import { goal, storeWith } from "../testing/records";
 import { openApp } from "../testing/storeHarness";
-import { selectEffort } from "./selectors/checkIns";
+import { selectEffort, selectLifetime } from "./selectors/checkIns";
 import { toggleCheckIn } from "./thunks/checkIns";
 import { readToday } from "./thunks/perform";
 
@@ -77,7 +77,8 @@ test("streaks equal a day-by-day count through check-ins, undos, quick taps, clo
           expect(state.records.checkIns.get("g")?.length ?? 0).toBe(
             checked.size,
           );
-          const { current, best } = selectEffort(state, goal("g"), 0).dayStreak;
+          const current = selectEffort(state, goal("g")).dayStreak;
+          const best = selectLifetime(state, goal("g")).bestDayStreak;
           expect(current).toBe(
             plainRun(checked, checked.has(today) ? today : before(today, 1)),
           );

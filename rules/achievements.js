@@ -1,6 +1,14 @@
-import { daysBetween, earliest, localDayOf, noonOf, yearOf } from "./days";
+import {
+  addDays,
+  daysBetween,
+  earliest,
+  localDayOf,
+  noonOf,
+  yearOf,
+} from "./days";
 import { ownedBy, requireGoal, requireRecord } from "./goals";
 import { descending } from "./lists";
+import { resumedPauses, withPause } from "./pauses";
 import { isCompleted } from "./progress";
 import { fieldProblems, refuseAny, tidyText } from "./validation";
 
@@ -15,59 +23,47 @@ export const completionStar = (id, goalId, date) => ({
   note: null,
 });
 
-/** `earlier` ({ completedAt, star }) is a completion that was reopened, to bring back as it was. */
-export const completeGoal = (
-  records,
-  { id, earlier },
-  { today, now, newId },
-) => {
+/** Completing a goal that is set aside also ends that pause. */
+export const completeGoal = (records, { id }, { today, now, newId }) => {
   const goal = requireGoal(records, id);
   if (isCompleted(goal)) return {};
-  return {
-    put: {
-      goals: [
-        {
-          ...goal,
-          status: "completed",
-          completedAt: earlier?.completedAt ?? now,
-          setAsideOn: null,
-          updatedAt: now,
-        },
-      ],
-      achievements: [earlier?.star ?? completionStar(newId(), id, today)],
-    },
+  const completed = {
+    ...goal,
+    status: "completed",
+    completedAt: now,
+    pauses: resumedPauses(goal, today),
+    updatedAt: now,
   };
+  const star = completionStar(newId(), id, today);
+  return { put: { goals: [completed], achievements: [star] } };
 };
 
-/** Undo of a completion gives `setAsideOn`, as it was. */
-export const reopenGoal = (records, { id, setAsideOn = null }, { now }) => {
+/** The days on which the goal stood completed become a pause, so that they are no misses. */
+export const reopenGoal = (records, { id }, { today, now }) => {
   const goal = requireGoal(records, id);
   if (!isCompleted(goal)) return {};
-  return {
-    put: {
-      goals: [
-        {
-          ...goal,
-          status: "active",
-          completedAt: null,
-          setAsideOn,
-          updatedAt: now,
-        },
-      ],
-    },
-    remove: {
-      achievements: ownedBy(records.achievements, id).filter(isCompletion),
-    },
+  const completions = ownedBy(records.achievements, id).filter(isCompletion);
+  const from = completions[0]?.date ?? today;
+  let pauses = resumedPauses(goal, today);
+  if (from < today)
+    pauses = withPause(pauses, { from, to: addDays(today, -1) });
+  const reopened = {
+    ...goal,
+    status: "active",
+    completedAt: null,
+    pauses,
+    updatedAt: now,
   };
+  return { put: { goals: [reopened] }, remove: { achievements: completions } };
 };
 
-/** The day each completed goal was completed on, by goal id. It is the star's, so travel never moves it. */
+/** The day each completed goal was completed on, by goal id. It is the achievement's date, so travel never moves it. */
 export const completionDays = (achievements) =>
   new Map(
     achievements.filter(isCompletion).map(({ goalId, date }) => [goalId, date]),
   );
 
-/** Newest first. A year's list has its own goals and the older ones finished in it. */
+/** The completed goals with their dates, newest first. A year's list has its own goals and the older ones finished in it. */
 export const completedGoals = (goals, days, year) =>
   goals
     .filter(isCompleted)
@@ -80,18 +76,19 @@ export const completedGoals = (goals, days, year) =>
     )
     .sort(
       (a, b) =>
-        descending(a.date, b.date) ||
-        descending(a.goal.completedAt, b.goal.completedAt),
+        descending(a.date ?? "", b.date ?? "") ||
+        descending(a.goal.completedAt ?? "", b.goal.completedAt ?? ""),
     );
 
 /** Only the fields being saved are judged: a stored star keeps a missing goal or an odd date that it came with. */
 export const achievementProblems = (fields, today) => ({
-  ...(fields.date > today && { date: { reason: "futureMilestone" } }),
+  ...(fields.date &&
+    fields.date > today && { date: { reason: "futureMilestone" } }),
   ...fieldProblems("achievements", fields),
   ...(fields.goalId === null && { goalId: { reason: "chooseGoal" } }),
 });
 
-/** With no `id`, a new milestone. A completion that moves takes its goal's `completedAt` along. */
+/** With no `id` this makes a new milestone. A completion that moves takes its goal's `completedAt` along. */
 export const saveAchievement = (
   records,
   { id, fields },
@@ -118,13 +115,17 @@ export const finishOf = (goal, date, firstCheckIn) => ({
   took:
     1 +
     daysBetween(earliest(localDayOf(goal.createdAt), firstCheckIn, date), date),
-  early: goal.targetDate > date ? daysBetween(date, goal.targetDate) : 0,
+  early: goal.targetDate ? Math.max(0, daysBetween(date, goal.targetDate)) : 0,
 });
 
-export const deleteMilestone = (records, { id }) => ({
+/** A goal's completion goes only by reopening the goal. A restored completion with no goal can be deleted. */
+export const isDeletable = (achievement) =>
+  !isCompletion(achievement) || !achievement.goalId;
+
+export const deleteAchievement = (records, { id }) => ({
   remove: {
     achievements: records.achievements.filter(
-      (star) => star.id === id && !isCompletion(star),
+      (achievement) => achievement.id === id && isDeletable(achievement),
     ),
   },
 });

@@ -1,10 +1,12 @@
 import { WINDOW_DAYS } from "../constants/limits";
+import { takesAmounts } from "./count";
 import { addDays, yearOf } from "./days";
-import { checkInsOf, isSetAside, requireGoal, setAside } from "./goals";
+import { checkInsOf, requireActiveGoal, requireGoal } from "./goals";
 import { inOrder } from "./lists";
+import { resumeGoal, setAsideSince } from "./pauses";
 import { isCompleted } from "./progress";
 import { refuseAny, tidyText } from "./validation";
-import { activeGoals } from "./years";
+import { activeGoals, NOTHING_TAKEN_BACK } from "./years";
 
 /** The days open to check-ins, oldest first. */
 export const windowDays = (today) =>
@@ -20,79 +22,122 @@ export const dayProblem = (date, today) => {
     : null;
 };
 
-/** Why a goal's check-in on `date` cannot be added or edited, or null. */
+/** Why a goal's check-in on `date` cannot be added, or null. */
 export const checkInProblem = (goal, date, today) =>
   isCompleted(goal) ? { reason: "goalCompleted" } : dayProblem(date, today);
 
-/** Why one cannot be removed, or null. One that a wrong clock put in the future can be. */
+/** Why a goal's check-in on `date` cannot be removed, or null. A check-in that a wrong clock put in the future always can. */
 export const removalProblem = (goal, date, today) =>
   date > today ? null : checkInProblem(goal, date, today);
 
 export const findCheckIn = (records, goalId, date) =>
   checkInsOf(records, goalId).find((checkIn) => checkIn.date === date);
 
-const put = (checkIn) => ({ put: { checkIns: [checkIn] } });
+/** The check-in that was last taken off a goal's day, out of those `takenBack` since this morning. */
+export const findTakenBack = (takenBack, goalId, date) =>
+  takenBack.checkIns.find(
+    (checkIn) => checkIn.goalId === goalId && checkIn.date === date,
+  );
 
-/** One that `resumes`, from the goal's own page, also ends its being set aside. */
-const added = (records, { goalId, date, resumes }, context, fields) => {
-  const checkIn = {
-    id: context.newId(),
+/** Whether a tap on a goal's day asks for an amount first. A day that was just unchecked gets its old amount back instead. */
+export const asksForAmount = (records, goal, date, today, takenBack) =>
+  takesAmounts(goal) &&
+  !checkInProblem(goal, date, today) &&
+  !findCheckIn(records, goal.id, date) &&
+  !findTakenBack(takenBack, goal.id, date);
+
+/**
+ * Checking a day that was just unchecked brings the same record back. Checking in today from a
+ * set-aside goal's page (`isOnGoalPage`) resumes the goal.
+ */
+const addCheckIn = (
+  records,
+  { goalId, date, isOnGoalPage },
+  context,
+  fields,
+) => {
+  const { today, now, newId, takenBack } = context;
+  refuseAny([checkInProblem(requireGoal(records, goalId), date, today)]);
+  const checkIn = findTakenBack(takenBack, goalId, date) ?? {
+    id: newId(),
     goalId,
     date,
-    createdAt: context.now,
-    ...fields,
+    createdAt: now,
   };
   const resumed =
-    resumes && setAside(records, { id: goalId, on: null }, context).put;
-  return { put: { checkIns: [checkIn], ...resumed } };
+    isOnGoalPage && date === today
+      ? resumeGoal(records, { id: goalId }, context)
+      : {};
+  return { put: { checkIns: [{ ...checkIn, ...fields }], ...resumed.put } };
 };
 
 /** The tap reverses what was `shown`, which another browser tab may have done already. */
 export const toggleCheckIn = (records, input, context) => {
   const { goalId, date } = input;
   const { today, shown } = context;
-  const goal = requireGoal(records, goalId);
   const stored = findCheckIn(records, goalId, date);
-  if (findCheckIn(shown, goalId, date)) {
-    refuseAny([removalProblem(goal, date, today)]);
-    return stored ? { remove: { checkIns: [stored] } } : {};
-  }
-  refuseAny([checkInProblem(goal, date, today)]);
-  return stored ? {} : added(records, input, context);
+  if (!findCheckIn(shown, goalId, date))
+    return stored ? {} : addCheckIn(records, input, context);
+  refuseAny([removalProblem(requireGoal(records, goalId), date, today)]);
+  return stored ? { remove: { checkIns: [stored] } } : {};
 };
 
-/** Undo. If the day was checked again meanwhile, only the note comes back. */
-export const restoreCheckIn = (records, undone) => {
-  requireGoal(records, undone.goalId);
-  const stored = findCheckIn(records, undone.goalId, undone.date);
-  if (!stored) return put(undone);
-  return stored.note ? {} : put({ ...stored, note: undone.note });
-};
-
-/** A note on an unchecked day checks it in. */
-export const setCheckInNote = (records, input, context) => {
+/** Saves the `fields` (note, amount) of an active goal's check-in of any age. An unchecked day is checked in with them. */
+export const saveCheckIn = (records, input, context) => {
   const { goalId, date } = input;
-  refuseAny([
-    checkInProblem(requireGoal(records, goalId), date, context.today),
-  ]);
+  requireActiveGoal(records, goalId);
+  const fields = { ...input.fields };
+  if ("note" in fields) fields.note = tidyText(fields.note);
   const stored = findCheckIn(records, goalId, date);
-  const note = tidyText(input.note);
   return stored
-    ? put({ ...stored, note })
-    : added(records, input, context, { note });
+    ? { put: { checkIns: [{ ...stored, ...fields }] } }
+    : addCheckIn(records, input, context, fields);
 };
 
-/** A day's rows: every goal checked on it and, unless set aside, the active goals of its year and today's Active list. */
-export const checkInRows = (records, date, today, held = []) => {
-  const running = new Set(activeGoals(records, yearOf(today), today, held));
+/** Moves a check-in, with its note and amount, to the day before. */
+export const moveToDayBefore = (records, checkIn, { today, newId }) => {
+  const date = addDays(checkIn.date, -1);
+  refuseAny([
+    checkInProblem(requireGoal(records, checkIn.goalId), date, today),
+  ]);
+  return {
+    put: { checkIns: [{ ...checkIn, id: newId(), date }] },
+    remove: { checkIns: [checkIn] },
+  };
+};
+
+/**
+ * The goals that a day offers: the active ones of its year and of today's Active list, unless they
+ * were set aside by then. Of two with one title, it offers the one of its own year.
+ */
+const goalsOfferedOn = (records, date, today, takenBack) => {
+  const year = yearOf(date);
+  const listed = new Set(activeGoals(records, yearOf(today), today, takenBack));
+  const candidates = records.goals.filter((goal) => {
+    const since = setAsideSince(goal);
+    if (isCompleted(goal) || (since && since <= date)) return false;
+    return goal.year === year || listed.has(goal);
+  });
+  const ownTitles = new Set(
+    candidates.filter((goal) => goal.year === year).map(({ title }) => title),
+  );
+  return candidates.filter(
+    (goal) => goal.year === year || !ownTitles.has(goal.title),
+  );
+};
+
+/** A day's rows, { goal, checkIn }: the goals that it offers, and any that is checked or was just unchecked on it. */
+export const checkInRows = (
+  records,
+  date,
+  today,
+  takenBack = NOTHING_TAKEN_BACK,
+) => {
+  const offered = new Set(goalsOfferedOn(records, date, today, takenBack));
   return inOrder(records.goals)
     .map((goal) => ({ goal, checkIn: findCheckIn(records, goal.id, date) }))
     .filter(
       ({ goal, checkIn }) =>
-        checkIn ||
-        held.some((row) => row.goalId === goal.id && row.date === date) ||
-        (!isCompleted(goal) &&
-          !isSetAside(goal) &&
-          (running.has(goal) || goal.year === yearOf(date))),
+        checkIn || offered.has(goal) || findTakenBack(takenBack, goal.id, date),
     );
 };

@@ -58,6 +58,7 @@ export const noonOf = (day) => new Date(`${day}T12:00:00`).toISOString();
 
 /** 0 is Sunday. */
 export const weekdayOf = (day) => new Date(day).getUTCDay();
+export const weekdayOfNumber = (number) => weekdayOf(number * MS_PER_DAY);
 
 /** Seven days whose weekdays run from `weekStart`, to label a week with. */
 export const sampleWeek = (weekStart) =>

@@ -1,108 +1,130 @@
-// What a goal's check-ins add up to. One that a wrong clock has put in the future counts for nothing until its day.
-import { LANDMARKS, RESCUE_DAYS } from "../constants/limits";
+// What a goal's check-ins add up to. An effort is the goal's timeline (see periods.js) with the
+// figures that its card needs. Those that take its whole history are apart, in `lifetimeOf`.
+import { RESCUE_DAYS } from "../constants/limits";
+import { weekdayOfNumber } from "./days";
 import {
-  dayFromNumber,
-  dayNumber,
-  firstOfWeek,
-  latest,
-  weekNumber,
-} from "./days";
-import { keptPercent, landmarkReached, runEndingOn, streakOf } from "./streaks";
+  isPausedBetween,
+  metPeriodsFrom,
+  periodOn,
+  periodsBetween,
+  rhythmAt,
+  tallyOf,
+  timelineOf,
+} from "./periods";
+import { hasNumber } from "./rhythms";
+import { currentRun, longest, runFrom, runLengths } from "./streaks";
 
-const weeksOf = (days, weekStart, aim) => {
-  const counts = new Map();
-  const met = new Set();
-  for (const day of days) {
-    const week = weekNumber(day, weekStart);
-    counts.set(week, (counts.get(week) ?? 0) + 1);
-    if (counts.get(week) === aim) met.add(week);
-  }
-  return { counts, met };
+/** The unit in which each kind of rhythm counts its streak. */
+export const STREAK_UNITS = {
+  day: "days",
+  week: "weeks",
+  month: "months",
+  any: "days",
+};
+
+/** How a day, by its number, is drawn. Only a daily goal's day that is over can look missed. */
+export const dayState = (timeline, day) => {
+  if (timeline.days.has(day)) return "kept";
+  if (day > timeline.end) return "blank";
+  if (isPausedBetween(timeline, day, day)) return "paused";
+  if (day < timeline.first || day === timeline.end) return "blank";
+  const { verdict } = periodOn(timeline, "day", day);
+  return verdict === "missed" ? "missed" : "rest";
 };
 
 /**
- * `aim` is the goal's days a week, or null for every day. `endedOn` is the day that it was
- * completed or set aside, after which no day counts against it.
+ * Whether an active goal is due on `day`, which is today or later. A daily goal is due even once
+ * it is checked. For a later day, the chosen weekdays before it are supposed to be kept.
  */
-export const effortOf = (checkIns, today, weekStart, aim, endedOn) => {
-  const days = new Set();
-  let [firstDay, lastDay] = [];
-  for (const { date } of checkIns) {
-    if (date > today) continue;
-    days.add(dayNumber(date));
-    if (!(firstDay < date)) firstDay = date;
-    if (!(lastDay > date)) lastDay = date;
-  }
-  const now = dayNumber(today);
-  const first = dayNumber(firstDay ?? today);
-  const last = endedOn < today ? dayNumber(latest(endedOn, lastDay)) : now;
-  const isChecked = days.has(now);
+export const isDueOn = (timeline, day) => {
+  if (isPausedBetween(timeline, day, day)) return false;
+  const { per, times, weekdays = [] } = rhythmAt(timeline, day);
+  if (!hasNumber({ per })) return per === "day";
+
+  const isChosen = (each) => weekdays.includes(weekdayOfNumber(each));
+  const { first, last, count } = periodOn(timeline, per, day);
+  let needed = times - count;
+  for (let each = Math.max(first, timeline.end); each < day; each += 1)
+    if (isChosen(each) && !timeline.days.has(each)) needed -= 1;
+  if (isChosen(day)) return count < times;
+  return needed >= last - day + 1;
+};
+
+/** The streak that checking yesterday in would make, where that miss alone broke a run. Otherwise 0. */
+const rescueOf = (timeline) => {
+  const { days, end } = timeline;
+  if (dayState(timeline, end - 1) !== "missed") return 0;
+  const broken = runFrom(days, end - 2, -1);
+  return broken >= RESCUE_DAYS ? broken + 1 + runFrom(days, end, 1) : 0;
+};
+
+export const effortOf = (goal, checkIns, today, weekStart, completedOn) => {
+  const timeline = timelineOf(goal, checkIns, today, weekStart, completedOn);
+  const { days, end } = timeline;
+  const rhythm = rhythmAt(timeline, end);
+  const dayStreak = currentRun(days, end);
   const effort = {
-    days,
-    firstDay,
-    lastDay,
-    span: { first, last },
-    total: days.size,
-    isChecked,
-    dayStreak: streakOf(days, now),
+    ...timeline,
+    rhythm,
+    hasPeriods: rhythm.per !== "any",
+    checkIns: days.size,
+    isChecked: days.has(end),
+    isDue: isDueOn(timeline, end),
+    rescue: rhythm.per === "day" ? rescueOf(timeline) : 0,
+    dayStreak,
+    /** The streak that the goal leads with, and its unit. */
+    streak: dayStreak,
+    unit: STREAK_UNITS[rhythm.per],
+    /** This week's or month's check-ins (`done`) and its number (`total`), where the rhythm has one. */
+    thisPeriod: null,
   };
-
-  if (!aim) {
-    const broken = days.has(now - 1) ? 0 : runEndingOn(days, now - 2);
-    return {
-      ...effort,
-      isDue: true,
-      keptPercent: days.size && keptPercent(days, first, last),
-      /** The streak that checking yesterday in would make, where that alone broke a run. */
-      rescue: broken >= RESCUE_DAYS ? broken + 1 + Number(isChecked) : 0,
-    };
-  }
-
-  const { counts, met } = weeksOf(days, weekStart, aim);
-  const weekOf = (day) => weekNumber(day, weekStart);
-  const count = counts.get(weekOf(now)) ?? 0;
+  if (!hasNumber(rhythm)) return effort;
+  const { per, times } = rhythm;
   return {
     ...effort,
-    week: { aim, count, met, streak: streakOf(met, weekOf(now)) },
-    isDue: isChecked || count < aim,
-    keptPercent: days.size && keptPercent(met, weekOf(first), weekOf(last)),
-    rescue: 0,
+    streak: metPeriodsFrom(timeline, per, end, -1).length,
+    thisPeriod: { done: periodOn(timeline, per, end).count, total: times },
   };
 };
 
-/** How a day, by its number, is drawn. Only a day that was due, and is over, looks missed. */
-export const dayState = ({ days, span, week }, day) => {
-  if (days.has(day)) return "kept";
-  if (day < span.first || day >= span.last) return "blank";
-  return week ? "rest" : "missed";
+const periodRunLengths = (periods) => {
+  const lengths = [0];
+  for (const { verdict } of periods) {
+    if (verdict === "met") lengths[lengths.length - 1] += 1;
+    if (verdict === "missed") lengths.push(0);
+  }
+  return lengths;
 };
 
-/** The banner: of the goals that are due today, how many are checked. */
+/** The percent of periods kept, or null while none is judged. Rounding never hides a miss or a met period. */
+export const keptPercent = ({ met, judged }) => {
+  if (judged === 0) return null;
+  if (met === 0) return 0;
+  if (met === judged) return 100;
+  return Math.min(99, Math.max(1, Math.round((met * 100) / judged)));
+};
+
+/** The figures of a goal's whole history. `isNewBest` holds only in the period that passed an earlier best. */
+export const lifetimeOf = (effort) => {
+  const { days, first, end, rhythm, streak } = effort;
+  const periods = periodsBetween(effort, rhythm.per, first, end);
+  const dayRuns = runLengths(days);
+  const runs = hasNumber(rhythm) ? periodRunLengths(periods) : dayRuns;
+  const isMetNow = hasNumber(rhythm)
+    ? periods[periods.length - 1].verdict === "met"
+    : effort.isChecked;
+  const [best = 0, secondBest = 0] = [...runs].sort((a, b) => b - a);
+  return {
+    bestDayStreak: longest(dayRuns),
+    bestStreak: best,
+    isNewBest:
+      isMetNow && streak === best && secondBest > 0 && best === secondBest + 1,
+    keptPercent: days.size ? keptPercent(tallyOf(periods)) : 0,
+  };
+};
+
+/** The banner: of the goals that are due or checked today, how many are checked. */
 export const dueToday = (efforts) => ({
   done: efforts.filter(({ isChecked }) => isChecked).length,
-  total: efforts.filter(({ isDue }) => isDue).length,
+  total: efforts.filter(({ isDue, isChecked }) => isDue || isChecked).length,
 });
-
-/** The landmark ({ unit, count, date }) that the check-in on `date` reached, given the effort before it. */
-export const landmarkOf = ({ days, week }, date, weekStart) => {
-  const day = dayNumber(date);
-  if (!week) {
-    const reached = landmarkReached(days, day, LANDMARKS.days);
-    return (
-      reached && {
-        unit: "days",
-        count: reached.length,
-        date: dayFromNumber(reached.unit),
-      }
-    );
-  }
-  const number = weekNumber(day, weekStart);
-  const isMetNow = weeksOf([...days, day], weekStart, week.aim).met.has(number);
-  const reached =
-    isMetNow &&
-    !week.met.has(number) &&
-    landmarkReached(week.met, number, LANDMARKS.weeks);
-  if (!reached) return undefined;
-  const begins = dayFromNumber(firstOfWeek(reached.unit, weekStart));
-  return { unit: "weeks", count: reached.length, date: latest(date, begins) };
-};

@@ -1,11 +1,12 @@
 // A rule that changes data takes the stored `records`, what the user asked for and
-// a `context` ({ today, now, newId, shown }). It returns a change, { put, remove }, each
+// a `context` (see redux/thunks/perform.js). It returns a change, { put, remove }, each
 // a list of records by collection. An empty change means that nothing is left to do.
-import { GOAL_COLORS } from "../constants/choices";
+import { DEFAULT_COLORS } from "../constants/choices";
 import { yearOf } from "./days";
 import { nextOrder, reordered } from "./lists";
 import { isCompleted } from "./progress";
 import { Refusal } from "./refusal";
+import { fromNowOn, fromTheStart } from "./rhythms";
 import { tidyText } from "./validation";
 
 const NONE = Object.freeze([]);
@@ -35,25 +36,40 @@ export const requireActiveGoal = (records, goalId) => {
 export const nextColor = (goals) => {
   const uses = (color) =>
     goals.filter((goal) => goal.color === color && !isCompleted(goal)).length;
-  return Object.values(GOAL_COLORS).reduce((best, color) =>
+  return DEFAULT_COLORS.reduce((best, color) =>
     uses(color) < uses(best) ? color : best,
   );
 };
 
-/** With no `id`, a new goal, which is this year's unless `fields` name another. */
-export const saveGoal = (records, { id, fields }, { today, now, newId }) => {
+/** The fields that make a goal a new one, with no history, at the end of the list. */
+export const freshGoalFields = (records, { now, newId }) => ({
+  id: newId(),
+  status: "active",
+  completedAt: null,
+  pauses: [],
+  order: nextOrder(records.goals),
+  createdAt: now,
+  updatedAt: now,
+});
+
+/**
+ * With no `id` this makes a new goal, which is this year's unless `fields` name another.
+ * A new `rhythm` applies from today if `keepsPast`, and otherwise from the start.
+ */
+export const saveGoal = (
+  records,
+  { id, fields, rhythm, keepsPast },
+  context,
+) => {
+  const { today, now } = context;
   const stored = id
     ? requireGoal(records, id)
-    : {
-        id: newId(),
-        status: "active",
-        completedAt: null,
-        daysPerWeek: null,
-        setAsideOn: null,
-        order: nextOrder(records.goals),
-        createdAt: now,
-      };
+    : freshGoalFields(records, context);
   const goal = { ...stored, ...fields };
+  if (rhythm)
+    goal.rhythms = keepsPast
+      ? fromNowOn(stored, rhythm, today)
+      : fromTheStart(rhythm);
   const tidied = {
     ...goal,
     year: goal.year ?? yearOf(today),
@@ -65,22 +81,15 @@ export const saveGoal = (records, { id, fields }, { today, now, newId }) => {
   return { put: { goals: [tidied] } };
 };
 
-const withAside = (goal, setAsideOn, now) => ({
-  ...goal,
-  setAsideOn,
-  updatedAt: now,
-});
-
-export const isSetAside = (goal) =>
-  Boolean(goal.setAsideOn) && !isCompleted(goal);
-
-/** `on` is the day, by default today, or null to resume. */
-export const setAside = (records, { id, on }, { today, now }) => {
-  const goal = requireActiveGoal(records, id);
-  const day = on === undefined ? today : on;
-  return isSetAside(goal) === Boolean(day)
-    ? {}
-    : { put: { goals: [withAside(goal, day, now)] } };
+/** The titles that goals of different years share. Wherever such a goal shows, it gives its year. */
+export const sharedTitles = (goals) => {
+  const shared = new Set();
+  const years = new Map();
+  for (const { title, year } of goals) {
+    if (years.has(title) && years.get(title) !== year) shared.add(title);
+    years.set(title, year);
+  }
+  return shared;
 };
 
 export const moveGoal = (records, { id, targetId }) => ({

@@ -1,7 +1,6 @@
-import { goal, NOW, subGoal, TODAY } from "../testing/records";
-import { completedGoals } from "./achievements";
-import { nextColor, saveGoal } from "./goals";
-import { startAgain } from "./years";
+import { goal, NOW, star, TODAY, weekly } from "../testing/records";
+import { completedGoals, deleteAchievement, finishOf } from "./achievements";
+import { nextColor, saveGoal, sharedTitles } from "./goals";
 
 const context = { today: TODAY, now: NOW, newId: () => "new" };
 
@@ -12,14 +11,14 @@ test("a new goal goes after every other", () => {
   ).toMatchObject([{ order: 5, year: 2027 }]);
 });
 
-test("a new goal takes a colour that is free, and red last", () => {
+test("a new goal takes a colour that is free, and never grey or red", () => {
   const goals = [goal("first", { color: "#8B5CF6" })];
-  while (goals.length < 8)
+  while (goals.length < 20)
     goals.push(goal("next", { color: nextColor(goals) }));
-  expect([
-    new Set(goals.map(({ color }) => color)).size,
-    goals[7].color,
-  ]).toEqual([8, "#F43F5E"]);
+  const colors = goals.map(({ color }) => color);
+  expect(new Set(colors.slice(0, 6)).size).toBe(6);
+  expect(colors).not.toContain("#76858F");
+  expect(colors).not.toContain("#F43F5E");
 });
 
 test("completed goals are listed newest first", () => {
@@ -36,24 +35,68 @@ test("completed goals are listed newest first", () => {
   ]);
 });
 
-test("starting again moves the target by as many years, even from 29 February, and unticks the steps", () => {
-  const records = {
-    goals: [
-      goal("a", { year: 2024, targetDate: "2024-02-29", daysPerWeek: 2 }),
-    ],
-    subGoals: [subGoal("a", "one", { done: true, doneAt: NOW })],
+describe("changing the rhythm", () => {
+  const two = { from: null, per: "week", times: 2 };
+  const changed = (stored, times, keepsPast) => {
+    const rhythm = times ? { per: "week", times } : { per: "day" };
+    return saveGoal(
+      { goals: [stored] },
+      { id: "a", rhythm, keepsPast },
+      context,
+    ).put.goals[0];
   };
-  expect(startAgain(records, { id: "a" }, context).put).toMatchObject({
-    goals: [
-      {
-        id: "new",
-        year: 2027,
-        targetDate: "2027-02-28",
-        daysPerWeek: 2,
-        setAsideOn: null,
-      },
-      { id: "a", setAsideOn: TODAY },
-    ],
-    subGoals: [{ goalId: "new", title: "one", done: false, doneAt: null }],
+  const raised = changed(goal("a", weekly(2)), 3, true);
+
+  test("from now on keeps the old rhythm for the days before today", () => {
+    expect(raised.rhythms).toEqual([
+      two,
+      { from: TODAY, per: "week", times: 3 },
+    ]);
+    expect(changed(goal("a"), 3, true).rhythms[0]).toEqual({
+      from: null,
+      per: "day",
+    });
+  });
+
+  test("again on the same day replaces the change, or takes it back", () => {
+    expect(changed(raised, 4, true).rhythms).toEqual([
+      two,
+      { from: TODAY, per: "week", times: 4 },
+    ]);
+    expect(changed(raised, 2, true).rhythms).toEqual([two]);
+  });
+
+  test("from the start leaves one rhythm, or none for a daily goal", () => {
+    expect(changed(raised, 4, false).rhythms).toEqual([{ ...two, times: 4 }]);
+    expect(changed(raised, null, false).rhythms).toEqual([]);
   });
 });
+
+test("a title is shared only between goals of different years", () => {
+  const goals = [goal("a"), goal("a", { year: 2026 }), goal("b"), goal("b")];
+  expect([...sharedTitles(goals)]).toEqual(["a"]);
+});
+
+test("a completion can be deleted only if it has no goal", () => {
+  const achievements = ["a", null].map((goalId) =>
+    star(goalId, TODAY, { type: "goal_completed" }),
+  );
+  const removed = achievements.map(
+    (each) => deleteAchievement({ achievements }, each).remove.achievements,
+  );
+  expect(removed).toEqual([[], [achievements[1]]]);
+});
+
+test.each([
+  [null, 0],
+  ["2027-06-01", 0],
+  ["2027-06-13", 3],
+])(
+  "a goal with the target date %s is finished %i days early",
+  (targetDate, early) => {
+    expect(finishOf(goal("a", { targetDate }), TODAY, "2027-06-01")).toEqual({
+      took: 10,
+      early,
+    });
+  },
+);

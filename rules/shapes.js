@@ -1,9 +1,10 @@
 // The shape of every record, shared by the forms, the store and Restore. A rule returns a
 // problem ({ reason, values }, named under `errors` in the locale files) or null. A shape
 // never gets stricter: what one version stored, every later one must read.
-import { CATEGORIES, THEMES } from "../constants/choices";
-import { MAX_LENGTH } from "../constants/limits";
+import { CATEGORIES, RHYTHM_KINDS, THEMES } from "../constants/choices";
+import { MAX_LENGTH, MAX_NUMBER } from "../constants/limits";
 import { isDateTime, isDay } from "./days";
+import { rhythmProblem } from "./rhythms";
 
 const SURROGATE_PAIR = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
 
@@ -35,7 +36,51 @@ const order = must(Number.isInteger);
 const title = filledText(MAX_LENGTH.title);
 const note = optional(text(MAX_LENGTH.note));
 
-/** Every collection is named here, and nowhere else. These go into a backup, goals first. */
+const isAmount = (value) =>
+  typeof value === "number" &&
+  value >= 0 &&
+  value <= MAX_NUMBER &&
+  Math.round(value * 100) / 100 === value;
+const amount = must(isAmount);
+
+const count = (value) =>
+  must((target) => isAmount(target) && target > 0)(value.target) ??
+  optional(text(MAX_LENGTH.unit))(value.unit) ??
+  optional(amount)(value.before);
+
+/** A list whose items each pass `rule`, and each `follows` the one before (undefined for the first). */
+const listOf = (rule, follows) => (items) => {
+  if (!Array.isArray(items)) return { reason: "invalid" };
+  for (const [index, item] of items.entries()) {
+    const problem = rule(item ?? {});
+    if (problem) return problem;
+    if (follows && !follows(item, items[index - 1]))
+      return { reason: "outOfOrder" };
+  }
+  return null;
+};
+
+const rhythms = listOf(
+  (rhythm) =>
+    oneOf(RHYTHM_KINDS)(rhythm.per) ??
+    optional(day)(rhythm.from) ??
+    optional(listOf(between(0, 6)))(rhythm.weekdays) ??
+    rhythmProblem(rhythm),
+  ({ from }, previous) => {
+    if (!previous) return !from;
+    return Boolean(from) && (!previous.from || previous.from < from);
+  },
+);
+
+const pauses = listOf(
+  (pause) => day(pause.from) ?? optional(day)(pause.to),
+  ({ from, to }, previous) => {
+    if (to && to < from) return false;
+    return !previous || (Boolean(previous.to) && previous.to < from);
+  },
+);
+
+/** The collections that go into a backup, goals first. */
 const BACKED_UP = {
   goals: {
     id,
@@ -49,8 +94,9 @@ const BACKED_UP = {
         /^#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$/i.test(value),
     ),
     targetDate: optional(day),
-    daysPerWeek: optional(between(1, 6)),
-    setAsideOn: optional(day),
+    rhythms: optional(rhythms),
+    pauses: optional(pauses),
+    count: optional(count),
     status: oneOf(["active", "completed"]),
     completedAt: optional(dateTime),
     order,
@@ -65,7 +111,14 @@ const BACKED_UP = {
     doneAt: optional(dateTime),
     order,
   },
-  checkIns: { id, goalId: id, date: day, note, createdAt: dateTime },
+  checkIns: {
+    id,
+    goalId: id,
+    date: day,
+    note,
+    amount: optional(amount),
+    createdAt: dateTime,
+  },
   achievements: {
     id,
     goalId: optional(id),

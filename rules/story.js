@@ -1,31 +1,76 @@
 import { isCompletion } from "./achievements";
+import { dayFromNumber, yearOf } from "./days";
 import { firstLine } from "./diary";
 import { ownedBy } from "./goals";
 import { newestFirst } from "./lists";
-import { finishedSteps } from "./progress";
+import { pausesOf } from "./pauses";
+import { finishedSteps, isCompleted } from "./progress";
+import { rhythmsOf } from "./rhythms";
 
-/** "Along the way": what happened to a goal, newest first, as { kind, id, date, text }. `checkIns` and `subGoals` are its own. */
-export const storyOf = (
-  goalId,
-  { achievements, subGoals, checkIns, diary },
-) => {
-  const told = (kind, records, textOf) =>
-    records.map((it) => ({ kind, id: it.id, date: it.date, text: textOf(it) }));
-  const stars = ownedBy(achievements, goalId);
-  const noteOf = ({ note }) => note;
+const eventsOf = (kind, records, textOf) =>
+  records.map((record) => ({
+    kind,
+    id: record.id,
+    date: record.date,
+    text: textOf(record),
+    record,
+  }));
+
+const noteOf = ({ note }) => note;
+
+/**
+ * "Along the way": what happened to a goal, newest first, as { kind, id, date, text, record }.
+ * `checkIns` and `subGoals` are the goal's own. A change of rhythm also has the `previous` one.
+ */
+export const storyOf = (goal, { achievements, subGoals, checkIns, diary }) => {
+  const own = ownedBy(achievements, goal.id);
+  const entries = diary.filter(({ goalIds }) => goalIds.includes(goal.id));
+  const rhythms = rhythmsOf(goal);
   return newestFirst([
-    ...told("completion", stars.filter(isCompletion), noteOf),
-    ...told(
+    ...eventsOf("completion", own.filter(isCompletion), noteOf),
+    ...eventsOf(
       "milestone",
-      stars.filter((star) => !isCompletion(star)),
+      own.filter((achievement) => !isCompletion(achievement)),
       noteOf,
     ),
-    ...told("subGoal", finishedSteps(subGoals).reverse(), ({ title }) => title),
-    ...told("note", checkIns.filter(noteOf), noteOf),
-    ...told(
-      "entry",
-      diary.filter(({ goalIds }) => goalIds.includes(goalId)),
-      ({ text }) => firstLine(text),
+    ...eventsOf(
+      "subGoal",
+      finishedSteps(subGoals).reverse(),
+      ({ title }) => title,
     ),
+    ...eventsOf("note", checkIns.filter(noteOf), noteOf),
+    ...eventsOf("entry", entries, ({ text }) => firstLine(text)),
+    ...pausesOf(goal).map((record) => ({
+      kind: "pause",
+      id: record.from,
+      date: record.from,
+      record,
+    })),
+    ...rhythms.slice(1).map((record, index) => ({
+      kind: "rhythm",
+      id: record.from,
+      date: record.from,
+      record,
+      previous: rhythms[index],
+    })),
   ]);
+};
+
+/**
+ * The years (`min` to `max`) that a goal's map can show, and the `usual` one that it opens on.
+ * That is the year of a completed goal's finish, or else of the latest check-in.
+ */
+export const historyYears = (goal, { days, first, end }, achievements) => {
+  let latestDay = end;
+  while (latestDay > first && !days.has(latestDay)) latestDay -= 1;
+  const dates = [
+    dayFromNumber(first),
+    dayFromNumber(end),
+    ...achievements.map(({ date }) => date),
+  ];
+  return {
+    min: Math.min(...dates.map(yearOf)),
+    max: Math.max(...dates.map(yearOf)),
+    usual: yearOf(dayFromNumber(isCompleted(goal) ? end : latestDay)),
+  };
 };

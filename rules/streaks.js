@@ -1,56 +1,26 @@
-// Runs of days and runs of weeks are the same thing here: `kept` is a set of day numbers,
-// or of the numbers of the weeks that met their aim.
+// The day streak: consecutive days with a check-in, whatever the goal's rhythm and pauses.
+// `days` is a set of day numbers.
 
-const runFrom = (kept, start, step) => {
+/** How many days in a row are checked from `start`, going back (`step` -1) or on (1). */
+export const runFrom = (days, start, step) => {
   let length = 0;
-  while (kept.has(start + length * step)) length += 1;
+  while (days.has(start + length * step)) length += 1;
   return length;
 };
 
-export const runEndingOn = (kept, last) => runFrom(kept, last, -1);
+/** The current streak ends today, or yesterday while today is not checked yet. */
+export const currentRun = (days, today) =>
+  runFrom(days, days.has(today) ? today : today - 1, -1);
 
-export const bestRun = (kept, exceptEndingOn) => {
-  let best = 0;
-  for (const unit of kept)
-    if (unit !== exceptEndingOn && !kept.has(unit + 1))
-      best = Math.max(best, runEndingOn(kept, unit));
-  return best;
+/** The length of every run, in no particular order. */
+export const runLengths = (days) => {
+  const lengths = [];
+  for (const day of days)
+    if (!days.has(day + 1)) lengths.push(runFrom(days, day, -1));
+  return lengths;
 };
 
-/** The current run ends `now`, or just before while `now` is not kept yet. It `isRecord` once it has passed an earlier best. */
-export const streakOf = (kept, now) => {
-  const end = kept.has(now) ? now : now - 1;
-  const [current, other] = [runEndingOn(kept, end), bestRun(kept, end)];
-  return {
-    current,
-    best: Math.max(current, other),
-    isRecord: other > 0 && current > other,
-  };
-};
+export const longest = (lengths) =>
+  lengths.reduce((best, length) => Math.max(best, length), 0);
 
-/**
- * The percent kept from `first` to `last`. Those two may be partial, so they count only if
- * kept, and null means that nothing counts yet. Rounding never hides a miss or a kept one.
- */
-export const keptPercent = (kept, first, last) => {
-  const partial = [...new Set([first, last])].filter((unit) => !kept.has(unit));
-  const span = last - first + 1 - partial.length;
-  if (!span) return null;
-  const percent = (kept.size * 100) / span;
-  return percent % 100
-    ? Math.min(99, Math.max(1, Math.round(percent)))
-    : percent;
-};
-
-/** The highest of `landmarks` that keeping `unit` has newly reached, with the unit that it falls on. */
-export const landmarkReached = (kept, unit, landmarks) => {
-  const [before, after] = [-1, 1].map((step) =>
-    runFrom(kept, unit + step, step),
-  );
-  const length = landmarks
-    .filter(
-      (mark) => mark > Math.max(before, after) && mark <= before + 1 + after,
-    )
-    .pop();
-  return length && { length, unit: unit - before + length - 1 };
-};
+export const bestRun = (days) => longest(runLengths(days));

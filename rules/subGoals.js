@@ -1,7 +1,8 @@
-import { MAX_AT_ONCE, MAX_LENGTH } from "../constants/limits";
 import { ownedBy, requireActiveGoal, requireRecord } from "./goals";
-import { indexById, nextOrder, reordered } from "./lists";
-import { fieldProblems, tidyText } from "./validation";
+import { nextOrder, reordered } from "./lists";
+
+/** A goal's page folds its finished sub-goals away once there are this many. */
+const FOLDED_FROM = 5;
 
 const requireEditable = (records, id) => {
   const subGoal = requireRecord(records.subGoals, id);
@@ -11,16 +12,17 @@ const requireEditable = (records, id) => {
 
 const put = (subGoals) => ({ put: { subGoals } });
 
-export const addSubGoals = (records, { goalId, titles }, { newId }) => {
+/** `planned` is a list of { title, done }. */
+export const addSubGoals = (records, { goalId, planned }, { now, newId }) => {
   requireActiveGoal(records, goalId);
   const first = nextOrder(ownedBy(records.subGoals, goalId));
   return put(
-    titles.map((title, index) => ({
+    planned.map(({ title, done = false }, index) => ({
       id: newId(),
       goalId,
       title: title.trim(),
-      done: false,
-      doneAt: null,
+      done,
+      doneAt: done ? now : null,
       order: first + index,
     })),
   );
@@ -29,13 +31,14 @@ export const addSubGoals = (records, { goalId, titles }, { newId }) => {
 export const renameSubGoal = (records, { id, title }) =>
   put([{ ...requireEditable(records, id), title: title.trim() }]);
 
-/** As with a check-in, the tap reverses what was `shown`. */
-export const toggleSubGoal = (records, { id }, { now, shown }) => {
+/** As with a check-in, the tap reverses what was `shown`. Ticking what was just unticked brings its date back. */
+export const toggleSubGoal = (records, { id }, { now, shown, takenBack }) => {
   const done = !requireRecord(shown.subGoals, id).done;
   const subGoal = requireEditable(records, id);
-  return subGoal.done === done
-    ? {}
-    : put([{ ...subGoal, done, doneAt: done ? now : null }]);
+  if (subGoal.done === done) return {};
+  if (!done) return put([{ ...subGoal, done, doneAt: null }]);
+  const earlier = takenBack.subGoals.find((unticked) => unticked.id === id);
+  return put([{ ...subGoal, done, doneAt: earlier?.doneAt ?? now }]);
 };
 
 export const moveSubGoal = (records, { id, targetId }) => {
@@ -47,67 +50,14 @@ export const deleteSubGoal = (records, { id }) => ({
   remove: { subGoals: [requireEditable(records, id)] },
 });
 
-export const undeleteSubGoal = (records, { subGoal }) => {
-  requireActiveGoal(records, subGoal.goalId);
-  return put([subGoal]);
+/** The ids of the sub-goals to fold away: the finished ones, if they are many. */
+export const idsToFold = (subGoals) => {
+  const finished = subGoals.filter(({ done }) => done).map(({ id }) => id);
+  return new Set(finished.length >= FOLDED_FROM ? finished : []);
 };
 
-export const unaddSubGoals = (records, { goalId, added }) => {
-  requireActiveGoal(records, goalId);
-  const ids = indexById(added);
-  return {
-    remove: { subGoals: records.subGoals.filter(({ id }) => ids.has(id)) },
-  };
-};
-
-const BULLET = /^[-*•◦▪–]\s+(\[[ xX]\]\s+)?/;
-
-// Arabic, Persian, Devanagari and full-width digits end in the same four bits as their value, or six higher.
-const numberOf = (text) =>
-  Number(
-    text
-      .normalize("NFKC")
-      .replace(/[٠-٩۰-۹]/g, (digit) => digit.charCodeAt(0) % 16)
-      .replace(/[०-९]/g, (digit) => (digit.charCodeAt(0) % 16) - 6)
-      .match(/^\s*\d+\s*$/) ?? NaN,
-  );
-
-/**
- * "Add several": `text` is a list, a title a line, or with a `count` one name to number by
- * `digits`. Gives { titles, problems }. Bullets go if every line has one.
- */
-export const plannedTitles = ({ text, count }, digits) => {
-  const refused = (field, reason, values) => ({
-    titles: [],
-    problems: { [field]: { reason, values } },
-  });
-  const lines = text
-    .split(/\r\n|[\n\r\u2028\u2029]/)
-    .map((line, index) => ({ title: tidyText(line), line: index + 1 }))
-    .filter(({ title }) => title);
-  if (!lines.length) return refused("text", "required");
-  if (lines.length > MAX_AT_ONCE)
-    return refused("text", "tooMany", { max: MAX_AT_ONCE });
-
-  let planned = lines.every(({ title }) => BULLET.test(title))
-    ? lines.map((it) => ({ ...it, title: it.title.replace(BULLET, "") }))
-    : lines;
-  if (tidyText(count)) {
-    const length = numberOf(count);
-    if (!(length >= 1 && length <= MAX_AT_ONCE))
-      return refused("count", "badCount", { max: MAX_AT_ONCE });
-    if (lines.length > 1) return refused("count", "countWithList");
-    const [{ title, line }] = planned;
-    planned = Array.from({ length }, (_, index) => ({
-      title: `${title} ${digits(index + 1)}`,
-      line,
-    }));
-  }
-
-  const long = planned.find(
-    ({ title }) => fieldProblems("subGoals", { title }).title,
-  );
-  return long
-    ? refused("text", "lineTooLong", { line: long.line, max: MAX_LENGTH.title })
-    : { titles: planned.map(({ title }) => title), problems: {} };
-};
+/** The ids of the sub-goals that show while those in `folded` are away. A folded one that is no longer done shows again. */
+export const unfoldedIds = (subGoals, folded) =>
+  subGoals
+    .filter(({ id, done }) => !done || !folded.has(id))
+    .map(({ id }) => id);

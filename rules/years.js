@@ -1,42 +1,59 @@
 // Which year's list a goal is on, and starting one again in a later year.
-import { addYears, yearOf } from "./days";
-import {
-  checkInsOf,
-  deleteGoal,
-  ownedBy,
-  requireGoal,
-  saveGoal,
-  setAside,
-} from "./goals";
+import { addYears, yearName, yearOf } from "./days";
+import { checkInsOf, freshGoalFields, ownedBy, requireGoal } from "./goals";
 import { inOrder } from "./lists";
+import { isSetAside, setAside } from "./pauses";
 import { finishedSteps, isCompleted } from "./progress";
+import { fromTheStart, rhythmOn } from "./rhythms";
 
-/** `held` are check-ins and ticks just taken back. They still count, so that no card leaves under the finger. */
-const stillRunning = (records, today, held) => {
-  const lastYear = yearOf(today) - 1;
-  const since = `${lastYear}-01-01`;
+export const NOTHING_TAKEN_BACK = { checkIns: [], subGoals: [] };
+
+/**
+ * A test of whether an older goal carries over into `year`. Check-ins and ticks that were just
+ * `takenBack` still count, so that no card leaves under the finger.
+ */
+const carriesInto = (year, records, today, takenBack) => {
+  const since = `${yearName(year - 1)}-01-01`;
   const isRecent = ({ date }) => date >= since && date <= today;
-  const ticks = finishedSteps(records.subGoals);
-  const touched = new Set(
-    [...ticks, ...held].filter(isRecent).map(({ goalId }) => goalId),
-  );
+  const subGoals = [...records.subGoals, ...takenBack.subGoals];
   return (goal) =>
-    goal.year >= lastYear ||
-    goal.targetDate >= since ||
-    touched.has(goal.id) ||
-    checkInsOf(records, goal.id).some(isRecent);
+    goal.year >= year - 1 ||
+    (Boolean(goal.targetDate) && goal.targetDate >= since) ||
+    checkInsOf(records, goal.id).some(isRecent) ||
+    ownedBy(takenBack.checkIns, goal.id).some(isRecent) ||
+    finishedSteps(ownedBy(subGoals, goal.id)).some(isRecent);
 };
 
-/** A year's Active list: its own goals, then, in the current year, older ones still running. Those set aside are among them. */
-export const activeGoals = (records, year, today, held = []) => {
+/**
+ * A year's Active list, set-aside goals included. Its own goals come first. In the current year
+ * and later ones, they are followed by the older goals that carry over.
+ */
+export const activeGoals = (
+  records,
+  year,
+  today,
+  takenBack = NOTHING_TAKEN_BACK,
+) => {
   const active = inOrder(records.goals.filter((goal) => !isCompleted(goal)));
-  const older = active.filter(
-    (goal) => goal.year < year && year === yearOf(today),
-  );
+  const own = active.filter((goal) => goal.year === year);
+  if (year < yearOf(today)) return own;
+  const older = active.filter((goal) => goal.year < year);
   return [
-    ...active.filter((goal) => goal.year === year),
-    ...(older.length ? older.filter(stillRunning(records, today, held)) : []),
+    ...own,
+    ...older.filter(carriesInto(year, records, today, takenBack)),
   ];
+};
+
+/** Whose place a goal takes when it is dropped on `targetId` in a year's list. It stops at the edge of its own section. */
+export const dropTarget = (listed, year, id, targetId) => {
+  const own = listed
+    .filter((goal) => goal.year === year)
+    .map((goal) => goal.id);
+  const carried = listed
+    .filter((goal) => goal.year < year)
+    .map((goal) => goal.id);
+  if (own.includes(id) === own.includes(targetId)) return targetId;
+  return own.includes(id) ? own[own.length - 1] : carried[0];
 };
 
 export const filterYears = (goals, today, shownYear) =>
@@ -52,49 +69,57 @@ export const filterYears = (goals, today, shownYear) =>
 export const isTargetOutsideYear = ({ targetDate, year }) =>
   Boolean(targetDate) && yearOf(targetDate) !== year;
 
-/** An earlier year's goal, unless this year has one of its name. */
-export const canStartAgain = (goals, goal, today) =>
-  goal.year < yearOf(today) &&
-  !goals.some(
-    ({ year, title }) => year === yearOf(today) && title === goal.title.trim(),
+/**
+ * An earlier year's goal can start again if it has ended or has something to reset, unless this
+ * year has a goal of its title. A running habit just goes on, and keeps its streak.
+ */
+export const canStartAgain = (records, goal, today) => {
+  const thisYear = yearOf(today);
+  if (goal.year >= thisYear) return false;
+  const isTitleTaken = records.goals.some(
+    ({ year, title }) =>
+      year === thisYear && title.trim() === goal.title.trim(),
   );
+  const hasEnded = isCompleted(goal) || isSetAside(goal);
+  const hasProgress =
+    Boolean(goal.count) || ownedBy(records.subGoals, goal.id).length > 0;
+  return !isTitleTaken && (hasEnded || hasProgress);
+};
 
-/** Puts the copy first. */
+/** The target date moves by as many years as the goal does, or to 31 December if that day is past. */
+const movedTarget = ({ targetDate, year }, today) => {
+  if (!targetDate) return null;
+  const moved = addYears(targetDate, yearOf(today) - year);
+  return moved < today ? `${yearName(yearOf(today))}-12-31` : moved;
+};
+
+/** Copies a goal into this year, and sets an active original aside. The copy is the change's first goal. */
 export const startAgain = (records, { id }, context) => {
   const { today, newId } = context;
   const old = requireGoal(records, id);
-  if (!canStartAgain(records.goals, old, today)) return {};
-  const { title, description, category, color, daysPerWeek = null } = old;
-  const targetDate = old.targetDate
-    ? addYears(old.targetDate, yearOf(today) - old.year)
-    : null;
-  const fields = {
-    title,
-    description,
-    category,
-    color,
-    daysPerWeek,
-    targetDate,
+  if (!canStartAgain(records, old, today)) return {};
+  const copy = {
+    ...old,
+    ...freshGoalFields(records, context),
+    year: yearOf(today),
+    targetDate: movedTarget(old, today),
+    rhythms: fromTheStart(rhythmOn(old, today)),
+    count: old.count ? { ...old.count, before: 0 } : null,
   };
-  const [copy] = saveGoal(records, { fields }, context).put.goals;
   const aside = isCompleted(old) ? {} : setAside(records, { id }, context);
   return {
     put: {
       goals: [copy, ...(aside.put?.goals ?? [])],
-      subGoals: inOrder(ownedBy(records.subGoals, id)).map((step, order) => ({
-        id: newId(),
-        goalId: copy.id,
-        title: step.title,
-        done: false,
-        doneAt: null,
-        order,
-      })),
+      subGoals: inOrder(ownedBy(records.subGoals, id)).map(
+        (subGoal, order) => ({
+          ...subGoal,
+          id: newId(),
+          goalId: copy.id,
+          done: false,
+          doneAt: null,
+          order,
+        }),
+      ),
     },
   };
 };
-
-/** `asideId` is the old goal, if starting again set it aside. */
-export const undoStartAgain = (records, { copyId, asideId }, context) => ({
-  ...deleteGoal(records, { id: copyId }),
-  ...(asideId && setAside(records, { id: asideId, on: null }, context)),
-});

@@ -1,8 +1,21 @@
-import { checkIn, goal, subGoal, TODAY } from "../testing/records";
+import {
+  asideSince,
+  checkIn,
+  goal,
+  NOW,
+  subGoal,
+  TODAY,
+} from "../testing/records";
 import { completedGoals } from "./achievements";
 import { checkInRows } from "./checkIns";
 import { groupBy } from "./lists";
-import { activeGoals, filterYears } from "./years";
+import {
+  activeGoals,
+  canStartAgain,
+  dropTarget,
+  filterYears,
+  startAgain,
+} from "./years";
 
 const old = (id, fields) => goal(id, { year: 2024, ...fields });
 const records = {
@@ -36,7 +49,19 @@ test("this year's list ends with older goals whose year, target, check-in or tic
   expect(ids(activeGoals(records, 2027, TODAY))).toBe(
     "own aimed checked last ticked",
   );
-  expect(ids(activeGoals(records, 2028, TODAY))).toBe("next");
+});
+
+test("next year's list shows the goals that will carry over, and an earlier year's only its own", () => {
+  expect(ids(activeGoals(records, 2028, TODAY))).toBe("next own");
+  expect(ids(activeGoals(records, 2026, TODAY))).toBe("last");
+});
+
+test("a dragged goal stops at the edge of its own section", () => {
+  const listed = [goal("a"), goal("b"), old("c"), old("d")];
+  const drops = ["ab", "ad", "da", "cd"].map(([id, targetId]) =>
+    dropTarget(listed, 2027, id, targetId),
+  );
+  expect(drops).toEqual(["b", "b", "c", "d"]);
 });
 
 test("a day offers its year's goals, today's list and whatever was checked on it", () => {
@@ -56,4 +81,83 @@ test("last year's goal, finished this year, is on both years' Completed lists", 
   const listed = (year) =>
     completedGoals(records.goals, new Map([["done", TODAY]]), year).length;
   expect([2025, 2026, 2027, 2028].map(listed)).toEqual([0, 1, 1, 0]);
+});
+
+test("after Start again, each day offers the goal of its own year", () => {
+  const goals = [
+    goal("old", { title: "Run", year: 2026, ...asideSince("2027-01-03") }),
+    goal("copy", { title: "Run" }),
+    goal("shelved", asideSince("2027-01-02")),
+  ];
+  const all = { goals, subGoals: [], checkIns: new Map() };
+  const offered = (date) =>
+    ids(checkInRows(all, date, "2027-01-03").map((row) => row.goal));
+  expect(["2026-12-31", "2027-01-01", "2027-01-02"].map(offered)).toEqual([
+    "old shelved",
+    "copy shelved",
+    "copy",
+  ]);
+});
+
+describe("Start again", () => {
+  const context = { today: TODAY, now: NOW, newId: () => "new" };
+
+  test.each([
+    ["a running habit", {}, false],
+    ["a completed goal", { status: "completed" }, true],
+    ["a goal set aside", asideSince("2025-01-01"), true],
+    ["a count", { count: { target: 5 } }, true],
+    ["sub-goals", { id: "ticked" }, true],
+    ["this year's goal", { year: 2027, status: "completed" }, false],
+    [
+      "a title that this year has",
+      { title: "own", status: "completed" },
+      false,
+    ],
+  ])("is offered for %s: %j, %s", (_name, fields, isOffered) => {
+    expect(canStartAgain(records, old("a", fields), TODAY)).toBe(isOffered);
+  });
+
+  test("copies every field, with the present rhythm, the count from zero, no ticks and no pauses", () => {
+    const original = old("a", {
+      description: "Why",
+      rhythms: [
+        { from: null, per: "day" },
+        { from: "2025-01-01", per: "month", times: 2 },
+      ],
+      pauses: [{ from: "2024-05-01", to: "2024-05-09" }],
+      count: { target: 50, unit: "km", before: 7 },
+    });
+    const subGoals = [subGoal("a", "one", { done: true, doneAt: NOW })];
+    expect(
+      startAgain({ goals: [original], subGoals }, original, context).put,
+    ).toMatchObject({
+      goals: [
+        {
+          id: "new",
+          year: 2027,
+          description: "Why",
+          rhythms: [{ from: null, per: "month", times: 2 }],
+          pauses: [],
+          count: { target: 50, unit: "km", before: 0 },
+        },
+        { id: "a", pauses: [original.pauses[0], { from: TODAY, to: null }] },
+      ],
+      subGoals: [{ goalId: "new", title: "one", done: false, doneAt: null }],
+    });
+  });
+
+  test.each([
+    ["2024-06-10", TODAY, TODAY],
+    ["2024-06-09", TODAY, "2027-12-31"],
+    ["2024-02-29", "2027-01-01", "2027-02-28"],
+    [null, TODAY, null],
+  ])("moves the target %s, on %s, to %s", (targetDate, today, moved) => {
+    const goals = [old("a", { targetDate, status: "completed" })];
+    const { put } = startAgain({ goals, subGoals: [] }, goals[0], {
+      ...context,
+      today,
+    });
+    expect(put.goals).toMatchObject([{ targetDate: moved, status: "active" }]);
+  });
 });

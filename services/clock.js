@@ -7,6 +7,10 @@ export const clock = {
   now: () => new Date().toISOString(),
   today: () => dayOnDevice(new Date()),
 
+  /** Whether it is before 04:00. */
+  isSmallHours: () =>
+    dayOnDevice(new Date(Date.now() - 4 * 60 * MINUTE)) !== clock.today(),
+
   /**
    * Calls `listener` whenever the day may have changed: on return to the foreground
    * and at each whole minute. That meets midnight in every zone, on days of any
@@ -14,8 +18,9 @@ export const clock = {
    */
   watch(listener) {
     let timer;
-    const wait = () =>
-      (timer = setTimeout(tick, MINUTE - (Date.now() % MINUTE)));
+    const wait = () => {
+      timer = setTimeout(tick, MINUTE - (Date.now() % MINUTE));
+    };
     const tick = () => {
       clearTimeout(timer);
       listener();

@@ -1,22 +1,18 @@
 // Every kind of change, each with what it must do to DATA, spelled out apart from the rules.
 import {
   completeGoal,
-  deleteMilestone,
+  deleteAchievement,
   reopenGoal,
   saveAchievement,
 } from "../redux/thunks/achievements";
 import { replaceAllData } from "../redux/thunks/backup";
-import { setCheckInNote, toggleCheckIn } from "../redux/thunks/checkIns";
+import { saveCheckIn, toggleCheckIn } from "../redux/thunks/checkIns";
 import { deleteEntry, moveEntry, saveEntry } from "../redux/thunks/diary";
-import {
-  deleteGoal,
-  moveGoal,
-  saveGoal,
-  setAside,
-} from "../redux/thunks/goals";
+import { deleteGoal, moveGoal, saveGoal } from "../redux/thunks/goals";
+import { addTimeOff, setAside } from "../redux/thunks/pauses";
 import { changeSettings } from "../redux/thunks/settings";
 import {
-  addSubGoal,
+  addSubGoals,
   deleteSubGoal,
   moveSubGoal,
   renameSubGoal,
@@ -60,7 +56,10 @@ const fields = { title: "New", year: 2027, color: "#123456" };
 const day = { goalId: "a", date: "2027-06-09" };
 const opened = { date: "2027-06-01", text: DATA.diary[0].text };
 const set = Object.assign;
-const swap = ([first, second]) => ([first.order, second.order] = [1, 0]);
+const swap = ([first, second]) => {
+  first.order = 1;
+  second.order = 0;
+};
 
 /** name: [a function that gives the thunk, one that does the same to a copy of DATA] */
 export const CHANGES = {
@@ -78,7 +77,11 @@ export const CHANGES = {
   ],
   "set aside": [
     () => setAside({ id: "a" }),
-    (it) => set(it.goals[0], { setAsideOn: TODAY }),
+    (it) => set(it.goals[0], { pauses: [{ from: TODAY, to: null }] }),
+  ],
+  "time off": [
+    () => addTimeOff({ goalIds: ["a"], from: day.date, to: TODAY }),
+    (it) => set(it.goals[0], { pauses: [{ from: day.date, to: TODAY }] }),
   ],
   "move completion": [
     () =>
@@ -110,11 +113,11 @@ export const CHANGES = {
     (it) => it.checkIns.splice(13, 1),
   ],
   note: [
-    () => setCheckInNote({ ...day, note: "Hi" }),
-    (it) => set(it.checkIns[13], { note: "Hi" }),
+    () => saveCheckIn({ ...day, fields: { note: "Hi", amount: 2.5 } }),
+    (it) => set(it.checkIns[13], { note: "Hi", amount: 2.5 }),
   ],
   "add sub-goal": [
-    () => addSubGoal({ goalId: "a", title: "three" }),
+    () => addSubGoals({ goalId: "a", planned: [{ title: "three" }] }),
     (it) => it.subGoals.push(subGoal("a", "three", { id, order: 2 })),
   ],
   "rename sub-goal": [
@@ -152,7 +155,7 @@ export const CHANGES = {
     (it) => it.achievements.push(star("a", day.date, { id })),
   ],
   "delete milestone": [
-    () => deleteMilestone({ id: "star/a/2027-06-01" }),
+    () => deleteAchievement({ id: "star/a/2027-06-01" }),
     (it) => it.achievements.shift(),
   ],
   entry: [

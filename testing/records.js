@@ -13,13 +13,20 @@ export const goal = (id, fields) => ({
   category: "other",
   color: "#1BA26E",
   status: "active",
-  daysPerWeek: null,
-  setAsideOn: null,
   order: 0,
   createdAt: NOW,
   updatedAt: NOW,
   ...fields,
 });
+
+/** The fields of a goal that has always been weekly, or monthly, or that is set aside since a day. */
+export const weekly = (times, weekdays) => ({
+  rhythms: [{ from: null, per: "week", times, ...(weekdays && { weekdays }) }],
+});
+export const monthly = (times) => ({
+  rhythms: [{ from: null, per: "month", times }],
+});
+export const asideSince = (from) => ({ pauses: [{ from, to: null }] });
 
 export const subGoal = (goalId, title, fields) => ({
   id: `${goalId}/${title}`,
@@ -79,7 +86,7 @@ export const records = ({ settings, ...lists } = {}) => ({
 
 export const backupOf = (data) => ({
   format: "resolution-backup",
-  schemaVersion: 2,
+  schemaVersion: 3,
   exportedAt: NOW,
   ...records(data),
 });

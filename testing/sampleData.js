@@ -1,7 +1,17 @@
 // Seeded histories of realistic size, for the benchmark and the screenshots.
 import { CATEGORIES, GOAL_COLORS } from "../constants/choices";
 import { addDays, yearOf } from "../rules/days";
-import { checkIn, entry, goal, records, star, subGoal } from "./records";
+import {
+  asideSince,
+  checkIn,
+  entry,
+  goal,
+  monthly,
+  records,
+  star,
+  subGoal,
+  weekly,
+} from "./records";
 
 const TITLES = [
   "Run a half marathon",
@@ -19,13 +29,25 @@ const WORDS =
   );
 const ARABIC = "كان اليوم جيدا رغم أن الصباح بدأ ببطء وكدت أترك الجري ";
 
-const randomFrom = (seed) => () =>
-  (seed = (seed * 48271) % 2147483647) / 2147483647;
+const MIXED_KINDS = [
+  { ...weekly(3), count: { target: 1000, unit: "km", before: 0 } },
+  {},
+  weekly(3, [1, 3, 5]),
+  monthly(4),
+];
+
+const randomFrom = (seed) => {
+  let state = seed;
+  return () => {
+    state = (state * 48271) % 2147483647;
+    return state / 2147483647;
+  };
+};
 
 /**
  * `goals` goals checked on a `share` of the `days` days before `today`. With `renewed`,
  * each 365 days have goals of their own; without, the same goals run throughout.
- * With `mixed`, goals have weekly aims and targets, some are set aside, and check-ins have notes.
+ * With `mixed`, goals have rhythms, counts and targets, some are set aside, and check-ins have notes and amounts.
  */
 export const history = ({
   today,
@@ -59,9 +81,9 @@ export const history = ({
         color: colors[index % colors.length],
         order: data.goals.length,
         ...(mixed && {
-          daysPerWeek: index % 3 ? index % 6 || null : 3,
+          ...MIXED_KINDS[index % MIXED_KINDS.length],
           targetDate: addDays(today, 20 * index - 30),
-          setAsideOn: index % 7 === 6 ? addDays(today, -9) : null,
+          ...(index % 7 === 6 && asideSince(addDays(today, -9))),
         }),
       });
       data.goals.push(added);
@@ -89,6 +111,7 @@ export const history = ({
         data.checkIns.push(
           checkIn(goalId, date, {
             id: id(),
+            ...(mixed && { amount: 1 + (ago % 9) / 2 }),
             ...(mixed && ago % 4 === 0 && { note: "Felt good" }),
           }),
         );

@@ -1,9 +1,10 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import ActiveList from "../../components/goalList/ActiveList";
 import CompletedList from "../../components/completed/CompletedList";
 import TodayBanner from "../../components/goalList/TodayBanner";
-import YearFilter from "../../components/goalList/YearFilter";
+import YearFilter, { YearButton } from "../../components/goalList/YearFilter";
 import { useLocale } from "../../components/providers/contexts";
 import AddButton from "../../components/ui/AddButton";
 import { layout } from "../../components/ui/layout";
@@ -17,6 +18,7 @@ const Goals = ({ navigation }) => {
   const { t } = useLocale();
   const year = useSelector(selectYear);
   const status = useSelector((state) => state.view.status);
+  const [isChoosingYear, setIsChoosingYear] = useState(false);
   const add = () => navigation.navigate("GoalForm");
   const filters = ["active", "completed"].map((value) => ({
     value,
@@ -25,9 +27,19 @@ const Goals = ({ navigation }) => {
   }));
 
   return (
-    <Screen isTab title={t("tabs.goals")} overlay={<YearFilter />}>
+    <Screen
+      isTab
+      title={t("tabs.goals")}
+      besideTitle={
+        <YearButton isOpen={isChoosingYear} setIsOpen={setIsChoosingYear} />
+      }
+      actions={
+        <AddButton testID="add-goal" label={t("goals.add")} onPress={add} />
+      }
+      overlay={isChoosingYear && <YearFilter setIsOpen={setIsChoosingYear} />}
+    >
       <View style={[layout.gutter, styles.top]}>
-        {status === "active" && <TodayBanner />}
+        <TodayBanner />
         <Toggle
           options={filters}
           value={status}
@@ -35,7 +47,6 @@ const Goals = ({ navigation }) => {
         />
       </View>
       {status === "active" ? <ActiveList /> : <CompletedList year={year} />}
-      <AddButton testID="add-goal" label={t("goals.add")} onPress={add} />
     </Screen>
   );
 };

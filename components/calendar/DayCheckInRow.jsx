@@ -2,8 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
 import { selectToday } from "../../redux/selectors/basics";
 import { checkInProblem, removalProblem } from "../../rules/checkIns";
+import { takesAmounts } from "../../rules/count";
+import { isCompleted } from "../../rules/progress";
 import GoalTile from "../goals/GoalTile";
-import { useCheckIn, useNoteEditor } from "../goals/useCheckIn";
+import { useCheckInDetail } from "../goals/useAmountText";
+import { useCheckIn } from "../goals/useCheckIn";
+import { useGoalName } from "../goals/useGoalName";
 import { useLocale } from "../providers/contexts";
 import CheckCircle from "../ui/CheckCircle";
 import IconButton from "../ui/IconButton";
@@ -13,26 +17,29 @@ const DayCheckInRow = ({ goal, checkIn, date }) => {
   const navigation = useNavigation();
   const { t } = useLocale();
   const today = useSelector(selectToday);
-  const editNote = useNoteEditor();
-  const toggle = useCheckIn(goal);
+  const { toggle, edit } = useCheckIn(goal);
+  const title = useGoalName(goal);
+  const detail = useCheckInDetail(goal, checkIn);
   const problemOf = checkIn ? removalProblem : checkInProblem;
-  const { id, title } = goal;
 
   return (
     <Row
       leading={<GoalTile goal={goal} />}
       title={title}
-      detail={checkIn?.note}
-      onPress={() => navigation.navigate("GoalDetail", { id })}
+      detail={detail}
+      onPress={() => navigation.navigate("GoalDetail", { id: goal.id })}
       controls={
         <>
-          {checkIn && !checkInProblem(goal, date, today) && (
+          {checkIn && !isCompleted(goal) && (
             <IconButton
               icon="create-outline"
               size={20}
               tone="muted"
-              label={t("checkIn.noteNamed", { title })}
-              onPress={() => editNote(checkIn)}
+              label={t(
+                takesAmounts(goal) ? "checkIn.editNamed" : "checkIn.noteNamed",
+                { title },
+              )}
+              onPress={() => edit(date)}
             />
           )}
           <CheckCircle

@@ -5,11 +5,14 @@ import {
   selectCompletedGoals,
   selectSubGoals,
 } from "../../redux/selectors/goals";
+import { selectCountMeasure } from "../../redux/selectors/progress";
 import { finishOf } from "../../rules/achievements";
 import { yearOf } from "../../rules/days";
 import { countDone } from "../../rules/progress";
 import GoalTile from "../goals/GoalTile";
-import { bestRunOf, useEffort } from "../goals/useEffort";
+import { useAmountText } from "../goals/useAmountText";
+import { useEffort, useLifetime } from "../goals/useEffort";
+import { useGoalName } from "../goals/useGoalName";
 import { useLocale } from "../providers/contexts";
 import EmptyState from "../ui/EmptyState";
 import Icon from "../ui/Icon";
@@ -18,7 +21,7 @@ import { layout } from "../ui/layout";
 import Row from "../ui/Row";
 import SectionTitle from "../ui/SectionTitle";
 
-/** It has only the figures that say something of this goal. */
+/** A row has only the figures that say something about its goal. */
 const CompletedRow = ({ goal, date }) => {
   const navigation = useNavigation();
   const { t, say, listOf } = useLocale();
@@ -26,12 +29,16 @@ const CompletedRow = ({ goal, date }) => {
   const steps = useSelector((state) =>
     countDone(selectSubGoals(state, goal.id)),
   );
-  const best = bestRunOf(effort);
-  const { early } = date ? finishOf(goal, date) : {};
+  const { bestStreak } = useLifetime(goal);
+  const counted = useSelector((state) => selectCountMeasure(state, goal));
+  const amountText = useAmountText();
+  const name = useGoalName(goal);
+  const early = date ? finishOf(goal, date).early : 0;
   const figures = [
+    counted?.unit && amountText(counted.total, counted.unit),
     steps > 0 && t("counts.subGoals", { count: steps }),
-    effort.total > 0 && t("counts.checkIns", { count: effort.total }),
-    best.count > 2 && t(`inARow.${best.unit}`, { count: best.count }),
+    effort.checkIns && t("counts.checkIns", { count: effort.checkIns }),
+    (bestStreak ?? 0) > 2 && t(`inARow.${effort.unit}`, { count: bestStreak }),
     early > 0 && t("completion.early", { count: early }),
   ].filter(Boolean);
 
@@ -39,7 +46,7 @@ const CompletedRow = ({ goal, date }) => {
     <Row
       testID="completed-row"
       leading={<GoalTile goal={goal} />}
-      title={goal.title}
+      title={name}
       detail={date && say("completion.on", { day: date })}
       trailing={<Icon name="star" size={20} tone="star" />}
       onPress={() => navigation.navigate("GoalDetail", { id: goal.id })}
@@ -49,7 +56,7 @@ const CompletedRow = ({ goal, date }) => {
   );
 };
 
-/** With no `year`, all years, each under its heading. */
+/** With no `year`, the list has all years, each under its heading. */
 const CompletedList = ({ year }) => {
   const { t, format } = useLocale();
   const completed = useSelector((state) => selectCompletedGoals(state, year));
@@ -69,7 +76,7 @@ const CompletedList = ({ year }) => {
           <CompletedRow {...item} />
         </>
       )}
-      contentContainerStyle={layout.pageWithAddButton}
+      contentContainerStyle={layout.page}
       ListEmptyComponent={
         <EmptyState icon="star-outline" title={t("completion.empty")} />
       }

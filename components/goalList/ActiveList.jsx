@@ -1,8 +1,11 @@
 import { useWindowDimensions } from "react-native";
-import { shallowEqual, useSelector } from "react-redux";
+import { shallowEqual, useDispatch, useSelector } from "react-redux";
 import { selectRunningGoals, selectYear } from "../../redux/selectors/goals";
+import { goalRevealed } from "../../redux/slices/view";
 import { moveGoal } from "../../redux/thunks/goals";
+import { yearOf } from "../../rules/days";
 import { indexById } from "../../rules/lists";
+import { dropTarget } from "../../rules/years";
 import { useAction } from "../hooks/useAction";
 import { useLocale } from "../providers/contexts";
 import { layout } from "../ui/layout";
@@ -13,42 +16,39 @@ import NoGoals from "./NoGoals";
 import Notices from "./Notices";
 import SetAsideGoals from "./SetAsideGoals";
 
-// The least that the list's surroundings and a card take, so that the first pass draws what shows and no more.
+// The usual heights of the list's surroundings and of a card. With them, the first pass draws one screenful.
 const BARS_HEIGHT = 220;
-const CARD_HEIGHT = 90;
+const CARD_HEIGHT = 84;
 
 const ActiveList = () => {
+  const dispatch = useDispatch();
   const { height } = useWindowDimensions();
   const { t } = useLocale();
   const year = useSelector(selectYear);
   const goals = useSelector(selectRunningGoals, shallowEqual);
-  const revealed = useSelector((state) => state.view.revealed);
+  const revealedId = useSelector((state) => state.view.revealedId);
+  const isFutureYear = useSelector((state) => year > yearOf(state.today));
   const byId = indexById(goals);
-  const isCarried = (id) => byId.get(id)?.year < year;
+  const isCarried = (id) => byId.has(id) && byId.get(id).year < year;
 
-  // A goal dropped past the heading stops at the edge of its own section.
-  const move = useAction((id, targetId) => {
-    const section = goals.filter(
-      (goal) => isCarried(goal.id) === isCarried(id),
-    );
-    const edge = section[isCarried(id) ? 0 : section.length - 1];
-    return moveGoal({
-      id,
-      targetId: isCarried(targetId) === isCarried(id) ? targetId : edge.id,
-    });
-  });
+  const move = useAction((id, targetId) =>
+    moveGoal({ id, targetId: dropTarget(goals, year, id, targetId) }),
+  );
 
   return (
     <SortableList
       ids={[...byId.keys()]}
-      revealed={revealed}
+      revealedId={revealedId}
+      onRevealed={() => dispatch(goalRevealed(null))}
       onMove={move}
       initialNumToRender={Math.ceil((height - BARS_HEIGHT) / CARD_HEIGHT)}
-      contentContainerStyle={layout.pageWithAddButton}
+      contentContainerStyle={layout.page}
       renderRow={(id, above) => (
         <>
           {isCarried(id) && !isCarried(above) && (
-            <SectionTitle>{t("goals.carried")}</SectionTitle>
+            <SectionTitle>
+              {t(isFutureYear ? "goals.willCarry" : "goals.carried")}
+            </SectionTitle>
           )}
           {byId.has(id) && <GoalCard goal={byId.get(id)} />}
         </>

@@ -1,140 +1,85 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useSelector } from "react-redux";
-import { selectToday } from "../../redux/selectors/basics";
-import { dayNumber } from "../../rules/days";
-import { dayState } from "../../rules/effort";
-import DayCells from "../charts/DayCells";
-import { counted } from "../goals/useEffort";
+import { dayFromNumber } from "../../rules/days";
+import { pauseOn } from "../../rules/pauses";
 import { useLocale } from "../providers/contexts";
+import FigureText from "../ui/FigureText";
 import Icon from "../ui/Icon";
 import Label from "../ui/Label";
+import RecentDays from "./RecentDays";
+import { steadyLine } from "./steadyLine";
 
-const DAYS = 7;
-const STEP = { x: 10, y: 14 };
-const CELL = { x: 8, y: 14 };
-
-/** "0 days, best 79", or "80 days  New best". */
-const Run = ({
-  streak: { current, best, isRecord },
-  text,
-  testID,
-  isQuiet,
-  lines = 1,
-  style,
-}) => {
+/** A flame and "55 days". */
+const DayStreak = ({ count }) => {
   const { t } = useLocale();
-  const quiet = { kind: "detail", tone: "muted" };
+  const { fontScale } = useWindowDimensions();
+  const isLit = Boolean(count);
   return (
-    <Label {...quiet} numberOfLines={lines} style={style}>
+    <View style={[styles.streak, { flexBasis: 80 * fontScale }]}>
+      <Icon
+        aria-hidden={false}
+        role="img"
+        aria-label={t("goal.currentStreak")}
+        name={isLit ? "flame" : "flame-outline"}
+        size={13}
+        tone={isLit ? "flame" : "muted"}
+      />
       <Label
-        testID={testID}
-        {...(current && !isQuiet ? { kind: "detailBold" } : quiet)}
+        testID="goal-streak"
+        kind={isLit ? "factBold" : "fact"}
+        tone={isLit ? "text" : "muted"}
+        style={styles.shrinking}
       >
-        {counted(t, text, current)}
+        {t("common.days", { count })}
       </Label>
-      {!isQuiet &&
-        current === 0 &&
-        best > 0 &&
-        t("counts.separator") + t("streak.best", { total: best })}
-      {!isQuiet && isRecord && (
-        <Label
-          kind="detailBold"
-          tone="primary"
-        >{`\u2002${t("streak.newBest")}`}</Label>
+    </View>
+  );
+};
+
+/** "1 of 3 this week, 14 in a row". */
+const PeriodStreak = ({ effort: { rhythm, thisPeriod, streak } }) => {
+  const { t } = useLocale();
+  const { fontScale } = useWindowDimensions();
+  const message = `thisPeriod.${rhythm.per}`;
+  const figure = t("common.outOf", thisPeriod);
+  const usualText = t(message, { figure }) + t("streak.short", { total: 10 });
+  return (
+    <Label kind="fact" tone="muted" {...steadyLine(usualText, fontScale)}>
+      <FigureText testID="goal-period" message={message} figure={figure} />
+      {Boolean(streak) && (
+        <>
+          {t("counts.separator")}
+          <Label testID="goal-period-streak" kind="fact" tone="muted">
+            {t("streak.short", { total: streak })}
+          </Label>
+        </>
       )}
     </Label>
   );
 };
 
-/** The last seven days and the streak. A weekly aim leads with its week. Each fact keeps to one line, whose place depends on the width alone. */
-const CardEffort = ({ effort, color }) => {
-  const { t } = useLocale();
-  const { width, fontScale } = useWindowDimensions();
-  const today = dayNumber(useSelector(selectToday));
-  const { week, dayStreak } = effort;
-
-  const states = Array.from({ length: DAYS }, (_, index) =>
-    dayState(effort, today - DAYS + 1 + index),
-  );
-  const fact = [styles.fact, { flexBasis: 130 * fontScale }];
-
-  const isLit = dayStreak.current > 0;
-  const flame = (
-    <Icon
-      aria-hidden={false}
-      role="img"
-      aria-label={t("goal.currentStreak")}
-      name={isLit ? "flame" : "flame-outline"}
-      size={14}
-      tone={isLit ? "flame" : "muted"}
-    />
-  );
-  // Large text wraps, since it would otherwise be cut short.
-  const lines = fontScale > 1.3 ? 0 : 1;
-  const days = {
-    lines,
-    testID: "goal-streak",
-    text: "common.days",
-    streak: dayStreak,
-  };
-
-  const isNarrow = width / fontScale < 360;
-  const quietDays = (
-    <View style={styles.pair}>
-      {flame}
-      <Run {...days} isQuiet />
-    </View>
-  );
-  // "In a row" gives way to a remark on the run.
-  const isPlain = week && !week.streak.isRecord && week.streak.current > 0;
-
+/** A card's second line: the last seven days, or the end of its time off, and one streak. */
+const CardEffort = ({ goal, effort }) => {
+  const { t, format } = useLocale();
+  const today = dayFromNumber(effort.end);
+  const pausedUntil = pauseOn(goal, today)?.to;
   return (
-    <View style={styles.facts}>
-      <DayCells
-        rows={[states]}
-        columns={DAYS}
-        step={STEP}
-        cell={CELL}
-        color={color}
-      />
-      {week ? (
-        <>
-          {isNarrow && quietDays}
-          <Label
-            testID="goal-week"
-            kind="detailBold"
-            numberOfLines={lines}
-            style={fact}
-          >
-            {t("week.count", { done: week.count, total: week.aim })}
-          </Label>
-          <View style={styles.ownLine}>
-            {week.streak.best === 0 ? (
-              <Label
-                kind="detail"
-                tone="muted"
-                numberOfLines={1}
-                style={styles.shrinking}
-              >
-                {t("week.aim", { count: week.aim })}
-              </Label>
-            ) : (
-              <Run
-                testID="goal-weeks"
-                lines={lines}
-                text={isPlain ? "inARow.weeks" : "common.weeks"}
-                streak={week.streak}
-                style={styles.shrinking}
-              />
-            )}
-            {!isNarrow && quietDays}
-          </View>
-        </>
+    <View style={styles.line}>
+      {pausedUntil ? (
+        <Label
+          testID="goal-time-off"
+          kind="fact"
+          tone="muted"
+          style={styles.shrinking}
+        >
+          {t("timeOff.until", { date: format.nearDay(pausedUntil, today) })}
+        </Label>
       ) : (
-        <View style={fact}>
-          {flame}
-          <Run {...days} style={styles.shrinking} />
-        </View>
+        <RecentDays effort={effort} color={goal.color} />
+      )}
+      {effort.thisPeriod ? (
+        <PeriodStreak effort={effort} />
+      ) : (
+        <DayStreak count={effort.streak} />
       )}
     </View>
   );
@@ -143,27 +88,19 @@ const CardEffort = ({ effort, color }) => {
 export default CardEffort;
 
 const styles = StyleSheet.create({
-  facts: {
+  line: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: 8,
-    rowGap: 5,
+    rowGap: 4,
   },
-
-  fact: {
+  streak: {
     flexGrow: 1,
     flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
-    gap: 5,
+    gap: 3,
   },
-  ownLine: {
-    width: "100%",
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 10,
-  },
-  pair: { flexDirection: "row", alignItems: "center", gap: 4 },
   shrinking: { flexShrink: 1 },
 });

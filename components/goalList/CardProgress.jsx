@@ -1,51 +1,86 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSelector } from "react-redux";
 import { washOf } from "../../constants/theme";
 import { selectToday } from "../../redux/selectors/basics";
-import { selectPercent, selectSubGoals } from "../../redux/selectors/goals";
-import { countDone, isOverdue } from "../../rules/progress";
-import ProgressBar from "../charts/ProgressBar";
+import {
+  selectCountMeasure,
+  selectPaceLine,
+  selectSubGoalMeasure,
+} from "../../redux/selectors/progress";
+import { isOverdue } from "../../rules/progress";
+import { useAmountText } from "../goals/useAmountText";
+import { usePaceText } from "../goals/usePaceText";
 import { useLocale, useTheme } from "../providers/contexts";
+import FigureText from "../ui/FigureText";
 import Label from "../ui/Label";
+import { steadyLine } from "./steadyLine";
 
-/** The bar, the sub-goals done, the percent and the target date. */
-const CardProgress = ({ goal }) => {
+/** "350 of 1,000 km, 32 ahead", or "6 of 24" for sub-goals. Being behind is never red. */
+const Total = ({ goal, measure }) => {
+  const { t, format } = useLocale();
+  const { fontScale } = useWindowDimensions();
+  const amountText = useAmountText();
+  const paceText = usePaceText();
+  const pace = useSelector((state) => selectPaceLine(state, goal)?.pace);
+  const amount = amountText(measure.target, measure.unit);
+  const usualText = pace
+    ? t("count.outOf", { figure: amount, amount }) + paceText(10)
+    : amount + amount;
+  return (
+    <Label kind="fact" tone="muted" {...steadyLine(usualText, fontScale)}>
+      <FigureText
+        testID={goal.count ? "goal-total" : "goal-steps"}
+        message="count.outOf"
+        values={{ amount }}
+        figure={format.number(measure.total)}
+      />
+      {pace && (
+        <>
+          {t("counts.separator")}
+          <Label
+            testID="goal-pace"
+            kind={pace.lead < 0 ? "fact" : "factBold"}
+            tone={pace.lead < 0 ? "muted" : "primary"}
+          >
+            {paceText(pace.lead)}
+          </Label>
+        </>
+      )}
+    </Label>
+  );
+};
+
+const TargetDate = ({ goal }) => {
   const colors = useTheme();
   const { t, format } = useLocale();
   const today = useSelector(selectToday);
-  const percent = useSelector((state) => selectPercent(state, goal));
-  const done = useSelector((state) =>
-    countDone(selectSubGoals(state, goal.id)),
+  const date = format.nearDay(goal.targetDate, today);
+  return isOverdue(goal, today) ? (
+    <Label
+      kind="factBold"
+      tone="error"
+      style={[styles.badge, { backgroundColor: washOf(colors.error, colors) }]}
+    >
+      {t("goals.overdueSince", { date })}
+    </Label>
+  ) : (
+    <Label kind="fact" tone="muted">
+      {date}
+    </Label>
   );
-  const total = useSelector((state) => selectSubGoals(state, goal.id).length);
-  const date = goal.targetDate && format.nearDay(goal.targetDate, today);
-  const quiet = { kind: "detail", tone: "muted" };
+};
 
+/** A card's third line, which it has only for a count, sub-goals or a target date. */
+const CardProgress = ({ goal }) => {
+  const measure = useSelector(
+    (state) =>
+      selectCountMeasure(state, goal) ?? selectSubGoalMeasure(state, goal),
+  );
+  if (!measure && !goal.targetDate) return null;
   return (
     <View style={styles.line}>
-      <ProgressBar percent={percent} color={goal.color} style={styles.bar} />
-      {total > 0 && percent !== null && (
-        <Label testID="goal-steps" {...quiet}>
-          {t("common.outOf", { done, total })}
-        </Label>
-      )}
-      <Label testID="goal-percent" {...quiet}>
-        {format.percent(percent)}
-      </Label>
-      {isOverdue(goal, today) ? (
-        <Label
-          kind="detailBold"
-          tone="error"
-          style={[
-            styles.badge,
-            { backgroundColor: washOf(colors.error, colors) },
-          ]}
-        >
-          {t("goals.overdueSince", { date })}
-        </Label>
-      ) : (
-        date && <Label {...quiet}>{date}</Label>
-      )}
+      {measure && <Total goal={goal} measure={measure} />}
+      {goal.targetDate && <TargetDate goal={goal} />}
     </View>
   );
 };
@@ -57,10 +92,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    columnGap: 10,
+    columnGap: 6,
     rowGap: 4,
   },
-  bar: { flexGrow: 1, flexBasis: 40 },
   badge: {
     flexShrink: 1,
     borderRadius: 10,

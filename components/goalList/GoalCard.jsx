@@ -1,27 +1,34 @@
 import { useNavigation } from "@react-navigation/native";
 import { use } from "react";
 import { StyleSheet, View } from "react-native";
-import { useTheme, useLocale } from "../providers/contexts";
+import { useSelector } from "react-redux";
+import { selectPercent } from "../../redux/selectors/progress";
 import GoalTile from "../goals/GoalTile";
 import { useCheckIn } from "../goals/useCheckIn";
 import { useEffort } from "../goals/useEffort";
+import { useGoalName } from "../goals/useGoalName";
+import { useLocale, useTheme } from "../providers/contexts";
 import CheckCircle from "../ui/CheckCircle";
 import Label from "../ui/Label";
 import { DragHandle, SortContext } from "../ui/SortableList";
 import Tap from "../ui/Tap";
+import CardBar from "./CardBar";
 import CardEffort from "./CardEffort";
 import CardProgress from "./CardProgress";
 import Rescue from "./Rescue";
 
-/** Its height never depends on today's check, so that no card moves under the finger. */
+/** A card's height never depends on today's check, so that no card moves under the finger. */
 const GoalCard = ({ goal }) => {
   const navigation = useNavigation();
   const colors = useTheme();
-  const { t } = useLocale();
+  const { t, format } = useLocale();
   const { drag } = use(SortContext);
   const effort = useEffort(goal);
-  const toggle = useCheckIn(goal);
-  const { id, title, color } = goal;
+  const percent = useSelector((state) => selectPercent(state, goal));
+  const title = useGoalName(goal);
+  const { toggle } = useCheckIn(goal);
+  const { id, color } = goal;
+  const isResting = !effort.isDue && !effort.isChecked;
 
   return (
     <View
@@ -36,24 +43,37 @@ const GoalCard = ({ goal }) => {
         >
           <GoalTile goal={goal} />
           <View style={styles.texts}>
-            <Label kind="title" numberOfLines={2}>
-              {title}
-            </Label>
-            <CardEffort effort={effort} color={color} />
+            <View style={styles.heading}>
+              <Label kind="title" numberOfLines={2} style={styles.title}>
+                {title}
+              </Label>
+              <Label
+                testID="goal-percent"
+                kind={percent ? "factBold" : "fact"}
+                tone={percent ? "text" : "muted"}
+              >
+                {format.percent(percent)}
+              </Label>
+            </View>
+            <CardEffort goal={goal} effort={effort} />
             <CardProgress goal={goal} />
           </View>
         </Tap>
         <CheckCircle
           testID="goal-check"
           checked={effort.isChecked}
+          isDashed={isResting}
           color={color}
-          label={t("checkIn.named", { title })}
+          label={t(isResting ? "checkIn.notDueNamed" : "checkIn.named", {
+            title,
+          })}
           onPress={() => toggle()}
           style={styles.check}
         />
         <DragHandle title={title} />
       </View>
-      <Rescue goal={goal} makes={effort.rescue} />
+      <Rescue goal={goal} effort={effort} />
+      {Boolean(percent) && <CardBar percent={percent} color={color} />}
     </View>
   );
 };
@@ -63,7 +83,15 @@ export default GoalCard;
 const styles = StyleSheet.create({
   card: { borderBottomWidth: 1 },
   line: { flexDirection: "row", alignItems: "center" },
-  body: { flex: 1, flexDirection: "row", gap: 12, paddingVertical: 12 },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingVertical: 13,
+  },
   texts: { flex: 1, gap: 5 },
+  heading: { flexDirection: "row", alignItems: "center", gap: 8 },
+  title: { flex: 1 },
   check: { marginStart: 8 },
 });

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
-import { EXAMPLES } from "../../constants/choices";
 import { selectGoals } from "../../redux/selectors/basics";
 import { selectYear } from "../../redux/selectors/goals";
 import GoalTile from "../goals/GoalTile";
+import { useExamples } from "../goals/useExamples";
 import { useLocale } from "../providers/contexts";
 import EmptyState from "../ui/EmptyState";
 import PillButton from "../ui/PillButton";
@@ -15,6 +15,7 @@ const NoGoals = () => {
   const navigation = useNavigation();
   const { t, say } = useLocale();
   const year = useSelector(selectYear);
+  const examples = useExamples();
   const isFirst = useSelector((state) => selectGoals(state).length === 0);
   return (
     <>
@@ -30,13 +31,13 @@ const NoGoals = () => {
       </EmptyState>
       {isFirst && <SectionTitle>{t("goals.examples")}</SectionTitle>}
       {isFirst &&
-        Object.entries(EXAMPLES).map(([example, goal]) => (
+        Object.entries(examples).map(([example, goal]) => (
           <Row
             titleKind="body"
             key={example}
             testID="example"
             leading={<GoalTile goal={goal} />}
-            title={t(`examples.${example}`)}
+            title={goal.title}
             onPress={() => navigation.navigate("GoalForm", { example })}
           />
         ))}

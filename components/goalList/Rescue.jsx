@@ -1,52 +1,40 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
 import { TARGET, washOf } from "../../constants/theme";
-import { selectToday } from "../../redux/selectors/basics";
-import { toggleCheckIn } from "../../redux/thunks/checkIns";
-import { addDays } from "../../rules/days";
-import { useSubmit } from "../hooks/useAction";
+import { dayFromNumber } from "../../rules/days";
+import { useCheckIn } from "../goals/useCheckIn";
 import { useLocale, useTheme } from "../providers/contexts";
 import Icon from "../ui/Icon";
 import Label from "../ui/Label";
 import Tap from "../ui/Tap";
 
-const Offer = ({ goal, makes, today, onTaken }) => {
+const Offer = ({ goal, effort, onTaken }) => {
   const colors = useTheme();
   const { t } = useLocale();
-  const mend = useSubmit(
-    () => toggleCheckIn({ goalId: goal.id, date: addDays(today, -1) }),
-    { about: goal.title },
-  );
-  return (
-    <Tap
-      testID="goal-rescue"
-      onPress={() => (onTaken(today), mend())}
-      style={[styles.chip, { backgroundColor: washOf(goal.color, colors) }]}
-    >
-      <Icon name="arrow-undo-outline" size={16} />
-      <Label kind="detailBold" style={styles.text}>
-        {t("rescue.offer", { count: makes })}
-      </Label>
-    </Tap>
-  );
-};
-
-/** "Did it yesterday?", where that `makes` a streak. Once taken it keeps its room, so the cards below stay put. */
-const Rescue = ({ goal, makes }) => {
-  const { t } = useLocale();
-  const today = useSelector(selectToday);
-  const [takenOn, setTakenOn] = useState(null);
+  const { toggle } = useCheckIn(goal, { isRescue: true });
   const [height, setHeight] = useState(0);
-  if (!makes && takenOn !== today) return null;
+  const take = () => {
+    onTaken();
+    toggle(dayFromNumber(effort.end - 1));
+  };
 
   return (
     <View
       style={[styles.place, { minHeight: height }]}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      {makes ? (
-        <Offer goal={goal} makes={makes} today={today} onTaken={setTakenOn} />
+      {effort.rescue > 0 ? (
+        <Tap
+          testID="goal-rescue"
+          isOnce
+          onPress={take}
+          style={[styles.chip, { backgroundColor: washOf(goal.color, colors) }]}
+        >
+          <Icon name="arrow-undo-outline" size={16} />
+          <Label kind="detailBold" style={styles.text}>
+            {t("rescue.offer", { count: effort.rescue })}
+          </Label>
+        </Tap>
       ) : (
         <View style={styles.chip}>
           <Icon name="checkmark" size={16} tone="primary" />
@@ -56,6 +44,17 @@ const Rescue = ({ goal, makes }) => {
         </View>
       )}
     </View>
+  );
+};
+
+/** "Did it yesterday?". Once taken, the offer keeps its room while yesterday stays checked, so the cards below stay put. */
+const Rescue = ({ goal, effort }) => {
+  const [takenOn, setTakenOn] = useState(null);
+  const { days, end: today, rescue } = effort;
+  const isRescued = takenOn === today && days.has(today - 1);
+  if (!rescue && !isRescued) return null;
+  return (
+    <Offer goal={goal} effort={effort} onTaken={() => setTakenOn(today)} />
   );
 };
 

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import DropDownPicker from "react-native-dropdown-picker";
 import { useDispatch, useSelector } from "react-redux";
@@ -13,7 +13,8 @@ import Tap from "../ui/Tap";
 
 const YearRow = ({ item, label, isSelected, onPress }) => (
   <Tap
-    aria-current={isSelected}
+    role="radio"
+    aria-checked={isSelected}
     onPress={() => onPress(item)}
     style={styles.row}
   >
@@ -22,10 +23,36 @@ const YearRow = ({ item, label, isSelected, onPress }) => (
   </Tap>
 );
 
-const YearList = ({ year, setIsOpen }) => {
+/** Opens the filter. The dropdown's own button is not used, since it knows nothing of double taps or roles. */
+export const YearButton = ({ isOpen, setIsOpen }) => {
+  const { t, format } = useLocale();
+  const year = format.digits(useSelector(selectYear));
+  return (
+    <Tap
+      testID="year-filter"
+      aria-label={`${t("common.year")} ${year}`}
+      aria-expanded={isOpen}
+      isOnce
+      onPress={() => setIsOpen(!isOpen)}
+      style={[styles.row, styles.button]}
+    >
+      <Label kind="strong" tone="muted" maxFontSizeMultiplier={1.5}>
+        {year}
+      </Label>
+      <Icon
+        name={isOpen ? "chevron-up" : "chevron-down"}
+        size={16}
+        tone="muted"
+      />
+    </Tap>
+  );
+};
+
+const YearList = ({ setIsOpen }) => {
   const dispatch = useDispatch();
   const colors = useTheme();
   const { format } = useLocale();
+  const year = useSelector(selectYear);
   const years = useSelector(selectYears);
   return (
     <DropDownPicker
@@ -49,46 +76,29 @@ const YearList = ({ year, setIsOpen }) => {
   );
 };
 
-/**
- * It lies over the whole screen: Android scrolls only what is inside its parent, and a tap anywhere
- * else closes the list. The dropdown's own button is not used, since it knows nothing of double taps or roles.
- */
-const YearFilter = () => {
+/** The open list of years. Its layer covers the screen, because Android scrolls only what is inside its parent. A tap on the layer closes it. */
+const YearFilter = ({ setIsOpen }) => {
   const navigation = useNavigation();
-  const colors = useTheme();
-  const { t, format } = useLocale();
-  const year = useSelector(selectYear);
-  const [isOpen, setIsOpen] = useState(false);
+  const { t } = useLocale();
 
   useEffect(
     () => navigation.addListener("blur", () => setIsOpen(false)),
-    [navigation],
+    [navigation, setIsOpen],
   );
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
-      {isOpen && (
-        <Tap
-          aria-label={t("common.close")}
-          onPress={() => setIsOpen(false)}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      <View style={styles.place}>
-        <Tap
-          testID="year-filter"
-          aria-label={`${t("common.year")} ${format.digits(year)}`}
-          aria-expanded={isOpen}
-          isOnce
-          onPress={() => setIsOpen(!isOpen)}
-          style={[styles.row, styles.button, { backgroundColor: colors.tint }]}
-        >
-          <Label kind="strong" maxFontSizeMultiplier={1.5}>
-            {format.digits(year)}
-          </Label>
-          <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={16} />
-        </Tap>
-        {isOpen && <YearList year={year} setIsOpen={setIsOpen} />}
+      <Tap
+        aria-label={t("common.close")}
+        onPress={() => setIsOpen(false)}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
+        role="radiogroup"
+        aria-label={t("common.year")}
+        style={styles.place}
+      >
+        <YearList setIsOpen={setIsOpen} />
       </View>
     </View>
   );
@@ -97,9 +107,9 @@ const YearFilter = () => {
 export default YearFilter;
 
 const styles = StyleSheet.create({
-  layer: { zIndex: 2, pointerEvents: "box-none" },
-  place: { alignSelf: "flex-end", marginTop: 8, marginEnd: GUTTER },
-  button: { borderRadius: 10 },
+  layer: { zIndex: 2 },
+  place: { alignSelf: "flex-start", marginTop: 54, marginStart: 5 * GUTTER },
+  button: { paddingHorizontal: 10, gap: 4 },
   unused: { display: "none" },
   stretched: { width: "auto" },
   list: {

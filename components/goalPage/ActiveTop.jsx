@@ -1,109 +1,70 @@
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { selectToday } from "../../redux/selectors/basics";
-import { selectPercent, selectSubGoals } from "../../redux/selectors/goals";
+import {
+  selectCountMeasure,
+  selectPaceLine,
+  selectPercent,
+  selectSubGoalMeasure,
+} from "../../redux/selectors/progress";
 import { findCheckIn } from "../../rules/checkIns";
 import { daysBetween } from "../../rules/days";
-import { isSetAside } from "../../rules/goals";
-import { countDone } from "../../rules/progress";
+import { isSetAside, pauseOn } from "../../rules/pauses";
+import PaceChart from "../charts/PaceChart";
 import ProgressRing from "../charts/ProgressRing";
-import { useNoteEditor } from "../goals/useCheckIn";
-import { counted, useEffort } from "../goals/useEffort";
+import { useCheckInDetail } from "../goals/useAmountText";
+import { useCheckIn } from "../goals/useCheckIn";
 import { useLocale } from "../providers/contexts";
 import Figure, { Figures } from "../ui/Figure";
 import Icon from "../ui/Icon";
 import Label from "../ui/Label";
 import LinkRow from "../ui/LinkRow";
+import Notice from "../ui/Notice";
+import CheckInStrip from "./CheckInStrip";
 import { Resume } from "./GoalMenu";
-import WeekStrip from "./WeekStrip";
+import { useFigures } from "./useFigures";
 
 const Ring = ({ goal }) => {
   const { t } = useLocale();
   const percent = useSelector((state) => selectPercent(state, goal));
-  const steps = useSelector((state) => selectSubGoals(state, goal.id));
+  const measure = useSelector(
+    (state) =>
+      selectSubGoalMeasure(state, goal) ?? selectCountMeasure(state, goal),
+  );
   const caption =
     percent !== null &&
-    t("common.outOf", { done: countDone(steps), total: steps.length });
+    measure &&
+    t("common.outOf", { done: measure.total, total: measure.target });
   return (
     <ProgressRing percent={percent} color={goal.color} caption={caption} />
   );
 };
 
-/** The streaks first. With a weekly aim those are the weeks', and the days' follow in small print. */
-const Efforts = ({ goal, ring }) => {
-  const { t, format, listOf } = useLocale();
-  const { week, dayStreak, total, keptPercent } = useEffort(goal);
-  const { color } = goal;
-  const days = (count) => counted(t, "common.days", count);
-  const bestLabel = dayStreak.isRecord
-    ? t("streak.newBest")
-    : t("goal.bestStreak");
-  const { current, best, isRecord } = week ? week.streak : dayStreak;
-  const weeksLabel = isRecord
-    ? t("streak.newBest")
-    : best > current && t("streak.best", { total: best });
-
-  const leading = week
-    ? [
-        [
-          "week-count",
-          t("common.outOf", { done: week.count, total: week.aim }),
-          t("week.this"),
-        ],
-        [
-          "week-streak",
-          counted(t, "common.weeks", week.streak.current),
-          listOf([t("week.inARow"), weeksLabel].filter(Boolean)),
-        ],
-      ]
-    : [
-        ["current-streak", days(dayStreak.current), t("goal.currentStreak")],
-        ["best-streak", days(dayStreak.best), bestLabel],
-      ];
-  const following = [
-    ["total-check-ins", format.number(total), t("day.checkIns")],
-    [
-      "kept-percent",
-      format.percent(keptPercent),
-      t(week ? "week.kept" : "history.kept"),
-    ],
-  ];
-  const figures = (list, style) => (
-    <Figures style={style}>
-      {list.map(([testID, value, label]) => (
-        <Figure
-          key={testID}
-          {...{ testID, value, label, color }}
-          isWide={Boolean(style)}
-        />
-      ))}
-    </Figures>
-  );
-
+const LeadingFigures = ({ goal }) => {
+  const { hasRing, leading } = useFigures(goal);
+  const figures = leading.map(({ testID, value, label }) => (
+    <Figure
+      key={testID}
+      testID={testID}
+      value={value}
+      label={label}
+      color={goal.color}
+      isWide={hasRing}
+    />
+  ));
+  if (!hasRing) return <Figures>{figures}</Figures>;
   return (
-    <>
-      {ring ? (
-        <View style={styles.beside}>
-          {ring}
-          {figures(leading, styles.column)}
-        </View>
-      ) : (
-        figures(leading)
-      )}
-      {figures(following)}
-      {week && (
-        <Label kind="detail" tone="muted">
-          {`${t("goal.currentStreak")}: `}
-          <Label testID="current-streak" kind="detail" tone="muted">
-            {days(dayStreak.current)}
-          </Label>
-          {`${t("counts.separator")}${t("goal.bestStreak")}: `}
-          <Label testID="best-streak" kind="detail" tone="muted">
-            {days(dayStreak.best)}
-          </Label>
-        </Label>
-      )}
-    </>
+    <View style={styles.beside}>
+      <Ring goal={goal} />
+      <Figures style={styles.column}>{figures}</Figures>
+    </View>
+  );
+};
+
+const Pace = ({ goal, today }) => {
+  const line = useSelector((state) => selectPaceLine(state, goal));
+  return (
+    line?.pace && <PaceChart line={line} today={today} color={goal.color} />
   );
 };
 
@@ -124,49 +85,64 @@ const Target = ({ date }) => {
   );
 };
 
-const TodaysNote = ({ goalId }) => {
+/** Today's amount and note, or the offer to add them. */
+const TodaysNote = ({ goal, today }) => {
   const { t } = useLocale();
-  const date = useSelector(selectToday);
   const checkIn = useSelector(({ records }) =>
-    findCheckIn(records, goalId, date),
+    findCheckIn(records, goal.id, today),
   );
-  const editNote = useNoteEditor();
+  const detail = useCheckInDetail(goal, checkIn);
+  const { edit } = useCheckIn(goal, { isOnGoalPage: true });
+
+  let title = detail;
+  if (!checkIn) title = t("checkIn.withNote");
+  else if (!detail) title = t("checkIn.noteToday");
+  else if (!checkIn.note) title = t("checkIn.amountToday", { amount: detail });
   return (
     <LinkRow
       testID="today-note"
       icon="create-outline"
-      title={
-        checkIn?.note || t(checkIn ? "checkIn.noteToday" : "checkIn.withNote")
-      }
+      title={title}
       isAction
       titleLines={1}
       accessibilityHint={t("checkIn.note")}
-      onPress={() => editNote(checkIn ?? { goalId, date })}
+      onPress={() => edit()}
     />
   );
 };
 
-/** What stands above an active goal's sub-goals. */
-const ActiveTop = ({ goal, showsTitle, hasSteps }) => (
-  <View style={styles.top}>
-    {showsTitle && (
-      <Label role="heading" kind="heading">
-        {goal.title}
-      </Label>
-    )}
-    <Efforts goal={goal} ring={hasSteps && <Ring goal={goal} />} />
-    {Boolean(goal.description) && (
-      <Label tone="muted">{goal.description}</Label>
-    )}
-    {goal.targetDate && <Target date={goal.targetDate} />}
-    <WeekStrip goal={goal} />
-    {isSetAside(goal) ? (
-      <Resume goal={goal} />
-    ) : (
-      <TodaysNote goalId={goal.id} />
-    )}
-  </View>
-);
+/** What stands above an active goal's sub-goals. It begins with the goal's `name` where the header has no room for that. */
+const ActiveTop = ({ goal, name }) => {
+  const { say } = useLocale();
+  const today = useSelector(selectToday);
+  const pausedUntil = pauseOn(goal, today)?.to;
+  return (
+    <View style={styles.top}>
+      {name && (
+        <Label role="heading" kind="heading">
+          {name}
+        </Label>
+      )}
+      <LeadingFigures goal={goal} />
+      <Pace goal={goal} today={today} />
+      {Boolean(goal.description) && (
+        <Label tone="muted">{goal.description}</Label>
+      )}
+      {goal.targetDate && <Target date={goal.targetDate} />}
+      {pausedUntil && (
+        <Notice icon="pause">
+          {say("timeOff.until", { day: pausedUntil })}
+        </Notice>
+      )}
+      <CheckInStrip goal={goal} />
+      {isSetAside(goal) ? (
+        <Resume goal={goal} />
+      ) : (
+        <TodaysNote goal={goal} today={today} />
+      )}
+    </View>
+  );
+};
 
 export default ActiveTop;
 

@@ -3,11 +3,14 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { TARGET } from "../../constants/theme";
 import { selectCompletion, selectSubGoals } from "../../redux/selectors/goals";
+import { selectCountMeasure } from "../../redux/selectors/progress";
 import { reopenGoal } from "../../redux/thunks/achievements";
 import { finishOf } from "../../rules/achievements";
+import { dayFromNumber } from "../../rules/days";
 import { countDone } from "../../rules/progress";
 import ProgressRing from "../charts/ProgressRing";
-import { bestRunOf, counted, useEffort } from "../goals/useEffort";
+import { useAmountText } from "../goals/useAmountText";
+import { useEffort, useLifetime } from "../goals/useEffort";
 import { useAction } from "../hooks/useAction";
 import { useLocale } from "../providers/contexts";
 import Figure, { Figures } from "../ui/Figure";
@@ -18,7 +21,7 @@ import PillButton from "../ui/PillButton";
 import Tap from "../ui/Tap";
 
 /** The top of a completed goal's page, which is its celebration. Nothing in it depends on today. */
-const FinishTop = ({ goal }) => {
+const FinishTop = ({ goal, name }) => {
   const navigation = useNavigation();
   const { t, say, format, listOf } = useLocale();
   const effort = useEffort(goal);
@@ -27,12 +30,14 @@ const FinishTop = ({ goal }) => {
   const reopen = useAction(() => reopenGoal(goal), { about: goal.title });
   const { color } = goal;
   const { took = null, early } = star
-    ? finishOf(goal, star.date, effort.firstDay)
+    ? finishOf(goal, star.date, dayFromNumber(effort.first))
     : {};
   const steps = useSelector((state) =>
     countDone(selectSubGoals(state, goal.id)),
   );
-  const best = bestRunOf(effort);
+  const { bestStreak } = useLifetime(goal);
+  const counted = useSelector((state) => selectCountMeasure(state, goal));
+  const amountText = useAmountText();
 
   return (
     <View style={styles.top}>
@@ -43,7 +48,7 @@ const FinishTop = ({ goal }) => {
           above={<Icon name="star" size={40} tone="star" />}
         />
         <Label role="heading" kind="screen" centered style={styles.name}>
-          {goal.title}
+          {name}
         </Label>
         {star && (
           <Tap
@@ -65,31 +70,40 @@ const FinishTop = ({ goal }) => {
         )}
       </View>
       <Figures>
-        {effort.total === 0 && steps > 0 && (
+        {counted && (
+          <Figure
+            testID="page-total"
+            isWide
+            value={amountText(counted.total, counted.unit)}
+            label={t("count.total")}
+            color={color}
+          />
+        )}
+        {effort.checkIns === 0 && steps > 0 && (
           <Figure
             value={format.number(steps)}
             label={t("subGoals.title")}
             color={color}
           />
         )}
-        {effort.total !== 0 && (
+        {effort.checkIns !== 0 && (
           <Figure
             testID="total-check-ins"
-            value={format.number(effort.total)}
+            value={format.number(effort.checkIns)}
             label={t("day.checkIns")}
             color={color}
           />
         )}
         <Figure
           testID="days-taken"
-          value={counted(t, "common.days", took)}
+          value={t("common.days", { count: took })}
           label={t("completion.took")}
           color={color}
         />
-        {best.count !== 0 && (
+        {bestStreak !== 0 && (
           <Figure
-            testID={effort.week ? "week-streak" : "best-streak"}
-            value={counted(t, `common.${best.unit}`, best.count)}
+            testID={effort.thisPeriod ? "period-streak" : "best-streak"}
+            value={t(`common.${effort.unit}`, { count: bestStreak })}
             label={t("goal.bestStreak")}
             color={color}
           />

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { shallowEqual, useSelector, useStore } from "react-redux";
+import { useSelector } from "react-redux";
 import { selectSubGoals } from "../../redux/selectors/goals";
+import { selectPercent } from "../../redux/selectors/progress";
 import { moveSubGoal } from "../../redux/thunks/subGoals";
 import { isCompleted } from "../../rules/progress";
 import ProgressRing from "../charts/ProgressRing";
+import { useFinishOffer } from "../goals/useFinishOffer";
 import { useAction } from "../hooks/useAction";
 import { useLocale } from "../providers/contexts";
 import FoldRow from "../ui/FoldRow";
@@ -20,66 +22,37 @@ import GoalMenu, { StartAgain } from "./GoalMenu";
 import GoalStory from "./GoalStory";
 import SubGoalInput from "./SubGoalInput";
 import SubGoalRow from "./SubGoalRow";
+import { useFold } from "./useFold";
 
-const FOLDED_FROM = 5;
-
-/** The sub-goals that were finished when the page opened or the goal was completed, if they are many. One ticked since stays where it is. */
-const useFold = (goalId, ids, isActive) => {
-  const store = useStore();
-  const finishedNow = () =>
-    new Set(
-      selectSubGoals(store.getState(), goalId).flatMap(({ id, done }) =>
-        done ? id : [],
-      ),
-    );
-  const foldNow = () => {
-    const finished = finishedNow();
-    return finished.size >= FOLDED_FROM ? { finished, isOpen: false } : null;
-  };
-  const [fold, setFold] = useState(foldNow);
-  const [wasActive, setWasActive] = useState(isActive);
-  if (wasActive !== isActive) {
-    setWasActive(isActive);
-    setFold(foldNow());
-  }
-  return {
-    fold,
-    shownIds:
-      fold && !fold.isOpen ? ids.filter((id) => !fold.finished.has(id)) : ids,
-    toggle: () => setFold({ finished: finishedNow(), isOpen: !fold.isOpen }),
-  };
+/** A goal with neither sub-goals nor a count has only this small ring. */
+const SmallRing = ({ goal }) => {
+  const percent = useSelector((state) => selectPercent(state, goal));
+  return <ProgressRing isSmall percent={percent} color={goal.color} />;
 };
 
 /** A goal's page. It is one list, of sub-goals, so that hundreds of them scroll and drag. */
-const GoalBody = ({ goal, showsTitle, scroller, onAllDone }) => {
+const GoalBody = ({ goal, name, scroller }) => {
   const navigation = useNavigation();
   const { t } = useLocale();
   const { id: goalId, color } = goal;
-  // Ids alone, so that a tick redraws its own row and the ring, and not the list.
-  const ids = useSelector(
-    (state) => selectSubGoals(state, goalId).map(({ id }) => id),
-    shallowEqual,
-  );
-  const isPartial = useSelector((state) =>
-    state.records.damaged.includes("subGoals"),
+  const hasSubGoals = useSelector(
+    (state) => selectSubGoals(state, goalId).length > 0,
   );
   const isActive = !isCompleted(goal);
-  const { fold, shownIds, toggle } = useFold(goalId, ids, isActive);
-  const [revealed, setRevealed] = useState(null);
+  const { shownIds, finished, isOpen, toggle } = useFold(goal);
+  const [revealedId, setRevealedId] = useState(null);
+  const offerFinish = useFinishOffer(goal);
   const run = useAction((thunk) => thunk, {
     about: goal.title,
-    onDone: (outcome) => outcome?.finished && onAllDone(),
+    onDone: offerFinish,
   });
-
-  const hasSteps = ids.length > 0;
-  // Sub-goals push the end of the page off the screen. Like rows out of view, it is then drawn afterwards.
-  const showsEnd = useDeferredValue(true, shownIds.length < 2);
 
   return (
     <SortableList
       ref={scroller}
       ids={shownIds}
-      revealed={revealed}
+      revealedId={revealedId}
+      onRevealed={() => setRevealedId(null)}
       onMove={(id, targetId) => run(moveSubGoal({ id, targetId }))}
       renderRow={(id) => (
         <SubGoalRow id={id} color={color} isReadOnly={!isActive} run={run} />
@@ -90,34 +63,24 @@ const GoalBody = ({ goal, showsTitle, scroller, onAllDone }) => {
       ListHeaderComponent={
         <>
           {isActive ? (
-            <ActiveTop
-              goal={goal}
-              showsTitle={showsTitle}
-              hasSteps={hasSteps}
-            />
+            <ActiveTop goal={goal} name={name} />
           ) : (
-            <FinishTop goal={goal} />
+            <FinishTop goal={goal} name={name} />
           )}
           <StartAgain goal={goal} />
-          {(isActive || hasSteps) && (
+          {(isActive || hasSubGoals) && (
             <View style={styles.heading}>
               <SectionTitle style={styles.title}>
                 {t("subGoals.title")}
               </SectionTitle>
-              {!hasSteps && (
-                <ProgressRing
-                  isSmall
-                  percent={isPartial ? null : 0}
-                  color={color}
-                />
-              )}
+              {!hasSubGoals && !goal.count && <SmallRing goal={goal} />}
             </View>
           )}
-          {fold && (
+          {finished > 0 && (
             <FoldRow
               testID="finished-sub-goals"
-              title={t("subGoals.finished", { total: fold.finished.size })}
-              isOpen={fold.isOpen}
+              title={t("subGoals.finished", { total: finished })}
+              isOpen={isOpen}
               onPress={toggle}
             />
           )}
@@ -128,7 +91,7 @@ const GoalBody = ({ goal, showsTitle, scroller, onAllDone }) => {
           {isActive && (
             <SubGoalInput
               goalId={goalId}
-              onAdded={({ addedId }) => setRevealed({ id: addedId })}
+              onAdded={({ addedId }) => setRevealedId(addedId)}
             >
               <PillButton
                 testID="add-several"
@@ -142,8 +105,8 @@ const GoalBody = ({ goal, showsTitle, scroller, onAllDone }) => {
             </SubGoalInput>
           )}
           <GoalHistory goal={goal} />
-          {showsEnd && <GoalStory goalId={goalId} />}
-          {showsEnd && <GoalMenu goal={goal} />}
+          <GoalStory goal={goal} />
+          <GoalMenu goal={goal} />
         </>
       }
     />

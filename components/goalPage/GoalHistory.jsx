@@ -1,24 +1,38 @@
-import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Fragment, useState } from "react";
+import { StyleSheet, Text, View } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 import { selectAchievements } from "../../redux/selectors/basics";
-import {
-  dayFromNumber,
-  dayNumbersOf,
-  monthsOf,
-  yearOf,
-} from "../../rules/days";
+import { dayNumbersOf, monthsOf, yearOf } from "../../rules/days";
 import { dayState } from "../../rules/effort";
 import { ownedBy } from "../../rules/goals";
 import { isCompleted } from "../../rules/progress";
+import { historyYears } from "../../rules/story";
 import YearMap from "../charts/YearMap";
 import YearStepper from "../forms/YearStepper";
 import { useEffort } from "../goals/useEffort";
 import { useLocale } from "../providers/contexts";
+import Label from "../ui/Label";
 import { layout } from "../ui/layout";
 import SectionTitle from "../ui/SectionTitle";
+import { useFigures } from "./useFigures";
 
-/** One of the goal's years on a map. It opens on that of the finish, or else of the latest check-in. */
+/** The figures that have no room at the top of the page. */
+const SmallPrint = ({ goal }) => {
+  const { t } = useLocale();
+  const { rest } = useFigures(goal);
+  return (
+    <Label kind="detail" tone="muted" style={styles.smallPrint}>
+      {rest.map(({ testID, phrase }, index) => (
+        <Fragment key={testID}>
+          {index > 0 && t("counts.separator")}
+          <Text testID={testID}>{phrase}</Text>
+        </Fragment>
+      ))}
+    </Label>
+  );
+};
+
+/** One of the goal's years on a map. */
 const GoalHistory = ({ goal }) => {
   const { t } = useLocale();
   const effort = useEffort(goal);
@@ -28,15 +42,8 @@ const GoalHistory = ({ goal }) => {
   );
   const [picked, setPicked] = useState(null);
 
-  const end = dayFromNumber(effort.span.last);
-  const years = [
-    end,
-    effort.firstDay ?? end,
-    ...stars.map(({ date }) => date),
-  ].map(yearOf);
-  const [min, max] = [Math.min(...years), Math.max(...years)];
-  const year =
-    picked ?? yearOf(isCompleted(goal) ? end : (effort.lastDay ?? end));
+  const { min, max, usual } = historyYears(goal, effort, stars);
+  const year = picked ?? usual;
   const checked = monthsOf(year)
     .flatMap(dayNumbersOf)
     .filter((day) => effort.days.has(day));
@@ -53,6 +60,7 @@ const GoalHistory = ({ goal }) => {
           onChange={setPicked}
         />
       </View>
+      {!isCompleted(goal) && <SmallPrint goal={goal} />}
       <YearMap
         year={year}
         stateOf={(day) => dayState(effort, day)}
@@ -67,6 +75,7 @@ const GoalHistory = ({ goal }) => {
 export default GoalHistory;
 
 const styles = StyleSheet.create({
+  smallPrint: { marginBottom: 8 },
   heading: {
     marginTop: 8,
     marginEnd: -12,

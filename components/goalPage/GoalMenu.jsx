@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
-import { resumeGoal, setAside, startAgain } from "../../redux/thunks/goals";
+import { startAgain } from "../../redux/thunks/goals";
+import { resumeGoal, setAside } from "../../redux/thunks/pauses";
 import { yearOf } from "../../rules/days";
-import { isSetAside } from "../../rules/goals";
+import { isSetAside, setAsideSince } from "../../rules/pauses";
 import { isCompleted } from "../../rules/progress";
 import { canStartAgain } from "../../rules/years";
 import { useEffort } from "../goals/useEffort";
@@ -10,7 +11,7 @@ import { useAction } from "../hooks/useAction";
 import { useLocale } from "../providers/contexts";
 import LinkRow from "../ui/LinkRow";
 
-/** It stands where today's note otherwise does, and is as tall, since a check-in swaps them. */
+/** This row stands where today's note otherwise does. It is just as tall, because a check-in swaps the two. */
 export const Resume = ({ goal }) => {
   const { t } = useLocale();
   const resume = useAction(() => resumeGoal(goal), { about: goal.title });
@@ -31,7 +32,7 @@ export const StartAgain = ({ goal }) => {
   const { say } = useLocale();
   const year = useSelector(
     ({ records, today }) =>
-      canStartAgain(records.goals, goal, today) && yearOf(today),
+      canStartAgain(records, goal, today) && yearOf(today),
   );
   const start = useAction(() => startAgain(goal), {
     about: goal.title,
@@ -56,19 +57,19 @@ const GoalMenu = ({ goal }) => {
   const navigation = useNavigation();
   const { t, say } = useLocale();
   const { id } = goal;
-  const hasCheckIns = useEffort(goal).total !== 0;
+  const hasCheckIns = useEffort(goal).checkIns !== 0;
   const run = useAction((thunkOf) => thunkOf(goal), { about: goal.title });
   const aside = isSetAside(goal)
     ? {
         testID: "resume-below",
         icon: "play-outline",
         title: t("aside.resume"),
-        detail: say("aside.since", { day: goal.setAsideOn }),
+        detail: say("aside.since", { day: setAsideSince(goal) }),
         onPress: () => run(resumeGoal),
       }
     : {
         testID: "set-aside",
-        icon: "pause-outline",
+        icon: "archive-outline",
         title: t("aside.action"),
         detail: t("aside.hint"),
         onPress: () => run(setAside),
@@ -85,6 +86,12 @@ const GoalMenu = ({ goal }) => {
       icon: "star-outline",
       title: t("milestone.mark"),
       onPress: () => navigation.navigate("AchievementForm", { goalId: id }),
+    },
+    !isCompleted(goal) && {
+      testID: "time-off",
+      icon: "pause-outline",
+      title: t("timeOff.title"),
+      onPress: () => navigation.navigate("TimeOffForm", { id }),
     },
     !isCompleted(goal) && { ...aside, isAction: true },
   ];

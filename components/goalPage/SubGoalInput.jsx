@@ -1,28 +1,38 @@
 import { useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { TARGET } from "../../constants/theme";
 import { selectTypedSubGoal, subGoalTyped } from "../../redux/slices/view";
-import { addTypedSubGoal } from "../../redux/thunks/subGoals";
-import { fieldProblems } from "../../rules/validation";
+import { addTypedSubGoals } from "../../redux/thunks/subGoals";
+import { planTyped } from "../../rules/typedLists";
 import Input from "../forms/Input";
 import { useAction } from "../hooks/useAction";
 import { useLocale, useTheme } from "../providers/contexts";
 import IconButton from "../ui/IconButton";
 import Notice from "../ui/Notice";
 
-/** Its text outlasts the page, so leaving needs no question. */
+/**
+ * The "Add sub-goal" box. Its text outlasts the page, so leaving needs no question. Enter adds, but
+ * the box is multiline all the same, because a one-line box would drop a pasted list's line breaks.
+ */
 const SubGoalInput = ({ goalId, onAdded, children }) => {
   const dispatch = useDispatch();
   const colors = useTheme();
   const { t, explain } = useLocale();
   const input = useRef(null);
-  const title = useSelector((state) => selectTypedSubGoal(state, goalId));
-  const problem = fieldProblems("subGoals", { title }).title;
+  const text = useSelector((state) => selectTypedSubGoal(state, goalId));
+  const problem = planTyped(text).problems.text;
   const add = useAction(
-    () => (problem ? input.current.focus() : addTypedSubGoal(goalId)),
+    () => (problem ? input.current.focus() : addTypedSubGoals(goalId)),
     { onDone: onAdded },
   );
+
+  // react-native-web has no `submitBehavior`, and would submit a multiline box only by leaving it.
+  const addOnEnter = (event) => {
+    if (event.key !== "Enter" || event.nativeEvent.isComposing) return;
+    event.preventDefault();
+    add();
+  };
 
   return (
     <View>
@@ -40,11 +50,12 @@ const SubGoalInput = ({ goalId, onAdded, children }) => {
           label={t("subGoals.add")}
           placeholder={t("subGoals.add")}
           placeholderTextColor={colors.primary}
-          value={title}
-          onChange={(text) => dispatch(subGoalTyped({ goalId, text }))}
+          value={text}
+          onChange={(typed) => dispatch(subGoalTyped({ goalId, text: typed }))}
           onSubmitEditing={() => add()}
           submitBehavior="submit"
-          blurOnSubmit={false}
+          multiline
+          {...Platform.select({ web: { rows: 1, onKeyPress: addOnEnter } })}
           returnKeyType="done"
           style={styles.input}
         />
@@ -67,5 +78,13 @@ const styles = StyleSheet.create({
     marginTop: 2,
   },
   add: { marginStart: -11 },
-  input: { flexGrow: 1, flexBasis: 120, minWidth: 0, minHeight: TARGET },
+  input: {
+    flexGrow: 1,
+    flexBasis: 120,
+    minWidth: 0,
+    minHeight: TARGET,
+    maxHeight: 4 * TARGET,
+    paddingVertical: 12,
+    ...Platform.select({ web: { fieldSizing: "content" } }),
+  },
 });

@@ -12,7 +12,7 @@ import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import { DragHandle } from "../ui/SortableList";
 
-/** `run` takes its changes: the page, which outlives a deleted row, may offer to complete the goal. */
+/** The page's `run` dispatches the row's changes, because the page outlives a deleted row and may then offer to complete the goal. */
 const SubGoalRow = ({ id, color, isReadOnly, run }) => {
   const ask = useDialog();
   const { t } = useLocale();

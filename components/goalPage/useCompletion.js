@@ -1,11 +1,9 @@
-import { useNavigation } from "@react-navigation/native";
-import { useEffect, useRef, useState } from "react";
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
 import { completeGoal } from "../../redux/thunks/achievements";
 import { isCompleted } from "../../rules/progress";
-import ConfirmDialog from "../dialogs/ConfirmDialog";
 import { useAction } from "../hooks/useAction";
-import { useDialog, useLocale } from "../providers/contexts";
 import { isEcho } from "../ui/taps";
 
 export const CELEBRATION_MS = 2800;
@@ -15,16 +13,14 @@ const isScreenReaderOn = () =>
   Platform.OS !== "web" && AccessibilityInfo.isScreenReaderEnabled();
 
 /**
- * The one path to completion: `complete` at once, or `offer` it after the last tick. The
- * app returns when the celebration ends, unless the page has heard a touch (`stay`).
+ * The one path to completion, by `complete` or by the route's `shouldComplete` (see
+ * useFinishOffer.js). The app returns when the celebration ends, unless the page has heard a touch (`stay`).
  */
 export const useCompletion = (goal, scroller) => {
   const navigation = useNavigation();
-  const ask = useDialog();
-  const { t } = useLocale();
   const [isCelebrating, setIsCelebrating] = useState(false);
   const isStaying = useRef(false);
-  // Undo and Reopen end it at once.
+  // Undo and Reopen end the celebration at once.
   if (isCelebrating && !isCompleted(goal)) setIsCelebrating(false);
 
   useEffect(() => {
@@ -47,19 +43,18 @@ export const useCompletion = (goal, scroller) => {
     },
   });
 
-  const offer = async () => {
-    const question = {
-      title: t("completion.offerTitle"),
-      body: t("completion.offerBody"),
-      cancel: t("completion.notYet"),
-      confirm: t("completion.mark"),
-    };
-    if (await ask(ConfirmDialog, question)) complete();
-  };
+  const { shouldComplete } = useRoute().params;
+  const completeAsAsked = useEffectEvent(() => {
+    navigation.setParams({ shouldComplete: false });
+    complete();
+  });
+  useEffect(() => {
+    if (shouldComplete) completeAsAsked();
+  }, [shouldComplete]);
 
   const stay = () => {
     if (!isEcho()) isStaying.current = true;
   };
 
-  return { complete, offer, stay, isCelebrating };
+  return { complete, stay, isCelebrating };
 };

@@ -7,6 +7,8 @@ const TILES = {
   milestone: { icon: "star", tone: "star" },
   subGoal: { icon: "checkbox-outline", tone: "primary" },
   note: { icon: "chatbubble-outline", tone: "muted" },
+  pause: { icon: "pause", tone: "muted" },
+  rhythm: { icon: "repeat", tone: "muted" },
   entry: { icon: "book-outline", tone: "muted" },
 };
 

@@ -1,34 +1,42 @@
-import { useDispatch } from "react-redux";
-import { setCheckInNote, toggleCheckIn } from "../../redux/thunks/checkIns";
+import { useDispatch, useStore } from "react-redux";
+import { toggleCheckIn } from "../../redux/thunks/checkIns";
 import { readToday } from "../../redux/thunks/perform";
-import TextDialog from "../dialogs/TextDialog";
+import { asksForAmount } from "../../rules/checkIns";
 import { useAction } from "../hooks/useAction";
-import { useDialog, useLocale } from "../providers/contexts";
+import { useDialog } from "../providers/contexts";
+import CheckInDialog from "./CheckInDialog";
+import { useFinishOffer } from "./useFinishOffer";
 
 /**
- * Checks `goal` in, or undoes that, on `date` or else today. The tap settles the day, so
- * Retry after midnight keeps it. On the goal's own page a check-in also `resumes` it.
+ * The one way to check `goal` in. `toggle(date)` checks or unchecks a day, and `edit(date)` opens
+ * its note and amount. The day is today by default, and is fixed at the tap, so that Retry after
+ * midnight keeps it. `origin` says where the tap came from (see redux/thunks/checkIns.js).
  */
-export const useCheckIn = (goal, resumes) => {
+export const useCheckIn = (goal, origin) => {
   const dispatch = useDispatch();
-  const toggle = useAction(
-    (date) => toggleCheckIn({ goalId: goal.id, date, resumes }),
-    { about: goal.title },
-  );
-  return (date) => toggle(date ?? dispatch(readToday()));
-};
-
-export const useNoteEditor = () => {
+  const store = useStore();
   const ask = useDialog();
-  const { t, format } = useLocale();
-  return ({ goalId, date, note }) =>
-    ask(TextDialog, {
-      title: format.day(date, "full"),
-      label: t("checkIn.note"),
-      text: note ?? "",
-      shape: ["checkIns", "note"],
-      multiline: true,
-      thunkOf: (typed) =>
-        setCheckInNote({ goalId, date, note: typed, resumes: true }),
-    });
+  const offerFinish = useFinishOffer(goal);
+  const inputFor = (date) => ({
+    goalId: goal.id,
+    date: date ?? dispatch(readToday()),
+    ...origin,
+  });
+  const run = useAction(toggleCheckIn, {
+    about: goal.title,
+    onDone: offerFinish,
+  });
+
+  const edit = async (date) =>
+    offerFinish(await ask(CheckInDialog, { goal, input: inputFor(date) }));
+
+  const toggle = (date) => {
+    const input = inputFor(date);
+    const { records, today, view } = store.getState();
+    return asksForAmount(records, goal, input.date, today, view.takenBack)
+      ? edit(input.date)
+      : run(input);
+  };
+
+  return { toggle, edit };
 };

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useSelector } from "react-redux";
-import { ADD_BUTTON_ROOM, GUTTER, TAB_BAR_HEIGHT } from "../../constants/theme";
+import { GUTTER, TAB_BAR_HEIGHT } from "../../constants/theme";
 import { selectDamage } from "../../redux/selectors/basics";
 import { useAction } from "../hooks/useAction";
 import { useRecordsListener } from "../hooks/useRecordsListener";
@@ -51,8 +51,8 @@ const Latest = ({ toast, toasts }) => {
     toasts.dismiss(toast);
     return thunk ? run(thunk) : toast.retry();
   };
-  // It floats clear of the add button and pinned buttons.
-  const height = bottom + TAB_BAR_HEIGHT + ADD_BUTTON_ROOM - 8;
+  // The toast floats clear of the tab bar and of pinned buttons.
+  const height = bottom + TAB_BAR_HEIGHT + 2 * GUTTER;
   return (
     <View role="status" style={[styles.place, { bottom: height }]}>
       {toast && (

@@ -1,8 +1,9 @@
 import { StyleSheet } from "react-native";
-import { ADD_BUTTON_SIZE, GUTTER } from "../../constants/theme";
+import { TARGET } from "../../constants/theme";
 import { useTheme } from "../providers/contexts";
 import IconButton from "./IconButton";
 
+/** The round + in a tab's header. */
 const AddButton = (props) => {
   const colors = useTheme();
   return (
@@ -10,7 +11,7 @@ const AddButton = (props) => {
       icon="add"
       size={28}
       tone="onPrimary"
-      style={[styles.floating, { backgroundColor: colors.primary }]}
+      style={[styles.round, { backgroundColor: colors.primary }]}
       {...props}
     />
   );
@@ -18,13 +19,4 @@ const AddButton = (props) => {
 
 export default AddButton;
 
-const styles = StyleSheet.create({
-  floating: {
-    position: "absolute",
-    end: GUTTER,
-    bottom: GUTTER,
-    width: ADD_BUTTON_SIZE,
-    height: ADD_BUTTON_SIZE,
-    borderRadius: ADD_BUTTON_SIZE / 2,
-  },
-});
+const styles = StyleSheet.create({ round: { borderRadius: TARGET / 2 } });

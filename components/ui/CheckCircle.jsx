@@ -5,7 +5,15 @@ import Icon from "./Icon";
 import Tap from "./Tap";
 
 /** A check-in's checkbox, empty until checked. A locked one looks faded but still takes the tap, to give the reason. */
-const CheckCircle = ({ checked, color, label, isLocked, style, ...rest }) => {
+const CheckCircle = ({
+  checked,
+  color,
+  label,
+  isLocked,
+  isDashed,
+  style,
+  ...rest
+}) => {
   const colors = useTheme();
   const paint = {
     borderColor: color,
@@ -16,7 +24,13 @@ const CheckCircle = ({ checked, color, label, isLocked, style, ...rest }) => {
       role="checkbox"
       aria-checked={checked}
       aria-label={label}
-      style={[styles.circle, paint, isLocked && styles.locked, style]}
+      style={[
+        styles.circle,
+        paint,
+        isDashed && !checked && styles.dashed,
+        isLocked && styles.locked,
+        style,
+      ]}
       {...rest}
     >
       {checked && <Icon name="checkmark" size={26} tone="ground" />}
@@ -35,5 +49,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
+  dashed: { borderStyle: "dashed", borderWidth: 1.5 },
   locked: { opacity: 0.45 },
 });

@@ -35,5 +35,7 @@ const styles = StyleSheet.create({
   strong: { fontSize: 15, fontWeight: "700" },
   detail: { fontSize: 13 },
   detailBold: { fontSize: 13, fontWeight: "700" },
+  fact: { fontSize: 12 },
+  factBold: { fontSize: 12, fontWeight: "700" },
   tiny: { fontSize: 11 },
 });

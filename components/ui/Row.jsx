@@ -40,7 +40,7 @@ const Row = ({
           {children}
         </View>
       ) : (
-        <Label {...heading} style={layout.fill}>
+        <Label {...heading} style={styles.title}>
           {title}
         </Label>
       )}
@@ -69,5 +69,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 12,
   },
+  // Without a minimum of 0, a browser lets one long word, such as a link, widen the row.
+  title: { flex: 1, minWidth: 0 },
   texts: { flex: 1, gap: 3 },
 });

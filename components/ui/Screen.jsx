@@ -10,7 +10,15 @@ import IconButton from "./IconButton";
 import Label from "./Label";
 
 /** A header, a body and pinned buttons. A tab has a large title, and any other screen a way back. An `overlay` lies over them all. */
-const Screen = ({ title, isTab, actions, overlay, footer, children }) => {
+const Screen = ({
+  title,
+  isTab,
+  besideTitle,
+  actions,
+  overlay,
+  footer,
+  children,
+}) => {
   const navigation = useNavigation();
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
@@ -39,10 +47,11 @@ const Screen = ({ title, isTab, actions, overlay, footer, children }) => {
           centered={!isTab}
           numberOfLines={2}
           maxFontSizeMultiplier={1.4}
-          style={styles.title}
+          style={besideTitle ? styles.shortTitle : styles.title}
         >
           {title}
         </Label>
+        {besideTitle && <View style={styles.besideTitle}>{besideTitle}</View>}
         <View style={styles.actions}>{actions}</View>
       </View>
       {damage && <DamageNotice damage={damage} />}
@@ -64,8 +73,9 @@ const styles = StyleSheet.create({
   },
   tabHeader: { paddingHorizontal: GUTTER },
   title: { flex: 1 },
+  shortTitle: { flexShrink: 1 },
+  besideTitle: { flexGrow: 1, flexDirection: "row" },
   actions: { minWidth: TARGET, flexDirection: "row" },
-
   body: { flex: 1 },
   footer: {
     flexDirection: "row",

@@ -74,8 +74,19 @@ const Cell = ({ drag, index, move, children }) => {
   );
 };
 
-/** A list of ids that can be moved: `onMove(id, targetId)` saves the move. It scrolls to each new `revealed` ({ id }). */
-const SortableList = ({ ref, ids, revealed, renderRow, onMove, ...rest }) => {
+/**
+ * A list of ids that can be moved: `onMove(id, targetId)` saves the move. Given a `revealedId`,
+ * the list scrolls to that row and then calls `onRevealed`.
+ */
+const SortableList = ({
+  ref,
+  ids,
+  revealedId,
+  onRevealed,
+  renderRow,
+  onMove,
+  ...rest
+}) => {
   const { Root, List, Lift, postponeGestures } = useGestures();
   const list = useRef(null);
   useImperativeHandle(ref, () => list.current);
@@ -92,32 +103,34 @@ const SortableList = ({ ref, ids, revealed, renderRow, onMove, ...rest }) => {
   };
 
   // A row has no place until it is laid out, so the list moves towards it and tries again.
-  const reached = useRef(revealed);
+  const hasFallenShort = useRef(false);
   const [tries, setTries] = useState(0);
-  const index = revealed ? rows.indexOf(revealed.id) : -1;
+  const index = rows.indexOf(revealedId);
   useFocusEffect(
     useCallback(() => {
-      if (index < 0 || reached.current === revealed) return undefined;
+      if (index < 0) return undefined;
       const timer = setTimeout(() => {
-        reached.current = revealed;
+        hasFallenShort.current = false;
         list.current.scrollToIndex({
           index,
           viewPosition: 0.5,
           animated: !tries,
         });
+        if (!hasFallenShort.current) onRevealed();
       }, LAYOUT_MS);
       return () => clearTimeout(timer);
-    }, [index, revealed, tries]),
+    }, [index, onRevealed, tries]),
   );
   const approach = ({ averageItemLength }) => {
     const offset = averageItemLength * index;
     list.current.scrollToOffset({ offset, animated: false });
-    reached.current = null;
+    hasFallenShort.current = true;
     setTries(tries + 1);
   };
 
+  // Once the user touches the list, it stops scrolling by itself.
   const takeOver = () => {
-    reached.current = revealed;
+    if (revealedId) onRevealed();
     postponeGestures();
   };
 

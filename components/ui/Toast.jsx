@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { TARGET } from "../../constants/theme";
+import { useAmountText } from "../goals/useAmountText";
 import { useLocale, useTheme } from "../providers/contexts";
 import Icon from "./Icon";
 import Label from "./Label";
@@ -10,22 +11,36 @@ import Tap from "./Tap";
 const BRIEF_MS = 4000;
 const LONG_MS = 9000;
 
-/** It takes every tap that lands on it: its button acts, and the rest dismisses it. */
+/** A toast takes every tap that lands on it: its button acts, and the rest dismisses it. */
 const Toast = ({ toast, onAct, onEnd }) => {
   const colors = useTheme();
-  const { t, say, listOf } = useLocale();
+  const { t, say, format, listOf } = useLocale();
+  const amountText = useAmountText();
   const { about, isError, undo, offer, retry } = toast;
-  const text = say(toast.message, toast.values);
+  const word = (message, { amount, unit, ...values } = {}) =>
+    say(message, {
+      ...values,
+      amount: amount && amountText(amount, unit),
+      weekday: values.day && format.day(values.day, "weekday"),
+    });
+  const text = word(toast.message, toast.values);
+  // A star that the goal already has is not offered again. Only its wording can tell, and that is known here.
+  const isNeedless = Boolean(offer?.textsTaken?.includes(text));
   const spoken = listOf(about ? [about, text] : [text]);
   const action =
     offer?.label ?? (undo && "common.undo") ?? (retry && "common.retry");
   const duration = action || isError ? LONG_MS : BRIEF_MS;
 
   useEffect(() => {
+    if (isNeedless) {
+      onEnd(toast);
+      return undefined;
+    }
     AccessibilityInfo.announceForAccessibility(spoken);
     const timer = setTimeout(() => onEnd(toast), duration);
     return () => clearTimeout(timer);
-  }, [spoken, duration, onEnd, toast]);
+  }, [isNeedless, spoken, duration, onEnd, toast]);
+  if (isNeedless) return null;
 
   return (
     <View
@@ -55,7 +70,7 @@ const Toast = ({ toast, onAct, onEnd }) => {
           style={styles.action}
         >
           <Label kind="strong" tone="banner">
-            {t(action)}
+            {word(action, offer?.values)}
           </Label>
         </Tap>
       )}

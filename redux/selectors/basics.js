@@ -11,7 +11,14 @@ export const selectSettings = (state) => state.records.settings;
 export const selectWeekStart = (state) =>
   selectSettings(state).weekStart ?? state.locale.usualWeekStart;
 
-export const selectHeld = (state) => state.view.held;
+export const selectTakenBack = (state) => state.view.takenBack;
+
+/**
+ * Whether part of a collection cannot be read. No figure is better than a wrong one, so selectors
+ * then give null for each figure that depends on it, and the formats show null as a dash.
+ */
+export const selectIsDamaged = (state, collection) =>
+  state.records.damaged.includes(collection);
 
 /** What decides which goals a list has. It keeps its identity while only the diary or a setting changes. */
 export const selectGoalRecords = createSelector(

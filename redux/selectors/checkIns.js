@@ -1,8 +1,9 @@
 // A goal's check-ins keep their identity until that goal changes, so everything
 // derived from them is computed once per change, for that goal alone.
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
-import { checkInRows } from "../../rules/checkIns";
-import { dueToday, effortOf } from "../../rules/effort";
+import { checkInRows, windowDays } from "../../rules/checkIns";
+import { dayFromNumber } from "../../rules/days";
+import { dueToday, effortOf, lifetimeOf } from "../../rules/effort";
 import { checkInsOf } from "../../rules/goals";
 import { newestFirst } from "../../rules/lists";
 import { storyOf } from "../../rules/story";
@@ -10,45 +11,64 @@ import {
   selectAchievements,
   selectArgument,
   selectGoalRecords,
-  selectHeld,
+  selectIsDamaged,
+  selectTakenBack,
   selectToday,
   selectWeekStart,
 } from "./basics";
 import { selectDiary } from "./diary";
 import {
   selectCompletionDay,
-  selectRunningGoals,
+  selectTodaysGoals,
   selectSubGoals,
 } from "./goals";
 
 const efforts = weakMapMemoize(effortOf);
+const lifetimes = weakMapMemoize(lifetimeOf);
 
-// With check-ins missing, no figure is better than a wrong one.
-const UNKNOWN = { current: null, best: null };
 const withoutFigures = weakMapMemoize((effort) => ({
   ...effort,
-  total: null,
-  keptPercent: null,
+  checkIns: null,
+  dayStreak: null,
+  streak: null,
   rescue: 0,
-  dayStreak: UNKNOWN,
-  week: effort.week && { ...effort.week, streak: UNKNOWN },
+  thisPeriod: effort.thisPeriod && { ...effort.thisPeriod, done: null },
 }));
+
+const UNKNOWN_LIFETIME = {
+  bestDayStreak: null,
+  bestStreak: null,
+  isNewBest: false,
+  keptPercent: null,
+};
 
 export const selectEffort = (state, goal) => {
   const effort = efforts(
+    goal,
     checkInsOf(state.records, goal.id),
     state.today,
     selectWeekStart(state),
-    goal.daysPerWeek,
-    selectCompletionDay(state, goal.id) ?? goal.setAsideOn,
+    selectCompletionDay(state, goal.id),
   );
-  return state.records.damaged.includes("checkIns")
-    ? withoutFigures(effort)
-    : effort;
+  return selectIsDamaged(state, "checkIns") ? withoutFigures(effort) : effort;
 };
 
-export const selectDueToday = (state) =>
-  dueToday(selectRunningGoals(state).map((goal) => selectEffort(state, goal)));
+export const selectFirstCheckInDay = (state, goal) => {
+  const { days, first } = selectEffort(state, goal);
+  return days.size ? dayFromNumber(first) : null;
+};
+
+export const selectLifetime = (state, goal) =>
+  selectIsDamaged(state, "checkIns")
+    ? UNKNOWN_LIFETIME
+    : lifetimes(selectEffort(state, goal));
+
+export const selectDueToday = (state) => {
+  const due = dueToday(
+    selectTodaysGoals(state).map((goal) => selectEffort(state, goal)),
+  );
+  return selectIsDamaged(state, "checkIns") ? { ...due, done: null } : due;
+};
 
 const histories = weakMapMemoize((checkIns, today) =>
   newestFirst(checkIns.filter(({ date }) => date <= today)),
@@ -57,19 +77,31 @@ const histories = weakMapMemoize((checkIns, today) =>
 export const selectHistory = (state, goalId) =>
   histories(checkInsOf(state.records, goalId), state.today);
 
-/** Its diary entries join it once the diary has been read. */
+const recentAmounts = weakMapMemoize((checkIns, today) => {
+  const [firstDay] = windowDays(today);
+  const recent = checkIns.filter(({ date }) => date >= firstDay);
+  return new Map(recent.map(({ date, amount }) => [date, amount]));
+});
+
+/** The amounts of the days that are still open to check-ins, by day. */
+export const selectRecentAmounts = (state, goalId) =>
+  recentAmounts(checkInsOf(state.records, goalId), state.today);
+
+/** Takes a goal. Diary entries join its story once the diary has been read. */
 export const selectStory = createSelector(
   [
     selectArgument,
     selectAchievements,
-    selectSubGoals,
-    (state, goalId) => checkInsOf(state.records, goalId),
+    (state, goal) => selectSubGoals(state, goal.id),
+    (state, goal) => checkInsOf(state.records, goal.id),
     selectDiary,
     selectToday,
   ],
-  (goalId, achievements, subGoals, all, diary, today) => {
-    const checkIns = all.filter(({ date, note }) => note && date <= today);
-    return storyOf(goalId, {
+  (goal, achievements, subGoals, allCheckIns, diary, today) => {
+    const checkIns = allCheckIns.filter(
+      ({ date, note }) => note && date <= today,
+    );
+    return storyOf(goal, {
       achievements,
       subGoals,
       checkIns,
@@ -79,6 +111,6 @@ export const selectStory = createSelector(
 );
 
 export const selectCheckInRows = createSelector(
-  [selectGoalRecords, selectArgument, selectToday, selectHeld],
+  [selectGoalRecords, selectArgument, selectToday, selectTakenBack],
   checkInRows,
 );

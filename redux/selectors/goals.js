@@ -5,16 +5,16 @@ import {
   isCompletion,
 } from "../../rules/achievements";
 import { yearOf } from "../../rules/days";
-import { isSetAside } from "../../rules/goals";
+import { sharedTitles } from "../../rules/goals";
 import { groupBy, indexById, inOrder } from "../../rules/lists";
-import { isCompleted, progressPercent } from "../../rules/progress";
+import { isSetAside } from "../../rules/pauses";
 import { activeGoals, filterYears } from "../../rules/years";
 import {
   selectAchievements,
   selectArgument,
   selectGoalRecords,
   selectGoals,
-  selectHeld,
+  selectTakenBack,
   selectToday,
 } from "./basics";
 
@@ -35,11 +35,7 @@ export const selectSubGoal = (state, id) =>
 export const selectSubGoals = (state, goalId) =>
   byGoal(state.records.subGoals).get(goalId) ?? NONE;
 
-/** With sub-goals missing, no percent is better than a wrong one. */
-export const selectPercent = (state, goal) =>
-  state.records.damaged.includes("subGoals") && !isCompleted(goal)
-    ? null
-    : progressPercent(goal, selectSubGoals(state, goal.id));
+export const selectSharedTitles = createSelector([selectGoals], sharedTitles);
 
 export const selectCompletionDay = (state, goalId) =>
   daysByGoal(selectAchievements(state)).get(goalId);
@@ -56,14 +52,25 @@ export const selectYears = createSelector(
   filterYears,
 );
 
-export const selectActiveGoals = createSelector(
-  [selectGoalRecords, selectYear, selectToday, selectHeld],
+const selectActiveGoalsOf = createSelector(
+  [selectGoalRecords, selectArgument, selectToday, selectTakenBack],
   activeGoals,
 );
 
-export const selectRunningGoals = createSelector([selectActiveGoals], (goals) =>
+const withoutSetAside = weakMapMemoize((goals) =>
   goals.filter((goal) => !isSetAside(goal)),
 );
+
+/** The Active list of the year that the filter shows. */
+export const selectActiveGoals = (state) =>
+  selectActiveGoalsOf(state, selectYear(state));
+
+export const selectRunningGoals = (state) =>
+  withoutSetAside(selectActiveGoals(state));
+
+/** The goals that can be due today, whatever year the filter shows. */
+export const selectTodaysGoals = (state) =>
+  withoutSetAside(selectActiveGoalsOf(state, yearOf(state.today)));
 
 export const selectSetAsideGoals = createSelector(
   [selectActiveGoals],

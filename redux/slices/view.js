@@ -1,15 +1,19 @@
 import { createSlice } from "@reduxjs/toolkit";
 import { yearOf } from "../../rules/days";
+import { NOTHING_TAKEN_BACK } from "../../rules/years";
 import { dayTurned } from "./today";
 
 const initialState = {
   /** The Goals list's filter. A null year follows today. */
   year: null,
   status: "active",
-  /** The goal that the list should scroll to. */
-  revealed: null,
-  /** Check-ins and ticks ({ goalId, date }) taken back today. They keep their rows on screen. */
-  held: [],
+  /** The id of the goal that the list has yet to scroll to. */
+  revealedId: null,
+  /**
+   * The check-ins that were unchecked today and the sub-goals that were unticked, as they were
+   * before, newest first. They keep their rows on screen, and a second tap brings them back.
+   */
+  takenBack: NOTHING_TAKEN_BACK,
   /** What is in each goal's "Add sub-goal" box. Keys have a prefix, since an id may be "constructor". */
   typed: {},
   query: "",
@@ -28,7 +32,7 @@ export const viewSlice = createSlice({
       view.status = payload;
     },
     goalRevealed(view, { payload: id }) {
-      view.revealed = { id };
+      view.revealedId = id;
     },
     diarySearched(view, { payload }) {
       view.query = payload;
@@ -37,14 +41,24 @@ export const viewSlice = createSlice({
       view.isBusy = payload;
     },
     viewReset: () => initialState,
-    rowHeld: (view, { payload }) => void view.held.push(payload),
+    checkInTakenBack(view, { payload: checkIn }) {
+      view.takenBack.checkIns.unshift(checkIn);
+    },
+    tickTakenBack(view, { payload: subGoal }) {
+      view.takenBack.subGoals.unshift(subGoal);
+    },
+    checkInMoved({ takenBack }, { payload: moved }) {
+      takenBack.checkIns = takenBack.checkIns.filter(
+        ({ id }) => id !== moved.id,
+      );
+    },
     subGoalTyped: (view, { payload: { goalId, text } }) => {
       view.typed = { ...view.typed, [`goal ${goalId}`]: text };
     },
   },
   extraReducers: (builder) =>
     builder.addCase(dayTurned, (view, { payload: today }) => {
-      view.held = [];
+      view.takenBack = NOTHING_TAKEN_BACK;
       if (view.year === yearOf(today)) view.year = null;
     }),
 });
@@ -56,7 +70,9 @@ export const {
   diarySearched,
   busyChanged,
   viewReset,
-  rowHeld,
+  checkInTakenBack,
+  tickTakenBack,
+  checkInMoved,
   subGoalTyped,
 } = viewSlice.actions;
 

@@ -1,58 +1,40 @@
 import * as rules from "../../rules/achievements";
 import { yearOf } from "../../rules/days";
 import { requireGoal } from "../../rules/goals";
+import { isSetAside } from "../../rules/pauses";
 import { perform } from "./perform";
 
-export const completeGoal = ({ id }) =>
-  perform(
-    rules.completeGoal,
-    { id },
-    {
-      after: (_, { before, haptics, titleOf }) => {
-        haptics.success();
-        const { setAsideOn } = requireGoal(before, id);
-        const undo = perform(rules.reopenGoal, { id, setAsideOn });
-        return {
-          toast: {
-            message: "completion.celebration",
-            about: titleOf(id),
-            undo,
-          },
-        };
-      },
-    },
-  );
+export const completeGoal = ({ id }) => {
+  const after = (_, { before, haptics, titleOf, withUndo }) => {
+    haptics.success();
+    const message = isSetAside(requireGoal(before, id))
+      ? "completion.celebrationResumed"
+      : "completion.celebration";
+    return { toast: withUndo({ message, about: titleOf(id) }) };
+  };
+  return perform(rules.completeGoal, { id }, { after });
+};
 
-export const reopenGoal = ({ id }) =>
-  perform(
-    rules.reopenGoal,
-    { id },
-    {
-      after: ({ remove }, { before, getState }) => {
-        const { title, year, completedAt } = requireGoal(before, id);
-        const earlier = { completedAt, star: remove.achievements[0] };
-        const isThisYears = year === yearOf(getState().today);
-        return {
-          toast: {
-            message: isThisYears
-              ? "completion.reopened"
-              : "completion.reopenedIn",
-            values: { year },
-            about: title,
-            undo: perform(rules.completeGoal, { id, earlier }),
-          },
-        };
-      },
-    },
-  );
+export const reopenGoal = ({ id }) => {
+  const after = ({ put }, { getState, withUndo }) => {
+    const [{ title, year }] = put.goals;
+    const message =
+      year === yearOf(getState().today)
+        ? "completion.reopened"
+        : "completion.reopenedIn";
+    return { toast: withUndo({ message, values: { year }, about: title }) };
+  };
+  return perform(rules.reopenGoal, { id }, { after });
+};
 
-export const saveAchievement = (input) =>
-  perform(rules.saveAchievement, input, {
-    after: ({ put }, { haptics, titleOf }) => {
-      haptics.success();
-      const about = titleOf(put.achievements[0].goalId);
-      return { toast: { message: "milestone.saved", about } };
-    },
-  });
+export const saveAchievement = (input, stillHolds) => {
+  const after = ({ put }, { haptics, titleOf }) => {
+    haptics.success();
+    const about = titleOf(put.achievements[0].goalId);
+    return { toast: { message: "milestone.saved", about } };
+  };
+  return perform(rules.saveAchievement, input, { stillHolds, after });
+};
 
-export const deleteMilestone = (input) => perform(rules.deleteMilestone, input);
+export const deleteAchievement = (input) =>
+  perform(rules.deleteAchievement, input);

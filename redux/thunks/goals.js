@@ -1,6 +1,7 @@
 import { yearOf } from "../../rules/days";
 import { unlinkedEntries } from "../../rules/diary";
 import * as rules from "../../rules/goals";
+import { addSubGoals } from "../../rules/subGoals";
 import * as years from "../../rules/years";
 import { selectListedGoalIds } from "../selectors/goals";
 import { goalRevealed, statusFiltered, yearFiltered } from "../slices/view";
@@ -10,18 +11,19 @@ import { perform } from "./perform";
 export const showYear = (year) => (dispatch, getState) =>
   dispatch(yearFiltered(year === yearOf(getState().today) ? null : year));
 
-/** Brings the list to a change's first goal, unless it was on the list and still is. */
+/** Brings the list to a change's first goal, unless that goal was on the list and still is. */
 const revealGoal = ({ put }, { dispatch, getState, titleOf }) => {
   const [{ id, year, status }] = put.goals;
+  const isNew = !titleOf(id);
   const isListed = selectListedGoalIds(getState()).includes(id);
   if (!isListed) {
     dispatch(showYear(year));
     dispatch(statusFiltered(status));
   }
-  if (!isListed || !titleOf(id)) dispatch(goalRevealed(id));
+  if (isNew || !isListed) dispatch(goalRevealed(id));
 };
 
-/** Dead links already count for nothing. This clears them out: at once, or in steps as small as a full store needs. */
+/** Removes the diary's links to deleted goals, which already count for nothing. A full store gets smaller and smaller steps. */
 const clearDeadLinks = async ({ repository, log }) => {
   let size = Infinity;
   let dead = [];
@@ -41,76 +43,44 @@ const clearDeadLinks = async ({ repository, log }) => {
   }
 };
 
+/** An example's sub-goals (`planned`) are saved in the same change as their goal. */
+const saveWithSubGoals = (records, { planned = [], ...input }, context) => {
+  const { put } = rules.saveGoal(records, input, context);
+  if (!planned.length) return { put };
+  const goalId = put.goals[0].id;
+  const added = addSubGoals(
+    { ...records, ...put },
+    { goalId, planned },
+    context,
+  );
+  return { put: { ...put, ...added.put } };
+};
+
 /** A new goal with no year takes the filter's, as it is at the time of saving. */
 export const saveGoal =
-  ({ id, fields }) =>
+  ({ id, fields, ...more }) =>
   (dispatch, getState) => {
     const year = id ? {} : { year: fields.year ?? getState().view.year };
-    const input = { id, fields: { ...fields, ...year } };
-    return dispatch(perform(rules.saveGoal, input, { after: revealGoal }));
+    const input = { id, fields: { ...fields, ...year }, ...more };
+    return dispatch(perform(saveWithSubGoals, input, { after: revealGoal }));
   };
 
-export const setAside = ({ id }) =>
-  perform(
-    rules.setAside,
-    { id },
-    {
-      after: (_, { titleOf }) => ({
-        toast: {
-          message: "aside.done",
-          about: titleOf(id),
-          undo: resumeGoal({ id }),
-        },
-      }),
-    },
-  );
-
-export const resumeGoal = ({ id }) =>
-  perform(
-    rules.setAside,
-    { id, on: null },
-    {
-      after: (_, { titleOf }) => ({
-        toast: { message: "aside.resumed", about: titleOf(id) },
-      }),
-    },
-  );
-
-export const startAgain = ({ id }) =>
-  perform(
-    years.startAgain,
-    { id },
-    {
-      after: (change, services) => {
-        const [copy, aside] = change.put.goals;
-        revealGoal(change, services);
-        return {
-          toast: {
-            message: "again.done",
-            values: { year: copy.year },
-            about: copy.title,
-            undo: perform(years.undoStartAgain, {
-              copyId: copy.id,
-              asideId: aside?.id,
-            }),
-          },
-        };
-      },
-    },
-  );
+export const startAgain = ({ id }) => {
+  const after = (change, services) => {
+    const [{ title, year }] = change.put.goals;
+    revealGoal(change, services);
+    const toast = { message: "again.done", values: { year }, about: title };
+    return { toast: services.withUndo(toast) };
+  };
+  return perform(years.startAgain, { id }, { after });
+};
 
 export const moveGoal = (input) => perform(rules.moveGoal, input);
 
-export const deleteGoal = ({ id }) =>
-  perform(
-    rules.deleteGoal,
-    { id },
-    {
-      after: (_, services) => {
-        clearDeadLinks(services);
-        return {
-          toast: { message: "goal.deleted", about: services.titleOf(id) },
-        };
-      },
-    },
-  );
+export const deleteGoal = ({ id }) => {
+  const after = (_, services) => {
+    clearDeadLinks(services);
+    return { toast: { message: "goal.deleted", about: services.titleOf(id) } };
+  };
+  return perform(rules.deleteGoal, { id }, { after });
+};

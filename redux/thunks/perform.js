@@ -26,6 +26,9 @@ const undoOf = (change, before, saved) => {
  * Every change goes through this thunk. Once earlier changes are saved, `rule` decides from the
  * stored records and the repository saves the result. The thunk rejects if either refuses.
  *
+ * A rule's context has `today`, `now`, `newId`, the records that the screens had `shown`, and the
+ * check-ins and ticks that were `takenBack` today.
+ *
  * `needs` names collections that must be read first. `stillHolds` is the test of the Undo, offer or
  * question that led here (see rules/undo.js). If anything changed, the thunk resolves with what
  * `after` returns, and the screen shows that outcome's `toast`.
@@ -43,6 +46,7 @@ export const perform =
         now: clock.now(),
         newId,
         shown: getState().records,
+        takenBack: getState().view.takenBack,
       };
       return requireValid(rule(records, input, context));
     }, needs);

@@ -1,83 +1,89 @@
-import { localDayOf } from "../../rules/days";
+import { areSubGoalsDone } from "../../rules/finish";
 import * as rules from "../../rules/subGoals";
-import { selectSubGoal, selectSubGoals } from "../selectors/goals";
-import { rowHeld, selectTypedSubGoal, subGoalTyped } from "../slices/view";
+import { planTyped } from "../../rules/typedLists";
+import { refuseAny } from "../../rules/validation";
+import {
+  selectTypedSubGoal,
+  subGoalTyped,
+  tickTakenBack,
+} from "../slices/view";
 import { perform } from "./perform";
 
-/** The box empties at once, ready for the next one. A failed save hands the text back. */
-export const addTypedSubGoal = (goalId) => async (dispatch, getState) => {
-  const title = selectTypedSubGoal(getState(), goalId);
+/** Adding several at once offers Undo. The outcome's `addedId` is that of the last one. */
+export const addSubGoals = ({ goalId, planned }) => {
+  const after = ({ put }, { titleOf, withUndo }) => {
+    const total = put.subGoals.length;
+    const addedId = put.subGoals[total - 1].id;
+    if (total === 1) return { addedId };
+    const toast = withUndo({
+      message: "subGoals.added",
+      values: { total },
+      about: titleOf(goalId),
+    });
+    return { addedId, toast };
+  };
+  return perform(rules.addSubGoals, { goalId, planned }, { after });
+};
+
+/** The box empties at once, ready for the next sub-goal. A failed save hands the text back. */
+export const addTypedSubGoals = (goalId) => async (dispatch, getState) => {
+  const text = selectTypedSubGoal(getState(), goalId);
+  const { planned, problems } = planTyped(text);
+  refuseAny(problems);
   dispatch(subGoalTyped({ goalId, text: "" }));
   try {
-    return await dispatch(addSubGoal({ goalId, title }));
+    return await dispatch(addSubGoals({ goalId, planned }));
   } catch (error) {
     const since = selectTypedSubGoal(getState(), goalId);
     dispatch(
-      subGoalTyped({ goalId, text: since ? `${title} ${since}` : title }),
+      subGoalTyped({ goalId, text: since ? `${text}\n${since}` : text }),
     );
     throw error;
   }
 };
 
-export const addSubGoal = ({ goalId, title }) =>
-  perform(
-    rules.addSubGoals,
-    { goalId, titles: [title] },
-    {
-      after: ({ put }) => ({ addedId: put.subGoals[0].id }),
-    },
-  );
-
-export const addSubGoals = ({ goalId, titles }) =>
-  perform(
-    rules.addSubGoals,
-    { goalId, titles },
-    {
-      after: ({ put }, { titleOf }) => ({
-        toast: {
-          message: "subGoals.added",
-          values: { total: titles.length },
-          about: titleOf(goalId),
-          undo: perform(rules.unaddSubGoals, { goalId, added: put.subGoals }),
-        },
-      }),
-    },
-  );
-
 export const renameSubGoal = (input) => perform(rules.renameSubGoal, input);
 
 export const moveSubGoal = (input) => perform(rules.moveSubGoal, input);
 
-const isAllDone = (state, goalId) => {
-  const subGoals = selectSubGoals(state, goalId);
-  return subGoals.length > 0 && subGoals.every(({ done }) => done);
-};
+const finishedBySubGoals = ({ records }, goalId) =>
+  areSubGoalsDone(records, goalId) && "subGoals";
 
-/** Its outcome, like a delete's, says whether it `finished` the goal's sub-goals. */
 export const toggleSubGoal =
   ({ id }) =>
-  (dispatch, getState) => {
-    const { goalId, doneAt } = selectSubGoal(getState(), id) ?? {};
-    if (doneAt) dispatch(rowHeld({ goalId, date: localDayOf(doneAt) }));
-    const after = (_, { haptics }) => {
-      haptics.tick();
-      return { finished: isAllDone(getState(), goalId) };
+  (dispatch) => {
+    // The view learns of an untick before it is saved, so that the goal's card never leaves the list.
+    const toggle = (records, input, context) => {
+      const stored = records.subGoals.find((subGoal) => subGoal.id === id);
+      if (stored?.done) dispatch(tickTakenBack(stored));
+      return rules.toggleSubGoal(records, input, context);
     };
-    return dispatch(perform(rules.toggleSubGoal, { id }, { after }));
+    const after = ({ put }, { getState, haptics, titleOf, withUndo }) => {
+      const [{ goalId, title, done }] = put.subGoals;
+      haptics.tick();
+      if (done) return { finished: finishedBySubGoals(getState(), goalId) };
+      return {
+        toast: withUndo({
+          message: "subGoals.unticked",
+          values: { title },
+          about: titleOf(goalId),
+        }),
+      };
+    };
+    return dispatch(perform(toggle, { id }, { after }));
   };
 
-export const deleteSubGoal = (input) =>
-  perform(rules.deleteSubGoal, input, {
-    after: ({ remove }, { getState, titleOf }) => {
-      const [subGoal] = remove.subGoals;
-      return {
-        finished: !subGoal.done && isAllDone(getState(), subGoal.goalId),
-        toast: {
-          message: "subGoals.deleted",
-          values: { title: subGoal.title },
-          about: titleOf(subGoal.goalId),
-          undo: perform(rules.undeleteSubGoal, { subGoal }),
-        },
-      };
-    },
-  });
+export const deleteSubGoal = (input) => {
+  const after = ({ remove }, { getState, titleOf, withUndo }) => {
+    const [{ goalId, title, done }] = remove.subGoals;
+    return {
+      finished: !done && finishedBySubGoals(getState(), goalId),
+      toast: withUndo({
+        message: "subGoals.deleted",
+        values: { title },
+        about: titleOf(goalId),
+      }),
+    };
+  };
+  return perform(rules.deleteSubGoal, input, { after });
+};

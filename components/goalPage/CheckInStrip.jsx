@@ -2,8 +2,10 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { solidOf, TARGET } from "../../constants/theme";
 import { selectToday } from "../../redux/selectors/basics";
+import { selectRecentAmounts } from "../../redux/selectors/checkIns";
 import { windowDays } from "../../rules/checkIns";
 import { dayNumber } from "../../rules/days";
+import { useAmountText } from "../goals/useAmountText";
 import { useCheckIn } from "../goals/useCheckIn";
 import { useEffort } from "../goals/useEffort";
 import { useLocale, useTheme } from "../providers/contexts";
@@ -13,15 +15,26 @@ import Tap from "../ui/Tap";
 /** A longer word for today does not fit the column, and the weekday stands in. */
 const COLUMN_CHARS = 5;
 
-const StripDay = ({ date, isToday, isChecked, color, onPress }) => {
-  const { t, format } = useLocale();
+const StripDay = ({
+  date,
+  isToday,
+  isChecked,
+  amount,
+  unit,
+  color,
+  onPress,
+}) => {
+  const { t, format, listOf } = useLocale();
+  const amountText = useAmountText();
+  const hasAmount = typeof amount === "number";
+  const name = format.day(date, "full");
   const today = t("common.today");
   return (
     <Tap
       testID={`strip-${date}`}
       role="checkbox"
       aria-checked={isChecked}
-      aria-label={format.day(date, "full")}
+      aria-label={hasAmount ? listOf([name, amountText(amount, unit)]) : name}
       onPress={() => onPress(date)}
       style={styles.day}
     >
@@ -53,16 +66,30 @@ const StripDay = ({ date, isToday, isChecked, color, onPress }) => {
           {format.digits(Number(date.slice(8)))}
         </Label>
       </View>
+      {unit && (
+        <Label
+          testID="day-amount"
+          kind="tiny"
+          tone="muted"
+          centered
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={styles.amount}
+        >
+          {hasAmount && format.number(amount)}
+        </Label>
+      )}
     </Tap>
   );
 };
 
 /** Today and the seven days before, each one tap from checked. */
-const WeekStrip = ({ goal }) => {
+const CheckInStrip = ({ goal }) => {
   const color = solidOf(goal.color, useTheme());
   const today = useSelector(selectToday);
   const { days } = useEffort(goal);
-  const toggle = useCheckIn(goal, true);
+  const amounts = useSelector((state) => selectRecentAmounts(state, goal.id));
+  const { toggle } = useCheckIn(goal, { isOnGoalPage: true });
   return (
     <View style={styles.strip}>
       {windowDays(today).map((date) => (
@@ -71,6 +98,8 @@ const WeekStrip = ({ goal }) => {
           date={date}
           isToday={date === today}
           isChecked={days.has(dayNumber(date))}
+          amount={amounts.get(date)}
+          unit={goal.count?.unit || null}
           color={color}
           onPress={toggle}
         />
@@ -79,11 +108,12 @@ const WeekStrip = ({ goal }) => {
   );
 };
 
-export default WeekStrip;
+export default CheckInStrip;
 
 const styles = StyleSheet.create({
   strip: { flexDirection: "row", marginTop: 4, marginHorizontal: -2 },
   day: { flex: 1, alignItems: "center", gap: 3 },
+  amount: { minHeight: 16 },
   today: { fontWeight: "700" },
   circle: {
     width: "90%",

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { GOAL_COLORS } from "../../constants/choices";
 import { TARGET } from "../../constants/theme";
-import Field from "./Field";
+import Field from "../forms/Field";
 import { useLocale } from "../providers/contexts";
 import Icon from "../ui/Icon";
 import Tap from "../ui/Tap";

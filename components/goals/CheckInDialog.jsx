@@ -1,0 +1,113 @@
+import { ScrollView, StyleSheet } from "react-native";
+import { useSelector } from "react-redux";
+import { saveCheckIn } from "../../redux/thunks/checkIns";
+import { selectCountMeasure } from "../../redux/selectors/progress";
+import { findCheckIn, findTakenBack } from "../../rules/checkIns";
+import { lastAmount, takesAmounts, totalWith } from "../../rules/count";
+import { decimalMarkOf, readNumber } from "../../rules/numbers";
+import { fieldProblems } from "../../rules/validation";
+import Dialog from "../dialogs/Dialog";
+import TextField from "../forms/TextField";
+import { useFields } from "../forms/useForm";
+import { useSubmit } from "../hooks/useAction";
+import { useLocale } from "../providers/contexts";
+import Label from "../ui/Label";
+import PillButton from "../ui/PillButton";
+import AmountField from "./AmountField";
+import { useAmountText } from "./useAmountText";
+
+/**
+ * A check-in's note and, for a count with a unit, its amount. `input` goes to `saveCheckIn`.
+ * The dialog stays open until it is saved, and then answers with the thunk's outcome.
+ */
+const CheckInDialog = ({ goal, input, onClose }) => {
+  const { t, format } = useLocale();
+  const amountText = useAmountText();
+  const { date } = input;
+  const stored = useSelector(({ records }) =>
+    findCheckIn(records, goal.id, date),
+  );
+  const takenBack = useSelector(({ view }) =>
+    findTakenBack(view.takenBack, goal.id, date),
+  );
+  const measure = useSelector((state) => selectCountMeasure(state, goal));
+  const hasAmount = takesAmounts(goal);
+
+  const opened = stored ??
+    takenBack ?? { amount: hasAmount ? lastAmount(measure) : null };
+  const { fields, field, changed } = useFields({
+    amount:
+      typeof opened.amount === "number" ? format.number(opened.amount) : "",
+    note: opened.note ?? "",
+  });
+  const amount = readNumber(fields.amount, decimalMarkOf(format.number));
+  const noteProblem = fieldProblems("checkIns", { note: fields.note }).note;
+
+  // An edit saves only what changed, so it keeps what another browser tab did to the other field.
+  const saved = {};
+  if ("note" in changed) saved.note = fields.note;
+  if (hasAmount && (!stored || "amount" in changed))
+    saved.amount = amount.value;
+  const submit = useSubmit(
+    () =>
+      !amount.problem &&
+      !noteProblem &&
+      saveCheckIn({ ...input, fields: saved }),
+    { onDone: onClose },
+  );
+
+  return (
+    <Dialog
+      title={goal.title}
+      onClose={onClose}
+      hasUnsavedInput={Object.keys(changed).length > 0}
+      buttons={
+        <PillButton
+          testID="save"
+          label={t(stored ? "common.save" : "checkIn.action")}
+          onPress={submit}
+        />
+      }
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.body}
+        contentContainerStyle={styles.fields}
+      >
+        <Label kind="detail" tone="muted">
+          {format.day(date, "full")}
+        </Label>
+        {hasAmount && (
+          <AmountField
+            unit={measure.unit}
+            problem={amount.problem}
+            hint={
+              !amount.problem &&
+              t("count.makes", {
+                figure: format.number(totalWith(measure, date, amount.value)),
+                amount: amountText(measure.target, measure.unit),
+              })
+            }
+            onSubmitEditing={submit}
+            {...field("amount")}
+          />
+        )}
+        <TextField
+          autoFocus={!hasAmount}
+          testID="dialog-input"
+          label={t("common.noteOptional")}
+          problem={noteProblem}
+          lines={hasAmount ? 2 : 3}
+          {...field("note")}
+        />
+      </ScrollView>
+    </Dialog>
+  );
+};
+
+export default CheckInDialog;
+
+const styles = StyleSheet.create({
+  body: { marginTop: -8 },
+  fields: { gap: 12 },
+});

@@ -1,0 +1,40 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useStore } from "react-redux";
+import { FINISH_TESTS } from "../../rules/finish";
+import ConfirmDialog from "../dialogs/ConfirmDialog";
+import { useDialog, useLocale } from "../providers/contexts";
+
+const BODIES = {
+  target: "completion.targetBody",
+  subGoals: "completion.offerBody",
+};
+
+/**
+ * Gives a function that takes a thunk's outcome, and asks "Mark goal complete?" if that `finished`
+ * the goal. On a yes, the goal's own page completes it and celebrates (see useCompletion.js).
+ */
+export const useFinishOffer = (goal) => {
+  const navigation = useNavigation();
+  const isOnGoalPage = useRoute().name === "GoalDetail";
+  const store = useStore();
+  const ask = useDialog();
+  const { t } = useLocale();
+
+  return async (outcome) => {
+    const reason = outcome?.finished;
+    if (!reason) return;
+    const isWanted = await ask(ConfirmDialog, {
+      title: t("completion.offerTitle"),
+      subject: isOnGoalPage ? undefined : goal.title,
+      body: t(BODIES[reason]),
+      cancel: t("completion.notYet"),
+      confirm: t("completion.mark"),
+      stillHolds: (records) =>
+        FINISH_TESTS[reason](records, goal.id, store.getState().today),
+    });
+    if (!isWanted) return;
+    if (isOnGoalPage) navigation.setParams({ shouldComplete: true });
+    else
+      navigation.navigate("GoalDetail", { id: goal.id, shouldComplete: true });
+  };
+};

@@ -1,0 +1,20 @@
+import * as rules from "../../rules/pauses";
+import { perform } from "./perform";
+
+/** Every change of a goal's pauses says what it did in a toast, and offers Undo. */
+const changingPauses = (rule, message) => (input) => {
+  const after = ({ put: { goals } }, { withUndo }) => {
+    const toast =
+      goals.length === 1
+        ? { message, about: goals[0].title }
+        : { message: "timeOff.savedFor", values: { count: goals.length } };
+    return { toast: withUndo(toast) };
+  };
+  return perform(rule, input, { after });
+};
+
+export const setAside = changingPauses(rules.setAside, "aside.done");
+export const resumeGoal = changingPauses(rules.resumeGoal, "aside.resumed");
+export const addTimeOff = changingPauses(rules.addTimeOff, "timeOff.saved");
+export const editPause = changingPauses(rules.editPause, "timeOff.saved");
+export const removePause = changingPauses(rules.removePause, "timeOff.removed");

@@ -1,0 +1,40 @@
+// What the goal form makes of what was typed and chosen in it.
+import { MAX_LENGTH } from "../constants/limits";
+import { readNumber } from "./numbers";
+import { rhythmProblem } from "./rhythms";
+import { codePoints } from "./shapes";
+import { fieldProblems, tidyText } from "./validation";
+
+/** Reads the typed `target`, `unit` and amount done `before` as { count, problems }. With no target, the count is null. */
+export const readCount = (typed, decimalMark) => {
+  const target = readNumber(typed.target, decimalMark);
+  const before = readNumber(typed.before, decimalMark);
+  const unit = tidyText(typed.unit);
+  if (target.value === null) return { count: null, problems: {} };
+
+  const problems = {};
+  if (target.problem) problems.target = target.problem;
+  if (target.value === 0) problems.target = { reason: "zeroTarget" };
+  if (unit && codePoints(unit) > MAX_LENGTH.unit)
+    problems.unit = { reason: "tooLong", values: { max: MAX_LENGTH.unit } };
+  if (before.problem) problems.before = before.problem;
+  if (Object.keys(problems).length) return { count: null, problems };
+  return {
+    count: { target: target.value, unit, before: before.value ?? 0 },
+    problems,
+  };
+};
+
+/**
+ * Reads the form's `fields`, of which those in `toSave` are to be stored. Gives the goal's fields to
+ * be `saved`, any new `rhythm`, the `count` as it was read, and the `problems` by field.
+ */
+export const readGoalForm = (fields, toSave, decimalMark) => {
+  const { rhythm, target, unit, before, ...plain } = toSave;
+  const { count, problems: countProblems } = readCount(fields, decimalMark);
+  const problems = { ...fieldProblems("goals", plain), ...countProblems };
+  if (rhythm && rhythmProblem(rhythm)) problems.rhythm = rhythmProblem(rhythm);
+  const savesCount = [target, unit, before].some((text) => text !== undefined);
+  const saved = savesCount ? { ...plain, count } : plain;
+  return { saved, rhythm, count, problems };
+};

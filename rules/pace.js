@@ -1,0 +1,80 @@
+// Pace compares a measure (see count.js) with a straight line. The line runs from what was already
+// done, on the morning of the first day, to the target at the end of the last.
+import { MIN_SUB_GOALS_FOR_PACE } from "../constants/limits";
+import { addAmounts, gainOf } from "./count";
+import { daysBetween, earliest, latest, localDayOf, yearName } from "./days";
+
+export const hasPace = (goal, subGoals) =>
+  Boolean(goal.count) ||
+  (Boolean(goal.targetDate) && subGoals.length >= MIN_SUB_GOALS_FOR_PACE);
+
+/** The `first` and `last` days of a goal's pace line. `firstCheckIn` is a day, or nothing. */
+export const paceDays = (goal, firstCheckIn) => {
+  const year = yearName(goal.year);
+  const begun = earliest(localDayOf(goal.createdAt), firstCheckIn);
+  return {
+    first: latest(begun, `${year}-01-01`),
+    last: goal.targetDate ?? `${year}-12-31`,
+  };
+};
+
+/** Rounds to whole numbers from 10, to tenths from 1 and to hundredths below that. */
+const roughly = (number, round) => {
+  let steps = 100;
+  if (number >= 1) steps = 10;
+  if (number >= 10) steps = 1;
+  return Math.max(0.01, round(Number((number * steps).toFixed(6))) / steps);
+};
+
+/** What `amount` comes to a week over that many `days`, or null if they make less than a week or nothing is left. */
+const weeklyAmount = (amount, days, round) =>
+  days >= 7 && amount > 0 ? roughly((amount * 7) / days, round) : null;
+
+/** About how much a week a count means, for the form. */
+export const plannedWeekly = ({ target, before }, { first, last }) =>
+  weeklyAmount(target - before, daysBetween(first, last) + 1, Math.round);
+
+/**
+ * How a measure stands this morning, or null outside the line's days. `lead` is in whole units,
+ * rounded towards 0, and is negative when behind. `weekly` is what would do the amount `left`.
+ */
+export const paceOf = ({ total, target, before }, { first, last }, today) => {
+  if (today < first || today > last) return null;
+  const length = daysBetween(first, last) + 1;
+  const elapsed = daysBetween(first, today);
+  // Whole hundredths are multiplied before any division, so that an exact lead is not lost to rounding.
+  const done = Math.round((total - before) * 100);
+  const planned = Math.round((target - before) * 100);
+  const lead = Math.trunc((done * length - planned * elapsed) / (100 * length));
+  const left = Math.max(0, addAmounts(target, -total));
+  return {
+    lead: lead === 0 ? 0 : lead, // Math.trunc can give -0.
+    left,
+    weekly: weeklyAmount(left, length - elapsed, Math.ceil),
+  };
+};
+
+/** A chart has at most this many steps, however long the history. */
+const CHART_STEPS = 90;
+
+/** The total from the first morning to tonight, as points { share, total }. `share` is how far along the line's days a point lies. */
+export const chartPoints = (
+  { gains, before, unit },
+  { first, last },
+  today,
+) => {
+  const length = daysBetween(first, last) + 1;
+  const elapsed = daysBetween(first, today) + 1;
+  const steps = Math.min(CHART_STEPS, elapsed);
+  const gained = new Array(steps + 1).fill(0);
+  for (const gain of gains) {
+    const day = Math.min(elapsed, daysBetween(first, gain.date) + 1);
+    const step = Math.max(0, Math.ceil((day * steps) / elapsed));
+    gained[step] += gainOf(gain, unit);
+  }
+  let total = before;
+  return gained.map((hundredths, step) => {
+    total = addAmounts(total, hundredths / 100);
+    return { share: (step * elapsed) / (steps * length), total };
+  });
+};
