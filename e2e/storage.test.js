@@ -76,6 +76,31 @@ test("a tab that gets the lock before the other's writes reach it waits for them
   await user.findsChecked("goal-check", true, true);
 });
 
+test("without Web Locks, a tab's check-in keeps what another tab has saved", async () => {
+  await user.start({ data: { goals } });
+  await user
+    .page()
+    .context()
+    .addInitScript(() => {
+      delete Navigator.prototype.locks;
+      // Nor does the tab hear of the other's change, as if it had been asleep.
+      window.addEventListener("storage", (event) =>
+        event.stopImmediatePropagation(),
+      );
+    });
+  await user.restart();
+  const other = await openSecondTab();
+  await user.addGoal("Later");
+  await other.waitForFunction(() =>
+    Object.values(localStorage).join().includes("Later"),
+  );
+  await other.getByTestId("goal-check").first().click();
+  await other.getByText("Later").waitFor();
+  await user.hasStored((stored) =>
+    expect([stored.goals.length, stored.checkIns.length]).toEqual([3, 1]),
+  );
+});
+
 test("an entry that another tab has changed is not written over", async () => {
   await user.start({ data: { goals, diary: [entry(TODAY, "Morning")] } });
   const other = await openSecondTab();

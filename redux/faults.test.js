@@ -20,21 +20,17 @@ skipPauses();
 
 const KINDS = ["crash", "reject", "lostReply", "full"];
 const NAMES = Object.keys(CHANGES);
-const UNSURE = "saveUnsure";
 
 const withNext = (data) => ({
   ...data,
   settings: { ...data.settings, weekStart: 3 },
 });
 
-/** Saved means the state `after`, and refused the one `before`. Only an error that says so leaves it open. */
+/** A saved change must leave one of the states `after`, and a refused one a state `before`. Returns the allowed states. */
 const judge = (disk, { error }, before, after) => {
   const state = plainRead(disk);
-  const allowed = !error
-    ? after
-    : error.reason === UNSURE
-      ? [...before, ...after]
-      : before;
+  let allowed = error ? before : after;
+  if (error?.reason === "saveUnsure") allowed = [...before, ...after];
   assert.ok(
     allowed.map(plainForm).includes(state),
     `${error?.reason}: ${state}`,
@@ -42,7 +38,7 @@ const judge = (disk, { error }, before, after) => {
   return allowed;
 };
 
-/** Gives how many of the faults were reached. */
+/** Makes the change under the `first` fault, and another under the `second`. Resolves with how many faults struck. */
 const attempt = async ({ base, before, thunkOf, after }, first, second) => {
   const disk = base.copy();
   let app = await openApp(disk);
@@ -152,7 +148,7 @@ describe.each(PLATFORMS)("on %s", (platform) => {
         const app = await openApp(disk);
         await app.run(openRecords(["diary"]));
         if (!disk.hasFired()) return false;
-        await app.repository.settle();
+        await app.repository.tidyUp();
         expect((await app.run(CHANGES[name][0]())).error).toBeDefined();
         const { error } = await app.run(replaceAllData({ records: OTHER }, {}));
         expect([error.reason, disk.written, plainRead(disk)]).toEqual([

@@ -1,127 +1,171 @@
 // Whether a whole set of records holds together. Restore and Backup judge by the same rules.
 import { GOAL_COLORS } from "../constants/choices";
 import { completionDays, completionStar, isCompletion } from "./achievements";
-import { localDayOf, yearOf } from "./days";
+import { isDay, localDayOf, yearOf } from "./days";
 import { unlinkedEntries } from "./diary";
 import { indexById, nextOrder } from "./lists";
 import { isCompleted } from "./progress";
 import { Refusal } from "./refusal";
-import { faultyField, knownFields, RECORD_LISTS } from "./shapes";
+import { faultyField, knownFields, RECORD_LISTS, SHAPES } from "./shapes";
 
-/** Beside its id, what no two records of a list may share. */
-const UNIQUE_KEY = {
-  checkIns: ({ date, goalId }) => date + goalId,
-  achievements: (star) => (isCompletion(star) ? star.goalId : null),
-  diary: ({ date }) => date,
+const QUOTED_LENGTH = 100;
+
+/** What no two records of a list may share, apart from their id. It is null if there is no such thing. */
+const uniqueKeyOf = (list, record) => {
+  if (list === "checkIns") return record.date + record.goalId;
+  if (list === "diary") return record.date;
+  if (list === "achievements" && isCompletion(record)) return record.goalId;
+  return null;
 };
 
-const goalIdsOf = (list, record) => {
-  if (list === "diary") return record.goalIds;
-  return list !== "goals" && record.goalId ? [record.goalId] : [];
+const shapeProblem = (list, record) => {
+  if (record === null || typeof record !== "object")
+    return { reason: "backupRecord" };
+  const field = faultyField(list, record);
+  if (!field) return null;
+  const { reason } = SHAPES[list][field](record[field]);
+  if (reason === "outOfOrder") return { reason: "backupOrder", field };
+  return { reason: "backupRecord", field };
 };
 
-/** Calls `onFault({ reason, list, index, record, field })` for each record that Restore would refuse. */
-const findFaults = (lists, onFault) => {
-  const goals = new Map();
+const completesActiveGoal = (achievement, goals) => {
+  const goal = goals.get(achievement.goalId);
+  return isCompletion(achievement) && goal !== undefined && !isCompleted(goal);
+};
+
+const refersToMissingGoal = (list, record, goals) => {
+  if (list === "goals") return false;
+  if (list === "diary") return record.goalIds.some((id) => !goals.has(id));
+  return Boolean(record.goalId) && !goals.has(record.goalId);
+};
+
+/** Returns a function that takes a list's records one by one, and gives each one's problem or null. */
+const createListCheck = (list, goals) => {
+  const ids = new Set();
+  const keys = new Set();
+  return (record) => {
+    const problem = shapeProblem(list, record);
+    if (problem) return problem;
+    const key = uniqueKeyOf(list, record);
+    if (ids.has(record.id) || keys.has(key)) return { reason: "backupRepeat" };
+    if (list === "achievements" && completesActiveGoal(record, goals))
+      return { reason: "backupRecord", field: "type" };
+    ids.add(record.id);
+    if (key) keys.add(key);
+    if (refersToMissingGoal(list, record, goals))
+      return { reason: "backupReference" };
+    return null;
+  };
+};
+
+/** Calls `onProblem({ reason, field, list, index })` for each record that Restore would refuse. */
+const findProblems = (lists, onProblem) => {
+  const validGoals = new Map();
   for (const list of RECORD_LISTS) {
-    const [ids, keys] = [new Set(), new Set()];
+    const problemOf = createListCheck(list, validGoals);
     lists[list].forEach((record, index) => {
-      const fault = (reason, field) =>
-        onFault({ reason, list, index, record, field });
-      if (record === null || typeof record !== "object")
-        return fault("backupRecord");
-      const field = faultyField(list, record);
-      if (field) return fault("backupRecord", field);
-      const key = UNIQUE_KEY[list]?.(record);
-      if (ids.has(record.id) || keys.has(key)) return fault("backupRepeat");
-      const owner = goals.get(record.goalId);
-      if (
-        list === "achievements" &&
-        isCompletion(record) &&
-        owner &&
-        !isCompleted(owner)
-      )
-        return fault("backupRecord", "type");
-      ids.add(record.id);
-      if (key) keys.add(key);
-      if (list === "goals") goals.set(record.id, record);
-      if (!goalIdsOf(list, record).every((id) => goals.has(id)))
-        fault("backupReference");
+      const problem = problemOf(record);
+      if (problem) onProblem({ ...problem, list, index });
+      else if (list === "goals") validGoals.set(record.id, record);
     });
   }
 };
 
-const refuse = ({ reason, list, index, record, field }) => {
-  const place = index === undefined ? list : `${list}[${index}]`;
-  const id =
-    typeof record?.id === "string" ? ` "${record.id.slice(0, 40)}"` : "";
-  throw new Refusal(reason, { where: place + (field ? `.${field}` : "") + id });
+/** The words by which a person knows a record: its title, the start of its text, or its goal's title. */
+const titleOf = (record, goals) => {
+  const goal = goals.find((it) => it?.id && it.id === record.goalId);
+  const words = [record.title, record.text, goal?.title].find(
+    (text) => typeof text === "string" && text.trim() !== "",
+  );
+  if (!words) return null;
+  // A code point takes up to two places in a string.
+  const start = [...words.trim().slice(0, 2 * QUOTED_LENGTH + 1)];
+  const quoted = start.slice(0, QUOTED_LENGTH).join("").replace(/\s+/g, " ");
+  return start.length > QUOTED_LENGTH ? `${quoted}…` : quoted;
 };
 
-const missingStars = ({ goals, achievements }, newId) => {
-  const starred = completionDays(achievements);
+/** The refusal names the record by its `number` in its `list`, and by its `title` and `day` where it has them. */
+const recordRefusal = ({ reason, field, list, index }, lists) => {
+  const record = lists[list][index] ?? {};
+  return new Refusal(reason, {
+    list,
+    number: index + 1,
+    title: titleOf(record, lists.goals),
+    day: isDay(record.date) ? record.date : null,
+    field,
+  });
+};
+
+const missingCompletions = ({ goals, achievements }, newId) => {
+  const completions = completionDays(achievements);
   return goals
-    .filter((goal) => isCompleted(goal) && !starred.has(goal.id))
+    .filter((goal) => isCompleted(goal) && !completions.has(goal.id))
     .map(({ id, completedAt, updatedAt }) =>
       completionStar(newId(), id, localDayOf(completedAt ?? updatedAt)),
     );
 };
 
-/** The records of a backup, or a Refusal that names the first one at fault. */
+/** Returns the records of a backup, or throws a Refusal that names the first one at fault. */
 export const checkedRecords = (data, newId) => {
-  const list = RECORD_LISTS.find((name) => !Array.isArray(data[name]));
-  if (list) refuse({ reason: "backupRecord", list });
-  findFaults(data, refuse);
+  findProblems(data, (problem) => {
+    throw recordRefusal(problem, data);
+  });
   const field = faultyField("settings", data.settings);
-  if (field) refuse({ reason: "backupRecord", list: "settings", field });
+  if (field) throw new Refusal("backupPart", { where: "settings", field });
 
   const records = { settings: knownFields("settings", data.settings) };
-  for (const name of RECORD_LISTS)
-    records[name] = data[name].map((record) => knownFields(name, record));
-  for (const goal of records.goals) goal.category ??= "other";
-  records.achievements = records.achievements.concat(
-    missingStars(records, newId),
-  );
-  return records;
-};
-
-/** The stored records that no file could hold. One whose goal is lost is not among them: see `standIns`. */
-export const unsoundRecords = (lists) => {
-  const unsound = new Set();
-  findFaults(lists, ({ reason, record }) => {
-    if (reason !== "backupReference") unsound.add(record);
-  });
-  return unsound;
-};
-
-/** What sound records lack after a page is lost: a goal named `title` for each history without one, and completion stars. */
-export const standIns = (lists, { title, today, now, newId }) => {
-  const known = indexById(lists.goals);
-  const starred = completionDays(lists.achievements);
-  const lost = new Set();
   for (const list of RECORD_LISTS)
+    records[list] = data[list].map((record) => knownFields(list, record));
+  for (const goal of records.goals) goal.category ??= "other";
+  const completions = missingCompletions(records, newId);
+  return { ...records, achievements: records.achievements.concat(completions) };
+};
+
+/** The stored records that Restore would refuse. A record whose goal is lost is valid: `missingRecords` gives it a goal. */
+export const invalidRecords = (lists) => {
+  const invalid = new Set();
+  findProblems(lists, ({ reason, list, index }) => {
+    if (reason !== "backupReference") invalid.add(lists[list][index]);
+  });
+  return invalid;
+};
+
+const lostGoalIds = (lists) => {
+  const goals = indexById(lists.goals);
+  const lost = new Set();
+  for (const list of RECORD_LISTS) {
     for (const { goalId } of lists[list])
-      if (goalId && !known.has(goalId)) lost.add(goalId);
-  const first = nextOrder(lists.goals);
+      if (goalId && !goals.has(goalId)) lost.add(goalId);
+  }
+  return [...lost];
+};
+
+/**
+ * The records to add after a page is lost: a goal named `title` for each history that has lost
+ * its own, and an achievement for each completed goal that has none.
+ */
+export const missingRecords = (lists, { title, today, now, newId }) => {
+  const completions = completionDays(lists.achievements);
+  const firstOrder = nextOrder(lists.goals);
   return {
-    goals: [...lost].map((id, index) => ({
+    goals: lostGoalIds(lists).map((id, index) => ({
       id,
       year: yearOf(today),
       title,
       category: "other",
       color: GOAL_COLORS.grey,
-      status: starred.has(id) ? "completed" : "active",
-      order: first + index,
+      status: completions.has(id) ? "completed" : "active",
+      order: firstOrder + index,
       createdAt: now,
       updatedAt: now,
     })),
-    achievements: missingStars(lists, newId),
+    achievements: missingCompletions(lists, newId),
   };
 };
 
-/** Sound records, made to hold together. */
+/** Makes valid records hold together, by adding the missing ones and dropping diary links to deleted goals. */
 export const restorableRecords = (lists, context) => {
-  const added = standIns(lists, context);
+  const added = missingRecords(lists, context);
   const goals = lists.goals.concat(added.goals);
   const unlinked = indexById(unlinkedEntries(lists.diary, goals));
   return {

@@ -1,12 +1,14 @@
-/** An expected "no". `reason` names its message under `errors` in the locale files. */
+/** An error that the app expects and can explain. `reason` names its message under `errors` in the locale files. */
 export class Refusal extends Error {
   constructor(reason, values = {}, cause = undefined) {
     super(reason);
-    Object.assign(this, { reason, values, cause });
+    this.reason = reason;
+    this.values = values;
+    this.cause = cause;
   }
 }
 
-/** A Refusal stays as it is. Any other error becomes the cause of one, and by default is quoted in it. */
+/** Returns a Refusal as it is. Any other error becomes the cause of a new one, whose message may quote it. */
 export const refusalOf = (error, reason = "unexpected") =>
   error instanceof Refusal
     ? error

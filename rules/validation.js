@@ -1,9 +1,9 @@
-// What the forms ask beyond a record's shape.
+// The checks on what a form holds, and on each record before it is saved.
 import { isDay } from "./days";
 import { Refusal } from "./refusal";
 import { faultyField, SHAPES } from "./shapes";
 
-// Spaces, joiners, direction marks, variation selectors, fillers and the blank braille cell.
+// Matches anything but spaces, joiners, direction marks, variation selectors, fillers and the blank braille cell.
 const VISIBLE = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u;
 
 /** A typed year before this is a slip: "27" in a browser's date field is the year 27. */
@@ -15,9 +15,10 @@ export const tidyText = (value) =>
 
 const typedProblem = (rule, field, value) => {
   if (typeof value !== "string") return rule(value);
-  return /date$/i.test(field) && isDay(value) && value < FIRST_TYPED_DAY
-    ? { reason: "earlyDate" }
-    : rule(tidyText(value) ?? "");
+  const isDateField = /date$/i.test(field);
+  if (isDateField && isDay(value) && value < FIRST_TYPED_DAY)
+    return { reason: "earlyDate" };
+  return rule(tidyText(value) ?? "");
 };
 
 /** The problems of a form's fields, by field, judged as they would be stored. */
@@ -30,6 +31,7 @@ export const fieldProblems = (collection, fields) => {
   return problems;
 };
 
+/** The `fields` whose values differ from those that the form was `opened` with. */
 export const changedFields = (opened, fields) =>
   Object.fromEntries(
     Object.entries(fields).filter(
@@ -37,12 +39,30 @@ export const changedFields = (opened, fields) =>
     ),
   );
 
+/** Throws the first of `problems` as a Refusal, unless that is null or there is none. */
 export const refuseAny = (problems) => {
   const [problem] = Object.values(problems);
   if (problem) throw new Refusal(problem.reason, problem.values);
 };
 
-/** Each record that a rule puts passes here, so that a user's change can always be restored. */
+/**
+ * Refuses a field that shapes.js does not declare, because Restore would drop it. A field that is
+ * among the `storedRecords()` already is let through, or its record could never be edited again.
+ */
+export const refuseUnknownFields = (collection, records, storedRecords) => {
+  // The records of `local` have fields of their own, and go into no backup.
+  if (collection === "local") return;
+  const declared = new Set(["id", ...Object.keys(SHAPES[collection])]);
+  for (const record of records) {
+    for (const [field, value] of Object.entries(record)) {
+      if (declared.has(field) || value === undefined) continue;
+      if (!storedRecords().some((stored) => stored[field] !== undefined))
+        throw new Refusal("unknownField", { where: `${collection}.${field}` });
+    }
+  }
+};
+
+/** Returns `change`, or refuses it if a record that it puts breaks its shape and so could not be restored. */
 export const requireValid = (change) => {
   for (const [collection, records] of Object.entries(change.put ?? {})) {
     for (const record of records) {

@@ -2,9 +2,13 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
+import { MAX_BACKUP_MB } from "../constants/limits";
 
 export const files = {
-  /** Resolves with the size in bytes, and does so too when the user closes the sheet. */
+  /** The largest file that Restore takes. */
+  maxMegabytes: MAX_BACKUP_MB,
+
+  /** Resolves with the file's size in bytes, whether the user shares the file or closes the sheet. */
   async share(name, text) {
     // The receiving app may read the file after the sheet closes, so it stays until the next backup.
     const folder = new Directory(Paths.cache, "backup");
@@ -35,7 +39,9 @@ export const files = {
     return {
       size: file.size,
       bytes: () => file.bytes(),
-      release: () => isCopy && file.exists && file.delete(),
+      release() {
+        if (isCopy && file.exists) file.delete();
+      },
     };
   },
 };

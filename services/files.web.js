@@ -3,13 +3,16 @@ import { getDocumentAsync } from "expo-document-picker";
 const DOWNLOAD_GRACE_MS = 60_000;
 
 export const files = {
+  /** The largest file that Restore takes. A browser stores about 5 million characters, which is at most 16 MB. */
+  maxMegabytes: 32,
+
   async share(name, text) {
     const blob = new Blob([text], { type: "application/json" });
     const href = URL.createObjectURL(blob);
-    Object.assign(document.createElement("a"), {
-      href,
-      download: name,
-    }).click();
+    const link = document.createElement("a");
+    link.href = href;
+    link.download = name;
+    link.click();
     setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
     return blob.size;
   },

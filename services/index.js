@@ -27,11 +27,12 @@ const orLog = (work) => {
   try {
     return work();
   } catch (error) {
-    return (log(error), "");
+    log(error);
+    return "";
   }
 };
 
-/** A line for the next run, outside the store. Without it, a failed read only asks for one more restart. */
+/** The note of failed reads for the next run (see storage/failedReads.js). If it is lost, the app asks for one more restart. */
 const notes = {
   leave: (text) => orLog(() => writeNote(text)),
   take() {

@@ -2,54 +2,68 @@ import { isDateTime } from "../rules/days";
 import { checkedRecords } from "../rules/integrity";
 import { Refusal, refusalOf } from "../rules/refusal";
 import { knownFields, RECORD_LISTS } from "../rules/shapes";
+import { opensMoreThan } from "./brackets";
 import { latestVersion, migrate, MIGRATIONS } from "./migrations";
 
 const FORMAT = "resolution-backup";
 
+// Parsing takes up to 80 bytes for each array or object, so a file of nothing but brackets would
+// use up the memory. A full Android store has fewer than two million records.
+const MAX_ARRAYS_AND_OBJECTS = 3_000_000;
+
 export const backupName = (today) => `${FORMAT}-${today}.json`;
 
-/** Text that could not be read goes under `unreadable`, which Restore passes over. */
-export const writeBackup = (records, exportedAt, table = MIGRATIONS) =>
-  JSON.stringify({
-    format: FORMAT,
-    schemaVersion: latestVersion(table),
-    exportedAt,
-    ...Object.fromEntries(RECORD_LISTS.map((list) => [list, records[list]])),
-    settings: knownFields("settings", records.settings),
-    unreadable: records.unreadable?.length
-      ? records.unreadable.map(({ part, text }) => ({ part, text }))
-      : undefined,
-  });
+/** Damaged text goes under `unreadable`, for a person to read. Restore ignores it. */
+export const writeBackup = (records, exportedAt, migrations = MIGRATIONS) => {
+  const schemaVersion = latestVersion(migrations);
+  const file = { format: FORMAT, schemaVersion, exportedAt };
+  for (const list of RECORD_LISTS) file[list] = records[list];
+  file.settings = knownFields("settings", records.settings);
+  if (records.unreadable?.length)
+    file.unreadable = records.unreadable.map(({ part, text }) => ({
+      part,
+      text,
+    }));
+  return JSON.stringify(file);
+};
 
-const orRefuse = (reason, attempt) => {
+const decode = (bytes) => {
   try {
-    return attempt();
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
   } catch (error) {
-    throw refusalOf(error, reason);
+    throw refusalOf(error, "backupNotText");
+  }
+};
+
+const parse = (text) => {
+  if (opensMoreThan(MAX_ARRAYS_AND_OBJECTS, text))
+    throw new Refusal("backupTooMany", { max: MAX_ARRAYS_AND_OBJECTS });
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw refusalOf(error, "backupNotJson");
   }
 };
 
 /**
- * A file's { records, exportedAt }, or a Refusal that names the cause. It takes bytes,
- * since the file library's own text reading lets Android turn bad ones into "�" unseen.
+ * Returns a file's { records, exportedAt }, or throws a Refusal that names the cause. It takes
+ * bytes, because on Android the file library's own text reading turns bad ones into "�" unseen.
  */
-export const readBackup = (bytes, newId, table = MIGRATIONS) => {
-  const text = orRefuse("backupNotText", () =>
-    new TextDecoder("utf-8", { fatal: true }).decode(bytes),
-  );
-  const file = orRefuse("backupNotJson", () => JSON.parse(text));
+export const readBackup = (bytes, newId, migrations = MIGRATIONS) => {
+  const file = parse(decode(bytes));
   if (file?.format !== FORMAT) throw new Refusal("backupFormat");
   const version = file.schemaVersion;
   if (!Number.isInteger(version) || version < 1)
-    throw new Refusal("backupRecord", { where: "schemaVersion" });
-  if (version > latestVersion(table)) throw new Refusal("backupNewer");
+    throw new Refusal("backupPart", { where: "schemaVersion" });
+  if (version > latestVersion(migrations)) throw new Refusal("backupNewer");
 
-  const data = {
-    settings: migrate("settings", [file.settings], table, version)[0],
-  };
-  for (const list of RECORD_LISTS)
-    if (Array.isArray(file[list]))
-      data[list] = migrate(list, file[list], table, version);
+  const [settings] = migrate("settings", [file.settings], migrations, version);
+  const data = { settings };
+  for (const list of RECORD_LISTS) {
+    if (!Array.isArray(file[list]))
+      throw new Refusal("backupPart", { where: list });
+    data[list] = migrate(list, file[list], migrations, version);
+  }
   return {
     records: checkedRecords(data, newId),
     exportedAt: isDateTime(file.exportedAt) ? file.exportedAt : null,

@@ -1,4 +1,5 @@
 import * as fc from "fast-check";
+import { addDays } from "../rules/days";
 import { restorableRecords } from "../rules/integrity";
 import { RECORD_LISTS } from "../rules/shapes";
 import {
@@ -63,8 +64,10 @@ test("a damaged file is refused with a cause, or restored whole", () => {
         clean.subarray(at + cut),
       ]);
       const outcome = outcomeOf(file);
-      if (!outcome.records)
-        return void expect(outcome.reason).toMatch(/^backup/);
+      if (!outcome.records) {
+        expect(outcome.reason).toMatch(/^backup/);
+        return;
+      }
       for (const list of RECORD_LISTS) {
         const ids = JSON.parse(file)[list].map(({ id }) => id);
         expect(outcome.records[list].map(({ id }) => id)).toEqual(
@@ -96,67 +99,67 @@ test.each([
   ["null", "null", { reason: "backupFormat" }],
   [
     "another format",
-    edited((file) => (file.format = "habits")),
+    edited((file) => Object.assign(file, { format: "habits" })),
     { reason: "backupFormat" },
   ],
   [
     "a newer version",
-    edited((file) => (file.schemaVersion = 99)),
+    edited((file) => Object.assign(file, { schemaVersion: 99 })),
     { reason: "backupNewer" },
   ],
   [
     "version 0",
-    edited((file) => (file.schemaVersion = 0)),
-    { reason: "backupRecord", where: "schemaVersion" },
+    edited((file) => Object.assign(file, { schemaVersion: 0 })),
+    { reason: "backupPart", where: "schemaVersion" },
   ],
   [
     "a missing list",
     edited((file) => delete file.diary),
-    { reason: "backupRecord", where: "diary" },
+    { reason: "backupPart", where: "diary" },
   ],
   [
     "a null record",
     edited((file) => file.goals.push(null)),
-    { reason: "backupRecord", where: "goals[2]" },
+    { reason: "backupRecord", list: "goals", number: 3 },
   ],
   [
     "a blank title",
-    edited((file) => (file.goals[0].title = " ")),
-    { reason: "backupRecord", where: 'goals[0].title "a"' },
+    edited((file) => Object.assign(file.goals[0], { title: " " })),
+    { reason: "backupRecord", number: 1, title: null, field: "title" },
   ],
   [
     "30 February",
-    edited((file) => (file.checkIns[0].date = "2027-02-30")),
-    { reason: "backupRecord", where: 'checkIns[0].date "a/1970-01-01"' },
+    edited((file) => Object.assign(file.checkIns[0], { date: "2027-02-30" })),
+    { reason: "backupRecord", title: "Café ☕", day: null, field: "date" },
   ],
   [
     "an unknown theme",
-    edited((file) => (file.settings.theme = "pink")),
-    { reason: "backupRecord", where: "settings.theme" },
+    edited((file) => Object.assign(file.settings, { theme: "pink" })),
+    { reason: "backupPart", where: "settings", field: "theme" },
   ],
   [
     "an active goal's completion",
-    edited((file) => (file.goals[1].status = "active")),
+    edited((file) => Object.assign(file.goals[1], { status: "active" })),
     { reason: "backupRecord" },
   ],
   [
     "an orphan",
-    edited((file) => (file.subGoals[0].goalId = "x")),
-    { reason: "backupReference", where: 'subGoals[0] "a/one"' },
+    edited((file) => Object.assign(file.subGoals[0], { goalId: "x" })),
+    { reason: "backupReference", list: "subGoals", title: "one" },
   ],
   [
     "a dead link",
     edited((file) => file.diary[0].goalIds.push("x")),
-    { reason: "backupReference" },
+    { reason: "backupReference", title: "Line one Line two", day: TODAY },
   ],
   [
     "a repeated id",
     edited((file) => file.goals.push(goal("a"))),
-    { reason: "backupRepeat", where: 'goals[2] "a"' },
+    { reason: "backupRepeat", list: "goals", number: 3, title: "a" },
   ],
   [
     "two check-ins on a day",
-    edited((file) => (file.checkIns[1].date = "1970-01-01")),
+    edited((file) => Object.assign(file.checkIns[1], { date: "1970-01-01" })),
     { reason: "backupRepeat" },
   ],
   [
@@ -175,9 +178,28 @@ test.each([
   expect(outcomeOf(file)).toMatchObject(refusal);
 });
 
+test.each(["[", "[],", '{"a":'])(
+  "millions of %s are refused unparsed",
+  (piece) => {
+    const parse = jest.spyOn(JSON, "parse");
+    expect(outcomeOf(piece.repeat(3_000_001)).reason).toBe("backupTooMany");
+    expect(parse.mock.calls.length).toBe(0);
+    parse.mockRestore();
+  },
+);
+
+test("brackets that the user typed count towards no limit", () => {
+  const text = `"\\${"[".repeat(4998)}`;
+  const diary = Array.from({ length: 610 }, (_, day) =>
+    entry(addDays(TODAY, day), text),
+  );
+  expect(read(backupOf({ diary })).diary).toEqual(diary);
+});
+
 test("a completed goal that comes with no star gets one on its day", () => {
   expect(
-    read(edited((file) => (file.achievements = []))).achievements,
+    read(edited((file) => Object.assign(file, { achievements: [] })))
+      .achievements,
   ).toMatchObject([{ goalId: "b", type: "goal_completed", date: TODAY }]);
 });
 

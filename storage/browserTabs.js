@@ -1,2 +1,2 @@
-/** A phone runs one copy of the app, so there is nobody to take turns with. */
+/** A phone runs one copy of the app, so nothing else writes to its store. */
 export const tabs = null;

@@ -1,55 +1,46 @@
-// What has been read is a Map of collections by name. One is { ids, shelves, damaged }:
-// its page ids in the root, its readable records, and its pages that are not whole.
+// A collection in memory is { pages, value }. `value` is what rules and screens read: a Map of
+// lists by goal for the check-ins, one record for the settings, and a list for the others.
 import { COLLECTIONS, DEFAULT_SETTINGS } from "../rules/shapes";
-import { recordsOf, shelve } from "./pages";
+import { checkInPagesByGoal, recordsOf } from "./pages";
+import { isDamaged } from "./parsePage";
 
-export const collectionOf = (name, ids, pages) => ({
-  ids,
-  shelves: shelve(
-    name,
-    pages.filter(({ records }) => records.length),
-  ),
-  damaged: pages.filter(({ scraps }) => scraps),
-});
+const areSamePages = (a, b) =>
+  a.length === b.length && a.every((page, index) => page === b[index]);
 
-/** Every collection's records, as plain lists. */
-export const listsOf = (loaded) =>
-  Object.fromEntries(
-    [...loaded].map(([name, { shelves }]) => [name, recordsOf(shelves)]),
-  );
-
-/** What is left of the damaged pages, as records for `unreadable`. */
-export const scrapsOf = (loaded) =>
-  [...loaded].flatMap(([part, { damaged }]) =>
-    damaged.flatMap(({ id, scraps }) =>
-      scraps.map((text, index) => ({ id: `${id}/${index}`, part, text })),
-    ),
-  );
-
-const VIEWS = {
-  checkIns: (shelves) =>
-    new Map([...shelves].map(([goalId, { records }]) => [goalId, records])),
-  settings: (shelves) => recordsOf(shelves)[0] ?? DEFAULT_SETTINGS,
+/** A goal whose pages have not changed keeps its previous list, so its streaks are not worked out again. */
+const checkInsByGoal = (pages, previous) => {
+  const previousPages = checkInPagesByGoal(previous?.pages ?? []);
+  const lists = new Map();
+  for (const [goalId, ownPages] of checkInPagesByGoal(pages)) {
+    const isSame = areSamePages(ownPages, previousPages.get(goalId) ?? []);
+    const list = isSame ? previous.value.get(goalId) : recordsOf(ownPages);
+    lists.set(goalId, list);
+  }
+  return lists;
 };
 
-const views = new WeakMap();
+const valueOf = (name, pages, previous) => {
+  if (name === "checkIns") return checkInsByGoal(pages, previous);
+  if (name === "settings") return recordsOf(pages)[0] ?? DEFAULT_SETTINGS;
+  return recordsOf(pages);
+};
 
-const viewOf = (name, shelves) => {
-  if (!views.has(shelves))
-    views.set(shelves, (VIEWS[name] ?? recordsOf)(shelves));
-  return views.get(shelves);
+/** The collection that `pages` make up. It is `previous` itself if no page has changed. */
+export const collectionOf = (name, pages, previous) => {
+  if (previous && areSamePages(pages, previous.pages)) return previous;
+  return { pages, value: valueOf(name, pages, previous) };
 };
 
 /**
- * What rules and screens read. A collection not read yet is null, and whatever a change left
- * alone keeps its identity. It is frozen at the top so that Redux Toolkit does not walk every record.
+ * What Redux holds as `records`: each collection's value, or null if it has not been read yet.
+ * The snapshot is frozen so that Redux Toolkit does not walk through every record to freeze it.
  */
-export const snapshotOf = (loaded, fault) => {
+export const snapshotOf = (collections, fault) => {
   const snapshot = { damaged: [], fault };
   for (const name of COLLECTIONS) {
-    const collection = loaded.get(name);
-    snapshot[name] = collection ? viewOf(name, collection.shelves) : null;
-    if (collection?.damaged.length) snapshot.damaged.push(name);
+    const collection = collections.get(name);
+    snapshot[name] = collection ? collection.value : null;
+    if (collection?.pages.some(isDamaged)) snapshot.damaged.push(name);
   }
   return Object.freeze(snapshot);
 };

@@ -1,187 +1,214 @@
-// The keys in AsyncStorage: pages, which are never overwritten, one root that lists
-// them, and a reserve of room. Writing the root is the commit. docs/storage.md gives the reasons.
+// Reads and writes the keys in AsyncStorage. A commit writes its new pages, then the root, and
+// then removes the pages that the root no longer lists. It takes effect when the root is written.
 import { Refusal, refusalOf } from "../rules/refusal";
 import { latestVersion } from "./migrations";
-import { sortPages } from "./parsePage";
+import { isNewPage, sizeOf, textOf } from "./pages";
+import { sortIntoCollections } from "./parsePage";
+import { createReserve } from "./reserve";
 import { listedIds, parseRoot, ROOT_KEY, rootText } from "./root";
 
 const PAGE_PREFIX = "goal-diary:page:";
 
-// Room to write four full pages again. The character takes three bytes, as a page's may.
-const RESERVE_KEYS = ["goal-diary:reserve:1", "goal-diary:reserve:2"];
-const RESERVE_CHARS = 64_000;
-
 const pageKey = (id) => PAGE_PREFIX + id;
-const textOf = (page) => JSON.stringify(page.records);
 
-// A browser's, SQLite's and iOS's words. On a phone, a failed multi-set gives a list of errors.
-const isFull = (error) =>
+const highest = (numbers) => numbers.reduce((a, b) => Math.max(a, b), 0);
+
+// These are the words of browsers, SQLite and iOS. A phone's multiSet rejects with a list of errors.
+const isFullError = (error) =>
   /QuotaExceeded|disk is full|SQLITE_FULL|No space left|Code=640/i.test(
     String(error?.cause ?? error),
   );
 
-/** `onFailedRead` hears the keys of each read that fails. */
+const unlistedIds = (root, storedIds) => {
+  const listed = new Set(listedIds(root));
+  return storedIds.filter((id) => !listed.has(id));
+};
+
+/** `onFailedRead(keys, lostKeys)` hears of each read that fails, and which of its keys gave no text. */
 export const createDisk = (store, { migrations, log, onFailedRead }) => {
   const version = latestVersion(migrations);
-  // The latest root, while every stored page is known to be listed in it.
-  let tidyRoot = null;
-  let hasReserve = false;
+  const reserve = createReserve(store);
+  // The root of the last commit, if that left no unlisted page. It saves asking for every key again.
+  let cleanRoot = null;
 
-  const storedIds = async () => {
+  const succeeds = async (promise) => {
+    try {
+      await promise;
+      return true;
+    } catch (error) {
+      log(error);
+      return false;
+    }
+  };
+
+  const listStoredIds = async () => {
     const keys = await store.getAllKeys();
-    hasReserve = RESERVE_KEYS.every((key) => keys.includes(key));
+    reserve.findAmong(keys);
     return keys
       .filter((key) => key.startsWith(PAGE_PREFIX))
       .map((key) => Number(key.slice(PAGE_PREFIX.length)))
       .filter(Number.isInteger);
   };
 
-  /** Texts in the keys' order. One bad key fails a whole multi-get, so the rest are then read singly. */
+  /** The keys' texts, in order. One bad key fails a whole multiGet, so each is then read alone. */
   const read = async (keys) => {
     try {
-      return (await store.multiGet(keys)).map(([, text]) => text);
+      const pairs = await store.multiGet(keys);
+      return pairs.map(([, text]) => text);
     } catch (error) {
-      onFailedRead(keys, error);
-      return Promise.all(
+      log(error);
+      const texts = await Promise.all(
         keys.map((key) => store.getItem(key).catch(() => null)),
       );
+      const lostKeys = keys.filter((_key, index) => texts[index] === null);
+      onFailedRead(keys, lostKeys);
+      return texts;
     }
   };
 
   const readPages = async (ids) => {
-    const texts = ids.length ? await read(ids.map(pageKey)) : [];
+    const texts = ids.length > 0 ? await read(ids.map(pageKey)) : [];
     return new Map(ids.map((id, index) => [id, texts[index]]));
   };
 
-  const succeeds = (work) =>
-    work.then(
-      () => true,
-      (error) => (log(error), false),
-    );
+  /** A root that is lost or damaged is worked out again from the pages. A new store has neither. */
+  const readRoot = async () => {
+    const [text] = await read([ROOT_KEY]);
+    const root = await parseRoot(text, version, listStoredIds);
+    if (root) return root;
+    const ids = await listStoredIds();
+    const pages = sortIntoCollections(await readPages(ids), migrations);
+    return { version, revision: highest(ids), pages, isUnwritten: true };
+  };
+
   const writeRoot = (root) => store.setItem(ROOT_KEY, rootText(root));
 
-  // A page that fails to go stays unlisted, and a later commit removes it.
+  /** Resolves with whether the pages went. Any that stay are unlisted, and are removed later. */
   const removePages = async (ids) =>
-    !ids.length || succeeds(store.multiRemove(ids.map(pageKey)));
+    ids.length === 0 || succeeds(store.multiRemove(ids.map(pageKey)));
 
-  const writePages = async (pages) => {
+  /**
+   * Removes the pages of a change that failed or was killed. `root` is written again first: after
+   * a rejected write, iOS has one root in its cache and may have another in its file.
+   */
+  const rollBackTo = async (root, ids) => {
+    const isWritten = await succeeds(writeRoot(root));
+    if (isWritten) await removePages(ids);
+    return isWritten;
+  };
+
+  /** Removes the pages that `root` does not list. Resolves with the ids that were stored before. */
+  const removeUnlisted = async (root) => {
+    if (root === cleanRoot) return listedIds(root);
+    const storedIds = await listStoredIds();
+    const unlisted = unlistedIds(root, storedIds);
+    if (unlisted.length > 0) await rollBackTo(root, unlisted);
+    return storedIds;
+  };
+
+  /** Numbers an edit's new pages. `texts` has them by id, and `growth` is the characters that the store gains. */
+  const planCommit = async (root, { collections, droppedPages }) => {
+    const storedIds = await removeUnlisted(root);
+    cleanRoot = null;
+    let revision = highest([root.revision, ...storedIds]) + 1;
+    let growth = -sizeOf(droppedPages);
+    const texts = new Map();
+    const pages = { ...root.pages };
+    for (const name of Object.keys(collections)) {
+      pages[name] = collections[name].map((page) => {
+        if (!isNewPage(page)) return page.id;
+        revision += 1;
+        texts.set(revision, textOf(page));
+        growth += texts.get(revision).length;
+        return revision;
+      });
+    }
+    const nextRoot = { version, revision, pages };
+    return { root, nextRoot, texts, growth, storedIds };
+  };
+
+  const writePages = async (root, texts) => {
+    // Without a root, the pages of a killed write would be taken for a store that has lost its root.
+    if (root.isUnwritten) await writeRoot(root);
+    if (texts.size === 0) return;
     try {
-      if (pages.length)
-        await store.multiSet(
-          pages.map((page) => [pageKey(page.id), textOf(page)]),
-        );
+      await store.multiSet([...texts].map(([id, text]) => [pageKey(id), text]));
     } catch (error) {
-      await removePages(pages.map(({ id }) => id));
+      await removePages([...texts.keys()]);
       throw error;
     }
   };
 
-  const unlisted = (ids, root) => {
-    const listed = new Set(listedIds(root));
-    return ids.filter((id) => !listed.has(id));
-  };
-
-  // After a rejected write, iOS serves the rejected root from its cache while the
-  // file holds the old one. Only a root written again makes it safe to remove pages.
-  const settleOn = async (root, strayIds) =>
-    (await succeeds(writeRoot(root))) && (await removePages(strayIds), true);
-
-  const holdReserve = async () => {
-    if (hasReserve) return;
-    const filler = "\u3000".repeat(RESERVE_CHARS);
-    await store.multiSet(RESERVE_KEYS.map((key) => [key, filler]));
-    hasReserve = true;
-  };
-
-  const write = async (old, next, fresh) => {
-    // The pages of a change that was cut short must not be taken for a store that lost its root.
-    if (old.isUnwritten) await writeRoot(old);
-    await writePages(fresh);
+  const write = async ({ root, nextRoot, texts }) => {
+    await writePages(root, texts);
     try {
-      await writeRoot(next);
+      await writeRoot(nextRoot);
     } catch (error) {
-      const ids = fresh.map(({ id }) => id);
-      throw (await settleOn(old, ids))
-        ? error
-        : new Refusal("saveUnsure", {}, error);
+      if (await rollBackTo(root, [...texts.keys()])) throw error;
+      throw new Refusal("saveUnsure", {}, error);
     }
   };
 
-  const writeWithReserve = async (...change) => {
+  const writeUsingReserve = async (plan) => {
     try {
-      await write(...change);
+      await write(plan);
     } catch (error) {
-      if (!isFull(error)) throw error;
-      hasReserve = false;
-      await store.multiRemove(RESERVE_KEYS);
-      await write(...change);
+      if (!isFullError(error)) throw error;
+      await reserve.release();
+      await write(plan);
     }
   };
 
-  return {
-    readPages,
-
-    /** A root that is lost or damaged is worked out again from the pages. With none, the store is new. */
-    async readRoot() {
-      const [text] = await read([ROOT_KEY]);
-      const root = await parseRoot(text, version, storedIds);
-      if (root) return root;
-      const ids = await storedIds();
-      return {
-        version,
-        revision: ids.reduce((highest, id) => Math.max(highest, id), 0),
-        pages: sortPages(await readPages(ids), migrations),
-        isUnwritten: true,
-      };
-    },
-
-    holdReserve: () => succeeds(storedIds().then(holdReserve)),
-
-    /**
-     * Saves the given collections' pages ({ name: pages }), numbering the new ones, and
-     * returns the new root. Only a change that `mayUseReserve` goes ahead without the reserve.
-     */
-    async commit(old, collections, { mayUseReserve }) {
-      const isTidy = old === tidyRoot;
-      tidyRoot = null;
-      try {
-        const before = isTidy ? listedIds(old) : await storedIds();
-        const strayIds = unlisted(before, old);
-        if (strayIds.length) await settleOn(old, strayIds);
-
-        let revision =
-          1 +
-          before.reduce((highest, id) => Math.max(highest, id), old.revision);
-        const fresh = Object.values(collections)
-          .flat()
-          .filter((page) => !page.id);
-        for (const page of fresh) page.id = ++revision;
-        const next = { version, revision, pages: { ...old.pages } };
-        for (const [name, pages] of Object.entries(collections))
-          next.pages[name] = pages.map(({ id }) => id);
-
-        if (mayUseReserve) await writeWithReserve(old, next, fresh);
-        else await holdReserve().then(() => write(old, next, fresh));
-        if (await removePages(unlisted(before, next))) tidyRoot = next;
-        return next;
-      } catch (error) {
-        throw refusalOf(error, isFull(error) ? "storeFull" : "saveFailed");
-      } finally {
-        if (mayUseReserve) await succeeds(holdReserve());
+  /**
+   * Saves an edit and resolves with the new root. The edit has the changed `collections`
+   * ({ name: pages }) and the `droppedPages` that are no longer in them. `maySpendReserve` lets it
+   * use the reserve even if it may not be able to give all of that back.
+   */
+  const commit = async (root, edit, { maySpendReserve = false } = {}) => {
+    let mayUseReserve = false;
+    try {
+      const plan = await planCommit(root, edit);
+      mayUseReserve = maySpendReserve || reserve.canLendFor(plan.growth);
+      if (mayUseReserve) {
+        await writeUsingReserve(plan);
+      } else {
+        await reserve.hold();
+        await write(plan);
       }
-    },
-
-    /** Whether numbered `pages` would fit in place of `stored` ones. It writes as many as make the difference, and removes them. */
-    async wouldFit(pages, stored) {
-      let needed = hasReserve ? -RESERVE_CHARS * RESERVE_KEYS.length : 0;
-      for (const page of pages) needed += textOf(page).length;
-      for (const page of stored) needed -= textOf(page).length;
-      const probe = pages.filter(
-        (page) => needed > 0 && ((needed -= textOf(page).length), true),
-      );
-      const fits = await succeeds(writePages(probe));
-      await removePages(probe.map(({ id }) => id));
-      return fits;
-    },
+      reserve.recordGrowth(plan.growth);
+      if (await removePages(unlistedIds(plan.nextRoot, plan.storedIds)))
+        cleanRoot = plan.nextRoot;
+      return plan.nextRoot;
+    } catch (error) {
+      throw refusalOf(error, isFullError(error) ? "storeFull" : "saveFailed");
+    } finally {
+      if (mayUseReserve) await succeeds(reserve.hold());
+    }
   };
+
+  /**
+   * Whether an edit would fit beside the reserve if its dropped pages went first. No platform
+   * tells its free room, so this writes as much text as the edit adds, and removes it again.
+   */
+  const wouldFit = async (root, edit) => {
+    const { texts, growth } = await planCommit(root, edit);
+    if (growth <= 0) return true;
+    if (!(await succeeds(reserve.hold()))) return false;
+    const trial = new Map();
+    let missing = growth;
+    for (const [id, text] of texts) {
+      if (missing > 0) trial.set(id, text.slice(0, missing));
+      missing -= text.length;
+    }
+    const fits = await succeeds(writePages(root, trial));
+    await removePages([...trial.keys()]);
+    return fits;
+  };
+
+  /** Removes what a killed write left behind, and gives a store that has no reserve one. */
+  const tidyUp = async (root) => {
+    if (await succeeds(removeUnlisted(root))) await succeeds(reserve.hold());
+  };
+
+  return { readRoot, readPages, commit, wouldFit, tidyUp };
 };

@@ -1,34 +1,32 @@
-// A collection in memory is a Map of shelves. A shelf holds one group's pages
-// and their records; a page is { id, records }, and gets its id when it is written.
+// A page is { id, records }: as many of a collection's records as go under one key. A stored
+// page never changes. An edit makes a new page, which has no id until it is saved.
 import { groupBy, indexById } from "../rules/lists";
 import { Refusal } from "../rules/refusal";
 
-const PAGE_CHARS = 32_000;
+export const PAGE_CHARS = 32_000;
 
 // Android stores a value over 2 MiB and then cannot read it. A character takes up to 3 bytes.
 const MAX_RECORD_CHARS = 600_000;
 
-/** A goal's check-ins have pages of their own, so deleting the goal rewrites none of them. */
-const groupOf = (name, record) => (name === "checkIns" ? record.goalId : "");
+export const isNewPage = (page) => page.id === undefined;
 
-const shelfOf = (pages) => ({
-  pages,
-  records: [].concat(...pages.map(({ records }) => records)),
-});
+export const textOf = (page) => JSON.stringify(page.records);
 
-export const shelve = (name, pages) => {
-  const groups = groupBy(pages, ({ records }) => groupOf(name, records[0]));
-  return new Map(
-    [...groups].map(([group, grouped]) => [group, shelfOf(grouped)]),
+/** How many characters the pages take in the store. */
+export const sizeOf = (pages) =>
+  pages.reduce((sum, page) => sum + textOf(page).length, 0);
+
+export const recordsOf = (pages) =>
+  [].concat(...pages.map((page) => page.records));
+
+/** Each goal's check-ins have pages of their own, so deleting the goal rewrites none of them. */
+export const checkInPagesByGoal = (pages) =>
+  groupBy(
+    pages.filter((page) => page.records.length > 0),
+    (page) => page.records[0].goalId,
   );
-};
 
-export const pagesOf = (shelves) =>
-  [...shelves.values()].flatMap(({ pages }) => pages);
-
-export const recordsOf = (shelves) => shelfOf(pagesOf(shelves)).records;
-
-const cut = (records) => {
+const cutIntoPages = (records) => {
   const pages = [];
   let room = 0;
   for (const record of records) {
@@ -44,47 +42,42 @@ const cut = (records) => {
   return pages;
 };
 
-const editPages = (pages, put, remove) => {
-  const [unplaced, removed] = [indexById(put), indexById(remove)];
-  const edited = pages.map((page, index) => {
-    const isTouched = page.records.some(
-      ({ id }) => unplaced.has(id) || removed.has(id),
-    );
-    if (!isTouched && (index < pages.length - 1 || !unplaced.size)) return page;
-    const records = page.records
-      .filter(({ id }) => !removed.has(id))
-      .map((record) => {
-        const replacement = unplaced.get(record.id);
-        unplaced.delete(record.id);
-        return replacement ?? record;
-      });
+/** A record that is already stored changes on its own page. New records join the last page. */
+const withChanges = (pages, put = [], remove = []) => {
+  const unplaced = indexById(put);
+  const removed = indexById(remove);
+  const isChanged = ({ id }) => unplaced.has(id) || removed.has(id);
+
+  const edited = pages.map((page) => {
+    if (!page.records.some(isChanged)) return page;
+    const records = [];
+    for (const record of page.records) {
+      if (removed.has(record.id)) continue;
+      records.push(unplaced.get(record.id) ?? record);
+      unplaced.delete(record.id);
+    }
     return { records };
   });
-  if (unplaced.size)
-    edited.push({
-      records: [...(edited.pop()?.records ?? []), ...unplaced.values()],
-    });
-  return edited.flatMap((page) => (page.id ? page : cut(page.records)));
-};
 
-/** The collection after a change. Untouched shelves and pages stay the same objects. */
-export const editShelves = (name, shelves, put = [], remove = []) => {
-  const [puts, removals] = [put, remove].map((records) =>
-    groupBy(records, (record) => groupOf(name, record)),
-  );
-  const edited = new Map(shelves);
-  for (const group of new Set([...puts.keys(), ...removals.keys()])) {
-    const pages = editPages(
-      shelves.get(group)?.pages ?? [],
-      puts.get(group) ?? [],
-      removals.get(group) ?? [],
-    );
-    if (pages.length) edited.set(group, shelfOf(pages));
-    else edited.delete(group);
+  if (unplaced.size > 0) {
+    const lastPage = edited.pop() ?? { records: [] };
+    edited.push({ records: [...lastPage.records, ...unplaced.values()] });
   }
-  return edited;
+  return edited.flatMap((page) =>
+    isNewPage(page) ? cutIntoPages(page.records) : [page],
+  );
 };
 
-/** A whole collection as new pages. */
-export const shelvesOf = (name, records) =>
-  editShelves(name, new Map(), records);
+/** A collection's pages after a change. Pages that the change does not touch stay the same objects. */
+export const editPages = (name, pages, put = [], remove = []) => {
+  if (name !== "checkIns") return withChanges(pages, put, remove);
+
+  const byGoal = checkInPagesByGoal(pages);
+  const puts = groupBy(put, (checkIn) => checkIn.goalId);
+  const removals = groupBy(remove, (checkIn) => checkIn.goalId);
+  for (const id of new Set([...puts.keys(), ...removals.keys()])) {
+    const ownPages = byGoal.get(id) ?? [];
+    byGoal.set(id, withChanges(ownPages, puts.get(id), removals.get(id)));
+  }
+  return [...byGoal.values()].flat();
+};

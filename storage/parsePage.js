@@ -1,80 +1,112 @@
+// Turns a page's stored text into records. A page that is missing, cut short or holds an invalid
+// record is damaged. It keeps its valid records, and has the raw text of the rest in `damagedTexts`.
 import { isDay } from "../rules/days";
 import { COLLECTIONS, faultyField } from "../rules/shapes";
+import { objectAt } from "./brackets";
 import { migrate } from "./migrations";
 
-// Inside a JSON string a quote is escaped, so this is found between two records alone.
-const BETWEEN_RECORDS = /,(?=\{"\w+":)/;
+export const isDamaged = (page) => page.damagedTexts !== undefined;
 
-const parsed = (text) => {
+export const parseOrNull = (text) => {
   try {
     return JSON.parse(text);
   } catch {
-    return text;
+    return null;
   }
 };
 
-/** A page's items. Where it does not parse whole, each record does alone, or stays text. */
-const itemsOf = (text) => {
-  if (!text) return [];
-  const whole = parsed(text);
-  return Array.isArray(whole)
-    ? whole
-    : text
-        .replace(/^\[|\]$/g, "")
-        .split(BETWEEN_RECORDS)
-        .map(parsed);
+/** Finds the whole records in text that is not valid JSON. An object with no id, such as a goal's pause, is not a record. */
+const salvage = (text) => {
+  const records = [];
+  const gaps = [];
+  let position = 0;
+  // A quote inside a JSON string is escaped, so this never matches what a user typed.
+  for (const { index } of text.matchAll(/\{"\w+":/g)) {
+    if (index < position) continue;
+    const objectText = objectAt(text, index);
+    const record = parseOrNull(objectText);
+    if (!record?.id) continue;
+    gaps.push(text.slice(position, index));
+    records.push(record);
+    position = index + objectText.length;
+  }
+  gaps.push(text.slice(position));
+
+  const damagedTexts = gaps
+    .map((gap) => gap.replace(/^[[,]|[\],]$/g, ""))
+    .filter((gap) => gap !== "");
+  return { records, damagedTexts };
 };
 
-// Check-ins are too many to judge in full at each start: Backup does that. One
-// that differs from the rest of its page about the goal is the damaged one.
-const checkInTest = (items) => {
-  const [first, second, third] = items.slice(0, 3).map((item) => item?.goalId);
-  const goalId = (first === second ? first : third) ?? first ?? second ?? null;
-  return (item) => isDay(item?.date) && item.goalId === goalId;
+/** The app never stores an empty page, so an empty one is damaged too. */
+const parseText = (text) => {
+  const records = parseOrNull(text);
+  if (Array.isArray(records) && records.length > 0) return { records };
+  return salvage(text ?? "");
 };
 
-/** The page with the records that fail `isSound` turned into `scraps`, their raw text. Only a damaged page has that field. */
-export const sifted = (page, isSound) => {
-  if (page.records.length && page.records.every(isSound)) return page;
-  const scraps = page.records
-    .filter((item) => !isSound(item))
-    .map((item) => (typeof item === "string" ? item : JSON.stringify(item)));
+/** The goal that a page of check-ins belongs to. If the first two check-ins disagree, the third decides. */
+const goalIdOf = ([first, second, third]) => {
+  const agreed = first?.goalId === second?.goalId ? first : third;
+  return agreed?.goalId ?? first?.goalId ?? second?.goalId ?? null;
+};
+
+/** There are too many check-ins to test every field at each start. Backup tests the other fields. */
+const validityTest = (name, records) => {
+  if (name !== "checkIns") return (record) => !faultyField(name, record);
+  const goalId = goalIdOf(records);
+  return (checkIn) => checkIn?.goalId === goalId && isDay(checkIn.date);
+};
+
+/** The page with only the records that pass `isValid`. If any fails, the page becomes a damaged one. */
+export const keepValid = (page, isValid) => {
+  if (page.records.every(isValid)) return page;
+  const invalidTexts = page.records
+    .filter((record) => !isValid(record))
+    .map((record) => JSON.stringify(record));
   return {
     id: page.id,
-    records: page.records.filter(isSound),
-    scraps: [...(page.scraps ?? []), ...scraps],
+    records: page.records.filter(isValid),
+    damagedTexts: [...(page.damagedTexts ?? []), ...invalidTexts],
   };
 };
 
 /** `text` is null for a page that is missing. */
 export const parsePage = (name, id, text, migrations) => {
-  const records = migrate(name, itemsOf(text), migrations);
-  return sifted(
-    { id, records },
-    name === "checkIns"
-      ? checkInTest(records)
-      : (record) => !faultyField(name, record),
-  );
+  const parsed = parseText(text);
+  const records = migrate(name, parsed.records, migrations);
+  return keepValid({ ...parsed, id, records }, validityTest(name, records));
+};
+
+/** The first collection that any of `records` is valid in, and the records that are valid in it. */
+const findCollection = (records, migrations) => {
+  for (const name of COLLECTIONS) {
+    const valid = migrate(name, records, migrations).filter(
+      (record) => !faultyField(name, record),
+    );
+    if (valid.length > 0) return { name, valid };
+  }
+  return { name: "unreadable", valid: [] };
 };
 
 /**
- * A root's `pages`, worked out from their texts by id: each goes to the collection whose
- * shape its records have. One that fits none, or that a later page replaced, is unreadable.
+ * Works out a lost root's lists of page ids from `texts`, a Map of every stored page by id.
+ * A page is listed under `unreadable` if it fits no collection, or if a newer page replaced it.
  */
-export const sortPages = (texts, migrations) => {
-  const pages = {};
+export const sortIntoCollections = (texts, migrations) => {
+  const pageIds = {};
   const seen = new Set();
-  for (const [id, text] of [...texts].sort(([a], [b]) => b - a)) {
-    const items = itemsOf(text);
-    const soundAs = (name) =>
-      migrate(name, items, migrations).filter(
-        (item) => !faultyField(name, item),
-      );
-    const name = COLLECTIONS.find((it) => soundAs(it).length) ?? "unreadable";
-    const keys = soundAs(name).map((record) => `${name} ${record.id}`);
-    const isReplaced = keys.some((key) => seen.has(key));
-    for (const key of keys) seen.add(key);
-    (pages[isReplaced ? "unreadable" : name] ??= []).unshift(id);
+  const newestFirst = [...texts.keys()].sort((a, b) => b - a);
+  for (const id of newestFirst) {
+    const { records } = parseText(texts.get(id));
+    const { name, valid } = findCollection(records, migrations);
+    const recordKeys = valid.map((record) => `${name} ${record.id}`);
+    const wasReplaced = recordKeys.some((key) => seen.has(key));
+    for (const key of recordKeys) seen.add(key);
+
+    const listName = wasReplaced ? "unreadable" : name;
+    pageIds[listName] ??= [];
+    pageIds[listName].unshift(id);
   }
-  return pages;
+  return pageIds;
 };

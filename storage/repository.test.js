@@ -10,7 +10,8 @@ import {
   TODAY,
 } from "../testing/records";
 import { addDays } from "../rules/days";
-import { createStoreStandIn } from "../testing/storeStandIn";
+import { atEveryStep } from "../testing/changes";
+import { createStoreStandIn, PLATFORMS } from "../testing/storeStandIn";
 import { latestVersion } from "./migrations";
 import { ROOT_KEY } from "./root";
 import { createRepository } from "./repository";
@@ -46,7 +47,7 @@ test("random puts and removes leave what a Map would hold, in small pages and wi
             edits.map((edit) => [edit.id, edit.size]),
           )) {
             const record = checkIn(`goal${id % 3}`, addDays(TODAY, id), {
-              padding: "x".repeat(size),
+              note: "x".repeat(size),
             });
             (size === null ? remove : put).push(record);
             if (size === null) model.delete(record.id);
@@ -87,6 +88,61 @@ test("pages that a failed change left behind go with the next one", async () => 
   }
 });
 
+test.each(PLATFORMS)(
+  "on %s, the pages of a killed change go at the next start, and do not return if the root is then lost",
+  async (platform) => {
+    const base = await storeWith(DATA, platform);
+    const steps = await atEveryStep(async (step) => {
+      const store = base.copy();
+      store.failAt(step, "crash");
+      await reasonOf(
+        createRepository(store).batch(() => ({
+          put: { goals: [goal("b")] },
+          remove: { diary: DATA.diary },
+        })),
+      );
+      const wasKilled = store.hasFired();
+      store.restart();
+      const afterKill = await readBack(store);
+      await createRepository(store).tidyUp();
+      await store.multiRemove([ROOT_KEY]);
+      expect(await readBack(store)).toEqual(afterKill);
+      return wasKilled;
+    });
+    expect(steps).toBeGreaterThan(2);
+  },
+);
+
+test("a field that no shape declares is refused, unless the store has it already", async () => {
+  const odd = goal("odd", { descriptiom: "One bit has changed" });
+  const store = await storeWith({ goals: [odd] });
+  const repository = createRepository(store);
+  await expect(
+    repository.put("goals", goal("b", { icon: "star" })),
+  ).rejects.toMatchObject({
+    reason: "unknownField",
+    values: { where: "goals.icon" },
+  });
+  await repository.put("goals", { ...odd, title: "Edited", icon: undefined });
+  await repository.put("local", { id: "reminder", time: "20:00" });
+  expect(await readBack(store)).toMatchObject({
+    goals: [{ ...odd, title: "Edited" }],
+    local: [{ time: "20:00" }],
+  });
+});
+
+test("a check-in leaves every other list the same object", async () => {
+  const checkIns = [checkIn("a", TODAY), checkIn("b", TODAY)];
+  const repository = createRepository(await storeWith({ ...DATA, checkIns }));
+  const before = await repository.open();
+  expect(await repository.open()).toBe(before);
+  await repository.put("checkIns", checkIn("a", "2027-06-11"));
+  const after = await repository.open();
+  expect(after.checkIns.get("a")).toHaveLength(2);
+  expect(after.checkIns.get("b")).toBe(before.checkIns.get("b"));
+  expect(after.goals).toBe(before.goals);
+});
+
 test("list, get, put and remove work on one record", async () => {
   const repository = createRepository(createStoreStandIn());
   await repository.put("goals", goal("a"));
@@ -113,6 +169,7 @@ test("opening reads no diary and writes nothing, and a check-in writes one page"
   const store = seeded.copy();
   const repository = createRepository(store);
   expect((await repository.open()).diary).toBeNull();
+  await repository.tidyUp();
   expect(store.readKeys).not.toContain(keyWith(seeded, "Dear diary"));
   expect(store.written).toBe(0);
   await repository.put("checkIns", checkIn("a", "2027-06-11"));

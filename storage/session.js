@@ -1,121 +1,126 @@
-// One run's hold on the store: what it has read, whose turn it is, and whether a read has failed.
+// What one run of the app has read from the store, and the queue in which its calls wait.
 import { indexById } from "../rules/lists";
 import { COLLECTIONS } from "../rules/shapes";
 import { collectionOf, snapshotOf } from "./collections";
 import { createDisk } from "./disk";
-import { pagesOf } from "./pages";
+import { createFailedReads } from "./failedReads";
+import { isNewPage } from "./pages";
 import { parsePage } from "./parsePage";
 
-const FIRST_LIST = COLLECTIONS.filter((name) => name !== "diary");
+const READ_AT_START = COLLECTIONS.filter((name) => name !== "diary");
 
-/** `notes` keeps a line outside the store, by which the next run knows that a read has failed before. */
 export const createSession = (store, { tabs, notes, migrations, log }) => {
-  let root = null;
-  let loaded = new Map();
-  let queue = Promise.resolve();
-  let listener = null;
-  let published = null;
-  // Nothing is written after a failed read: iOS forgets that key, and the next write
-  // of any key makes that permanent. Only if a restart fails alike may the user give it up.
-  let fault = null;
-  let lastRun = null;
-  const failures = new Set();
-
-  const recall = () => (lastRun ??= notes.take()).split("\n");
-
-  const onFailedRead = (keys, error) => {
-    log(error);
-    const earlier = recall();
-    failures.add(String(keys));
-    notes.leave([...failures].join("\n"));
-    const isRepeated = [...failures].every((it) => earlier.includes(it));
-    fault = isRepeated ? "storeStillUnreadable" : "storeUnreadable";
-  };
-
+  const failedReads = createFailedReads(notes);
+  const onFailedRead = failedReads.add;
   const disk = createDisk(store, { migrations, log, onFailedRead });
+  const collections = new Map();
+  let root = null;
+  let rootFault = null;
+  let latestSnapshot = null;
+  let listener = null;
+  let queue = Promise.resolve();
 
+  /** The same object comes back until a collection or the fault changes. */
   const snapshot = () => {
-    if (published?.loaded !== loaded || published.fault !== fault)
-      published = { loaded, fault, records: snapshotOf(loaded, fault) };
-    return published.records;
+    const fault = rootFault ?? failedReads.fault();
+    if (!latestSnapshot || latestSnapshot.fault !== fault)
+      latestSnapshot = snapshotOf(collections, fault);
+    return latestSnapshot;
   };
 
+  const pagesOf = (name) => collections.get(name)?.pages ?? [];
+
+  /** Changes a collection in memory only. */
+  const setPages = (name, pages) => {
+    const previous = collections.get(name);
+    collections.set(name, collectionOf(name, pages, previous));
+    if (collections.get(name) !== previous) latestSnapshot = null;
+  };
+
+  /** Reads those of a collection's pages that are not in memory yet. */
   const readCollection = async (name) => {
     const ids = root?.pages[name] ?? [];
-    const known = loaded.get(name);
-    if (known && String(known.ids) === String(ids)) return known;
-    const cached = indexById(
-      known ? [...pagesOf(known.shelves), ...known.damaged] : [],
-    );
-    const texts = await disk.readPages(ids.filter((id) => !cached.has(id)));
+    const known = indexById(pagesOf(name));
+    const texts = await disk.readPages(ids.filter((id) => !known.has(id)));
     const pages = ids.map(
-      (id) => cached.get(id) ?? parsePage(name, id, texts.get(id), migrations),
+      (id) => known.get(id) ?? parsePage(name, id, texts.get(id), migrations),
     );
-    return collectionOf(name, ids, pages);
+    setPages(name, pages);
   };
 
-  const adopt = (collections) => {
-    if (collections.some(([name, it]) => it !== loaded.get(name)))
-      loaded = new Map([...loaded, ...collections]);
+  /** Reads those of the named collections that have not been read yet. */
+  const load = (names) => {
+    const unread = [...new Set(names)].filter((name) => !collections.has(name));
+    return Promise.all(unread.map(readCollection));
   };
 
-  const load = async (names) =>
-    adopt(
-      await Promise.all(
-        names.map(async (name) => [name, await readCollection(name)]),
-      ),
-    );
-
-  // With other tabs about, the root is read at every turn.
-  const catchUp = async () => {
-    if (!tabs && (root || fault)) return;
+  const readRoot = async () => {
     try {
       root = await (tabs ? tabs.readLatest(disk.readRoot) : disk.readRoot());
     } catch (error) {
       if (!error.reason) log(error);
-      fault = error.reason ?? "storeUnreadable";
+      rootFault = error.reason ?? "storeUnreadable";
     }
   };
 
+  /** A phone reads the root once. A browser reads it for every call, since another tab may have saved. */
+  const catchUp = async () => {
+    if (!tabs && (root || rootFault)) return;
+    await readRoot();
+    await Promise.all([...collections.keys()].map(readCollection));
+  };
+
+  /** Runs `work` once every earlier call has ended and the collections that it `needs` are read. */
+  const enqueue = (needs, work) => {
+    const run = async () => {
+      try {
+        await catchUp();
+        await load([...READ_AT_START, ...needs]);
+        return await work();
+      } finally {
+        listener?.(snapshot());
+      }
+    };
+    const result = queue.then(() => (tabs ? tabs.exclusively(run) : run()));
+    queue = result.catch(() => {});
+    return result;
+  };
+
+  const editOf = (edited) => {
+    const kept = new Set(Object.values(edited).flat());
+    const before = Object.keys(edited).flatMap(pagesOf);
+    const droppedPages = before.filter((page) => !kept.has(page));
+    return { collections: edited, droppedPages };
+  };
+
+  /** Saves `edited` ({ name: pages }). The caller has made sure that no fault forbids it. */
+  const commit = async (edited, options) => {
+    root = await disk.commit(root, editOf(edited), options);
+    for (const [name, pages] of Object.entries(edited)) {
+      const ids = root.pages[name];
+      const saved = pages.map((page, index) =>
+        isNewPage(page) ? { id: ids[index], records: page.records } : page,
+      );
+      setPages(name, saved);
+    }
+    failedReads.clear();
+    tabs?.announce(root.revision);
+  };
+
   return {
-    disk,
+    enqueue,
     snapshot,
     load,
-    adopt,
-    recall,
-    loaded: () => loaded,
-    onRecords: (next) => (listener = next),
-
-    /** Runs `work` once earlier calls have ended, with the collections that it `needs` read. */
-    turn(needs, work) {
-      const run = async () => {
-        try {
-          await catchUp();
-          await load([...new Set([...FIRST_LIST, ...loaded.keys(), ...needs])]);
-          return await work();
-        } finally {
-          listener?.(snapshot());
-        }
-      };
-      const result = queue.then(tabs ? () => tabs.exclusively(run) : run);
-      queue = result.catch(() => {});
-      return result;
+    pagesOf,
+    setPages,
+    commit,
+    wouldFit: (edited) => disk.wouldFit(root, editOf(edited)),
+    onRecords(nextListener) {
+      listener = nextListener;
     },
-
-    /** Saves `edited` ({ name: shelves }). The caller has made sure that no fault forbids it. */
-    async commit(edited, options) {
-      const entries = Object.entries(edited);
-      const pages = entries.map(([name, shelves]) => [name, pagesOf(shelves)]);
-      root = await disk.commit(root, Object.fromEntries(pages), options);
-      adopt(
-        entries.map(([name, shelves]) => [
-          name,
-          { ids: root.pages[name], shelves, damaged: [] },
-        ]),
-      );
-      fault = null;
-      failures.clear();
-      tabs?.announce(root.revision);
+    async tidyUp() {
+      failedReads.takeNote();
+      if (!snapshot().fault) await disk.tidyUp(root);
     },
   };
 };

@@ -1,5 +1,6 @@
-// AsyncStorage 2.2.0 as its source behaves on each platform. An engine gets the `disk`
-// and the hooks of storeStandIn.js: `write(apply, room)` names the room that a write needs.
+// AsyncStorage 2.2.0 as its source behaves on each platform. An engine gets the `disk`, a Map, and
+// two functions through which storeStandIn.js injects faults: `read(get)`, and `write(apply, room)`,
+// where `room` is the free characters that the write needs.
 import { readFileSync } from "node:fs";
 
 const ANDROID_READ_LIMIT = 2 * 1024 * 1024;
@@ -50,14 +51,17 @@ const android = (disk, faults) => {
   return {
     ...simple,
     full: () => new Error("database or disk is full (code 13 SQLITE_FULL)"),
-    /** The first of the two tries has failed. */
-    reopen: () => androidOpening().includes("deleteDatabase()") && disk.clear(),
+    /** Does what the installed code does when its first try at opening the database fails. */
+    reopen() {
+      if (androidOpening().includes("deleteDatabase()")) disk.clear();
+    },
     get: (key) => {
       if (Buffer.byteLength(disk.get(key) ?? "") > ANDROID_READ_LIMIT)
         throw new Error("Row too big to fit into CursorWindow");
       return simple.get(key);
     },
     set: (pairs) => {
+      // Any row may fail, but nothing is stored until the last one is written.
       pairs.slice(1).forEach(() => faults.write(() => {}, 1));
       faults.write(
         () => pairs.forEach((pair) => disk.set(...pair)),
@@ -67,7 +71,7 @@ const android = (disk, faults) => {
   };
 };
 
-/** A manifest that holds short values, a file for each long one, and a cache of those files. A file is written beside the old one. */
+/** iOS keeps short values in a manifest, and each long one in a file that it also caches. Writing a file needs room for all of it. */
 const ios = (disk, { write, read }) => {
   const manifest = new Map(JSON.parse(disk.get("manifest") ?? "[]"));
   const cache = new Map();

@@ -1,3 +1,4 @@
+import { MAX_BACKUP_MB } from "../constants/limits";
 import { createStore } from "../redux/store";
 import { openRecords } from "../redux/thunks/lifecycle";
 import { createRepository } from "../storage/repository";
@@ -19,10 +20,17 @@ export const openApp = async (
       today: () => world.today,
       now: () => `${world.today}T12:00:00.000Z`,
     },
-    newId: () => `${idPrefix}-${(ids += 1)}`,
+    newId() {
+      ids += 1;
+      return `${idPrefix}-${ids}`;
+    },
     haptics: { tick() {}, success() {} },
     files: {
-      share: async (_name, text) => (world.shared = Buffer.from(text)).length,
+      maxMegabytes: MAX_BACKUP_MB,
+      async share(_name, text) {
+        world.shared = Buffer.from(text);
+        return world.shared.length;
+      },
       pick: async () => ({
         size: world.toPick.length,
         bytes: async () => world.toPick,
@@ -35,7 +43,7 @@ export const openApp = async (
     ...store,
     world,
     repository,
-    /** Dispatches, and waits too for the work that follows a save. Gives the outcome, or its `error`. */
+    /** Dispatches a thunk and waits for the work that follows its save. Resolves with its outcome, or with { error }. */
     async run(thunk) {
       const outcome = await store.dispatch(thunk).catch((error) => ({ error }));
       await new Promise((resolve) => setImmediate(resolve));

@@ -2,39 +2,62 @@ import { backUp } from "../../redux/thunks/backup";
 import { RECORD_LISTS } from "../../rules/shapes";
 import ConfirmDialog from "../dialogs/ConfirmDialog";
 import { useAction } from "../hooks/useAction";
+import { useRecoveryWords } from "../hooks/useRecoveryWords";
 import { useDialog, useLocale } from "../providers/contexts";
+import EraseDialog from "./EraseDialog";
 
-/** What the thunks of Backup, Restore and Unlock need from the screens, and `countsOf`, which words a set of records. */
-export const useBackupWords = () => {
+// Goals and entries come first, as in "12 goals, 40 entries…".
+const COUNTED_LISTS = [...new Set(["goals", "diary", ...RECORD_LISTS])];
+
+/** Returns a function that says how many records of each kind a set of records has. */
+export const useRecordCounts = () => {
   const { t, listOf } = useLocale();
-  const lists = [...new Set(["goals", "diary", ...RECORD_LISTS])];
-  return {
-    recoveredTitle: t("backup.recoveredGoal"),
-    countsOf: (records) =>
-      listOf(
-        lists.map((list) =>
-          t(`counts.${list}`, { count: records[list].length }),
-        ),
+  return (records) =>
+    listOf(
+      COUNTED_LISTS.map((list) =>
+        t(`counts.${list}`, { count: records[list].length }),
       ),
-  };
+    );
 };
 
-/** `onMade` hears the arguments of a call that made a file. */
+/** Returns the function that makes a backup. Once the file is made, `onMade` gets that call's arguments. */
 export const useBackup = (onMade) => {
   const ask = useDialog();
   const { t, say } = useLocale();
-  const words = useBackupWords();
+  const words = useRecoveryWords();
+  const countsOf = useRecordCounts();
+
   const confirmPartial = (stored) =>
     ask(ConfirmDialog, {
       title: t("backup.partialTitle"),
       body: [
         say("backup.partialBody", { parts: stored.damaged }),
-        t("backup.holds", { counts: words.countsOf(stored) }),
+        t("backup.holds", { counts: countsOf(stored) }),
         t("backup.raw", { total: stored.unreadable.length }),
       ].join("\n\n"),
       confirm: t("backup.partialConfirm"),
     });
+
   return useAction(() => backUp(words, confirmPartial), {
-    onDone: (outcome, ...args) => outcome && onMade?.(...args),
+    onDone: (outcome, ...args) => {
+      if (outcome) onMade?.(...args);
+    },
   });
+};
+
+/**
+ * Returns a function that asks a question in an EraseDialog, and resolves with whether the user
+ * confirmed. After "Back up first" it asks again.
+ */
+export const useEraseQuestion = () => {
+  const ask = useDialog();
+  const makeBackup = useBackup();
+  return async (question) => {
+    let answer = await ask(EraseDialog, question);
+    while (answer === "backUp") {
+      await makeBackup();
+      answer = await ask(EraseDialog, question);
+    }
+    return answer === "erase";
+  };
 };

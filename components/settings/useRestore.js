@@ -1,69 +1,113 @@
-import { useDispatch } from "react-redux";
+import { useDispatch, useStore } from "react-redux";
+import { selectLastRestore } from "../../redux/slices/restores";
 import {
-  eraseAndRestore,
   pickBackup,
   replaceAllData,
+  undoRestore,
+  whileAllUnchanged,
 } from "../../redux/thunks/backup";
 import { localDayOf } from "../../rules/days";
 import ConfirmDialog from "../dialogs/ConfirmDialog";
 import { useAction } from "../hooks/useAction";
+import { useRecoveryWords } from "../hooks/useRecoveryWords";
 import { useDialog, useLocale, useToasts } from "../providers/contexts";
-import { useBackup, useBackupWords } from "./useBackup";
+import { useBackup, useEraseQuestion, useRecordCounts } from "./useBackup";
 
-/** With no room for old and new at once: a backup of the old, then a question of its own. */
-const useErase = () => {
+/**
+ * Returns a function that replaces all data with the thunk `thunkOf(options)`. If the store has no
+ * room for the old and the new data at once, it offers a backup and then asks to erase first.
+ */
+const useReplace = (thunkOf) => {
   const ask = useDialog();
   const toasts = useToasts();
   const { t } = useLocale();
-  const erase = useAction(eraseAndRestore);
-  const backUpFirst = useBackup(async (backup) => {
+  const eraseAndReplace = useAction((options) =>
+    thunkOf({ ...options, erasesFirst: true }),
+  );
+
+  const backUpThenErase = useBackup(async (options) => {
     const isConfirmed = await ask(ConfirmDialog, {
       title: t("restore.eraseTitle"),
       body: t("restore.eraseBody"),
       confirm: t("restore.erase"),
       isDestructive: true,
+      stillHolds: options.stillHolds,
     });
-    if (isConfirmed) erase(backup);
+    if (isConfirmed) eraseAndReplace(options);
   });
-  return async (backup) => {
+
+  const onFailed = async ({ reason }, options) => {
+    if (reason !== "restoreNeedsErase") return;
     toasts.clear();
     const isWanted = await ask(ConfirmDialog, {
       title: t("errors.restoreNeedsErase"),
       body: t("restore.noRoomBody"),
       confirm: t("restore.backUpFirst"),
+      stillHolds: options.stillHolds,
     });
-    if (isWanted) backUpFirst(backup);
+    if (isWanted) backUpThenErase(options);
   };
+
+  return useAction(thunkOf, { onFailed });
 };
 
-/** Resolves with why the picked file was refused, if it was. */
-export const useRestore = () => {
+/** Returns the function that picks a file and restores it. `onRefused` hears why a file is not a valid backup. */
+export const useRestore = (onRefused) => {
   const dispatch = useDispatch();
-  const ask = useDialog();
+  const store = useStore();
   const { t, say } = useLocale();
-  const words = useBackupWords();
-  const offerToErase = useErase();
-  const replace = useAction((backup) => replaceAllData(backup, words), {
-    onFailed: ({ reason }, backup) =>
-      reason === "restoreNeedsErase" && offerToErase(backup),
-  });
+  const words = useRecoveryWords();
+  const countsOf = useRecordCounts();
+  const askToErase = useEraseQuestion();
+  const replace = useReplace(({ backup, ...options }) =>
+    replaceAllData(backup, words, options),
+  );
 
   return async () => {
     const { problem, stored, ...backup } = await dispatch(pickBackup());
-    if (!backup.records) return problem;
+    if (problem) onRefused(problem);
+    if (!backup.records) return;
+
+    const stillHolds = whileAllUnchanged(store.getState().records);
     const day = backup.exportedAt && localDayOf(backup.exportedAt);
-    const isConfirmed = await ask(ConfirmDialog, {
+    const isConfirmed = await askToErase({
       testID: "replace-all",
       title: t("restore.confirmTitle"),
       subject: day && say("restore.made", { day }),
       body: [
-        words.countsOf(backup.records),
-        t("restore.replaces", { counts: words.countsOf(stored) }),
+        countsOf(backup.records),
+        t("restore.replaces", { counts: countsOf(stored) }),
       ].join("\n\n"),
       confirm: t("restore.replace"),
-      isDestructive: true,
+      stillHolds,
     });
-    if (isConfirmed) replace(backup);
-    return undefined;
+    if (isConfirmed) replace({ backup, stillHolds });
+  };
+};
+
+/** Returns the function that undoes the last restore. It asks first if that would erase later changes. */
+export const useUndoRestore = () => {
+  const store = useStore();
+  const { t } = useLocale();
+  const words = useRecoveryWords();
+  const countsOf = useRecordCounts();
+  const askToErase = useEraseQuestion();
+  const undo = useReplace((options) => undoRestore(words, options));
+
+  return async () => {
+    const { records } = store.getState();
+    const { replaced, restored } = selectLastRestore(store.getState());
+    const stillHolds = whileAllUnchanged(records);
+    const hasLaterChanges = !stillHolds(restored);
+    if (hasLaterChanges) {
+      const isConfirmed = await askToErase({
+        title: t("restore.undoTitle"),
+        body: t("restore.undoBody", { counts: countsOf(replaced) }),
+        confirm: t("restore.undo"),
+        stillHolds,
+      });
+      if (!isConfirmed) return;
+    }
+    undo({ stillHolds });
   };
 };

@@ -1,16 +1,24 @@
-// `words.recoveredTitle` is the translated name of a goal that stands in for a lost one.
-import { MAX_BACKUP_BYTES, MAX_BACKUP_MB } from "../../constants/limits";
+// Backup, Restore and Unlock. `words.recoveredTitle` is the translated title of a goal that takes
+// the place of a lost one. `stillHolds` is the test of the question that led here (see rules/undo.js).
 import { restorableRecords } from "../../rules/integrity";
 import { Refusal, refusalOf } from "../../rules/refusal";
 import { RECORD_LISTS } from "../../rules/shapes";
+import { whileUnchanged } from "../../rules/undo";
 import { backupName, readBackup, writeBackup } from "../../storage/backupFile";
 import { selectWeekStart } from "../selectors/basics";
+import {
+  restoreMade,
+  restoreUndone,
+  selectLastRestore,
+} from "../slices/restores";
 import { busyChanged, viewReset } from "../slices/view";
-import { readToday } from "./perform";
+import { perform, readToday } from "./perform";
 import { changeSettings } from "./settings";
 
-/** Long enough for the indicator to be drawn before the work holds the thread. */
+/** Long enough for the busy indicator to be drawn before the work holds the thread. */
 const PAINT_MS = 40;
+
+const MEGABYTE = 1024 * 1024;
 
 const whileBusy = async (dispatch, work) => {
   dispatch(busyChanged(true));
@@ -22,51 +30,61 @@ const whileBusy = async (dispatch, work) => {
   }
 };
 
-const contextOf =
-  ({ recoveredTitle }) =>
+/** What `missingRecords` in rules/integrity.js needs in order to make new records. */
+const recoveryContext =
+  (words) =>
   (dispatch, _getState, { clock, newId }) => ({
-    title: recoveredTitle,
+    title: words.recoveredTitle,
     today: dispatch(readToday()),
     now: clock.now(),
     newId,
   });
 
-/** `confirmPartial` is asked, with what can be read, if anything cannot. */
+const shareBackup =
+  (stored, context) =>
+  async (_dispatch, getState, { files }) => {
+    const settings = {
+      ...stored.settings,
+      lastBackupAt: context.now,
+      weekStart: selectWeekStart(getState()),
+    };
+    const records = { ...restorableRecords(stored, context), settings };
+    const text = writeBackup(records, context.now);
+    let size;
+    try {
+      size = await files.share(backupName(context.today), text);
+    } catch (error) {
+      throw refusalOf(error, "backupFailed");
+    }
+    if (size > files.maxMegabytes * MEGABYTE)
+      throw new Refusal("backupOverLimit", { max: files.maxMegabytes });
+  };
+
+/** If a collection is damaged, `confirmPartial` gets what can be read and says whether to go on. */
 export const backUp =
   (words, confirmPartial) =>
-  async (dispatch, getState, { repository, files, log }) => {
+  async (dispatch, getState, { repository, log }) => {
     if (getState().view.isBusy) return undefined;
-    const context = dispatch(contextOf(words));
+    const context = dispatch(recoveryContext(words));
     const stored = await whileBusy(dispatch, repository.listAll);
-    const { fault, unreadable } = getState().records;
+    const { fault } = getState().records;
     const isEmpty = [...RECORD_LISTS, "unreadable"].every(
-      (list) => !stored[list].length,
+      (list) => stored[list].length === 0,
     );
     if (fault && isEmpty) throw new Refusal(fault);
-    if (stored.damaged.length && !(await confirmPartial(stored)))
+    if (stored.damaged.length > 0 && !(await confirmPartial(stored)))
       return undefined;
 
-    const changed = { lastBackupAt: context.now };
-    const size = await whileBusy(dispatch, () => {
-      const settings = {
-        ...stored.settings,
-        ...changed,
-        weekStart: selectWeekStart(getState()),
-      };
-      const records = { ...restorableRecords(stored, context), settings };
-      return files
-        .share(backupName(context.today), writeBackup(records, context.now))
-        .catch((error) => Promise.reject(refusalOf(error, "backupFailed")));
-    });
-    if (size > MAX_BACKUP_BYTES)
-      throw new Refusal("backupOverLimit", { max: MAX_BACKUP_MB });
-    // The file matters more than these: a store that takes no writes still gets its backup.
-    await repository.batch(() => ({ remove: { unreadable } })).catch(log);
-    await dispatch(changeSettings(changed)).catch(log);
+    await whileBusy(dispatch, () => dispatch(shareBackup(stored, context)));
+    // The backup has succeeded even if the store cannot save its date.
+    await dispatch(changeSettings({ lastBackupAt: context.now })).catch(log);
     return { toast: { message: "backup.done" } };
   };
 
-/** Resolves with { records, exportedAt, stored } or { problem }, or with neither when the user cancels. */
+/**
+ * Lets the user pick a file. Resolves with its `records` and `exportedAt` and the records now
+ * `stored`, or with the `problem` for which the file is refused, or with {} if the user cancels.
+ */
 export const pickBackup =
   () =>
   async (dispatch, _getState, { files, repository, newId, log }) => {
@@ -74,12 +92,12 @@ export const pickBackup =
     try {
       file = await files.pick();
       if (!file) return {};
-      if (file.size > MAX_BACKUP_BYTES)
-        throw new Refusal("backupTooLarge", { max: MAX_BACKUP_MB });
-      return await whileBusy(dispatch, async () => ({
-        ...readBackup(await file.bytes(), newId),
-        stored: await repository.listAll(),
-      }));
+      if (file.size > files.maxMegabytes * MEGABYTE)
+        throw new Refusal("backupTooLarge", { max: files.maxMegabytes });
+      return await whileBusy(dispatch, async () => {
+        const backup = readBackup(await file.bytes(), newId);
+        return { ...backup, stored: await repository.listAll() };
+      });
     } catch (error) {
       const problem = refusalOf(error, "backupUnreadable");
       if (problem.cause) log(problem.cause);
@@ -89,42 +107,82 @@ export const pickBackup =
     }
   };
 
-const replacing =
-  (work) =>
+/** All that Restore replaces. The date of the last backup is left out, so that backing up first is not a change. */
+const replaceableParts = (records) => [
+  ...RECORD_LISTS.filter((list) => list !== "checkIns").map(
+    (list) => records[list],
+  ),
+  ...records.checkIns.values(),
+  { ...records.settings, lastBackupAt: null },
+];
+
+/** A `stillHolds` test that passes while replacing all data would erase just what is in `seen`. */
+export const whileAllUnchanged = (seen) =>
+  whileUnchanged(replaceableParts, seen);
+
+/** Resolves with the records that were replaced. `erasesFirst` is for a store with no room for both sets. */
+const replaceStore =
+  (data, { erasesFirst, ...options }) =>
   async (dispatch, _getState, { repository }) => {
-    const replaced = await whileBusy(dispatch, () => work(repository));
+    const replace = erasesFirst
+      ? repository.eraseAndReplace
+      : repository.replaceAll;
+    const replaced = await whileBusy(dispatch, () => replace(data, options));
     dispatch(viewReset());
     return replaced;
   };
 
-/** The file is itself the latest backup of what it holds. */
-const dataOf = ({ records, exportedAt }) => ({
-  ...records,
-  settings: {
-    ...records.settings,
-    lastBackupAt: exportedAt ?? records.settings.lastBackupAt,
-  },
-});
-
-export const replaceAllData = (backup, words) => async (dispatch) => {
-  const replaceWith = (data) => replacing((it) => it.replaceAll(data));
-  const replaced = await dispatch(replaceWith(dataOf(backup)));
-  const undo = async () => {
-    const context = dispatch(contextOf(words));
-    await dispatch(replaceWith(restorableRecords(replaced, context)));
+/** Brings back what the last restore replaced. */
+export const undoRestore =
+  (words, { stillHolds, erasesFirst }) =>
+  async (dispatch, getState) => {
+    const restore = selectLastRestore(getState());
+    if (!restore || getState().view.isBusy) return undefined;
+    const context = dispatch(recoveryContext(words));
+    await dispatch(
+      replaceStore(restorableRecords(restore.replaced, context), {
+        stillHolds,
+        erasesFirst,
+        isUndo: true,
+      }),
+    );
+    dispatch(restoreUndone());
+    return { toast: { message: "restore.undone" } };
   };
-  return { toast: { message: "restore.done", undo } };
-};
 
-export const eraseAndRestore = (backup) => async (dispatch) => {
-  await dispatch(replacing((it) => it.eraseAndReplace(dataOf(backup))));
-  return { toast: { message: "restore.done" } };
-};
+export const replaceAllData =
+  ({ records, exportedAt }, words, { stillHolds, erasesFirst } = {}) =>
+  async (dispatch, getState) => {
+    // The file is itself the latest backup of what it holds.
+    const lastBackupAt = exportedAt ?? records.settings.lastBackupAt;
+    const data = {
+      ...records,
+      settings: { ...records.settings, lastBackupAt },
+    };
+    const replaced = await dispatch(
+      replaceStore(data, { stillHolds, erasesFirst }),
+    );
+    const restored = getState().records;
+    dispatch(restoreMade({ replaced, restored }));
+    // An Undo that has to erase first needs its questions, which only the row in Settings asks.
+    if (erasesFirst) return { toast: { message: "restore.done" } };
+    const untilChanged = whileAllUnchanged(restored);
+    const undo = undoRestore(words, { stillHolds: untilChanged });
+    return {
+      toast: { message: "restore.done", undo, stillHolds: untilChanged },
+    };
+  };
 
 export const unlock =
   (words) =>
   async (dispatch, _getState, { repository }) => {
-    const context = dispatch(contextOf(words));
+    const context = dispatch(recoveryContext(words));
     await whileBusy(dispatch, () => repository.unlock(context));
     return { toast: { message: "unlock.done" } };
   };
+
+/** Removes the `unreadable` records that the user was asked about. Until then every backup carries them. */
+export const discardDamagedText = (unreadable) =>
+  perform(() => ({ remove: { unreadable } }), null, {
+    after: () => ({ toast: { message: "damagedText.discarded" } }),
+  });

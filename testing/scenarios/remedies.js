@@ -9,6 +9,8 @@ import {
   subGoal,
   TODAY,
 } from "../records";
+import { damage } from "../storeStandIn";
+import { restoreFlows } from "./restoreFlows";
 
 const DATA = {
   goals: [goal("Run")],
@@ -29,12 +31,8 @@ const longDiary = (days) =>
 export const remedies = (user) => {
   const startDamaged = async (...edits) => {
     const store = await storeWith(DATA, user.platform);
-    for (const [good, bad] of edits) {
-      const [key, text] = store
-        .entries()
-        .find(([, value]) => value.includes(good));
-      await store.setItem(key, text.replace(good, bad));
-    }
+    for (const [good, bad] of edits)
+      await damage(store, good, (text) => text.replace(good, bad));
     await user.start({ store });
   };
   const expectWorking = async () => {
@@ -63,6 +61,23 @@ export const remedies = (user) => {
     await user.tap("confirm");
     await expectWorking();
     await user.reads("goal-streak", "3 days");
+  });
+
+  test("damaged text is in every backup until the user discards it", async () => {
+    await startDamaged(['"title":"5k"', '"title":5k"']);
+    await user.tap("unlock");
+    await user.tap("confirm");
+    await user.counts("damage", 0);
+    await user.tap("tab-settings");
+    await user.takeBackup();
+    await user.reads("toast", /Backup file created/);
+    await user.tap("discard-damaged");
+    const second = await user.takeBackup(null, "back-up-first");
+    expect(JSON.parse(second.text).unreadable[0].text).toContain("5k");
+    await user.tap("confirm");
+    await user.counts("discard-damaged", 0);
+    const third = await user.takeBackup();
+    expect(JSON.parse(third.text).unreadable).toBeUndefined();
   });
 
   test("Restore replaces a damaged store", async () => {
@@ -97,7 +112,7 @@ export const remedies = (user) => {
     await expectWorking();
   });
 
-  test("with no room for old and new, Restore backs up, asks again, erases and restores", async () => {
+  test("with no room for old and new, Restore backs up, asks again, erases and restores, and so does its Undo", async () => {
     await user.start({ data: { ...DATA, diary: longDiary(60) } });
     await user.counts("goal-card", 1);
     await user.fillDisk(20_000);
@@ -114,21 +129,19 @@ export const remedies = (user) => {
     await user.reads("toast", "Backup restored");
     await expectWorking();
     await user.reads("goal-card", /Swim/);
+
+    await user.tap("tab-settings");
+    await user.tap("undo-restore");
+    await user.tap("confirm");
+    await user.sees("There is no room for the old and the new data at once");
+    await user.takeBackup(null, "confirm");
+    await user.sees("Erase everything, then restore?");
+    await user.tap("confirm");
+    await user.reads("toast", "Restore undone");
+    expect((await user.stored()).diary).toHaveLength(60);
   });
 
-  test("Restore shows the file's date and what it replaces, and Undo takes it back", async () => {
-    await user.start({ data: DATA });
-    const before = await user.stored();
-    await user.restore({ ...backupOf(), exportedAt: "2026-03-04T12:00:00Z" });
-    await user.reads(
-      "dialog",
-      /Made Mar 4, 2026.*0 goals.*now in the app: 1 goal, 2 entries/s,
-    );
-    await user.tap("replace-all");
-    await user.sees("Last backup file made Mar 4, 2026");
-    await user.tapText("Undo");
-    await user.hasStored((stored) => expect(stored).toEqual(before));
-  });
+  restoreFlows(user, DATA);
 
   test("after 30 days with no backup the list asks once, and a backup or a dismissal quiets it", async () => {
     await user.start({

@@ -4,17 +4,17 @@ import { unlock } from "../../redux/thunks/backup";
 import { restartApp } from "../../services/restart";
 import ConfirmDialog from "../dialogs/ConfirmDialog";
 import { useAction } from "../hooks/useAction";
+import { useRecoveryWords } from "../hooks/useRecoveryWords";
 import { useDialog, useLocale } from "../providers/contexts";
-import Notice from "../ui/Notice";
-import PillButton from "../ui/PillButton";
-import { useBackupWords } from "./useBackup";
+import Notice from "./Notice";
+import PillButton from "./PillButton";
 
-/** What cannot be read, and the way out of it. */
+/** Says what cannot be read, with a button for the way out. Only an update opens a store from a newer version. */
 const DamageNotice = ({ damage }) => {
   const ask = useDialog();
   const { t, explain } = useLocale();
-  const words = useBackupWords();
-  const run = useAction(() => unlock(words));
+  const words = useRecoveryWords();
+  const runUnlock = useAction(() => unlock(words));
 
   const askToUnlock = async () => {
     const question = {
@@ -22,9 +22,10 @@ const DamageNotice = ({ damage }) => {
       body: t("unlock.body"),
       confirm: t("unlock.confirm"),
     };
-    if (await ask(ConfirmDialog, question)) run();
+    if (await ask(ConfirmDialog, question)) runUnlock();
   };
-  const remedy =
+
+  const wayOut =
     damage.reason === "storeUnreadable"
       ? {
           testID: "restart",
@@ -39,7 +40,7 @@ const DamageNotice = ({ damage }) => {
         {explain(damage)}
       </Notice>
       {damage.reason !== "storeNewer" && (
-        <PillButton look="soft" style={styles.button} {...remedy} />
+        <PillButton look="soft" style={styles.button} {...wayOut} />
       )}
     </View>
   );
