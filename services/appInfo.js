@@ -1,13 +1,15 @@
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 
+const systemName = () => {
+  if (Platform.OS === "ios") return `iOS ${Platform.Version}`;
+  if (Platform.OS === "android") return `Android ${Platform.constants.Release}`;
+  return "Web";
+};
+
 export const appInfo = () => ({
   name: Constants.expoConfig.name,
   version: Constants.expoConfig.version,
   supportEmail: Constants.expoConfig.extra.supportEmail,
-  system: Platform.select({
-    ios: () => `iOS ${Platform.Version}`,
-    android: () => `Android ${Platform.constants.Release}`,
-    default: () => "Web",
-  })(),
+  system: systemName(),
 });

@@ -8,8 +8,8 @@ export const applyAppearance = (choice, palette) => {
 };
 
 /**
- * Tells the system's own parts, from the next start on. The layout does not wait for that,
- * which Expo Go undoes: like the icons and the swipe, it follows the language (see Frame.jsx).
+ * Sets the direction of the system's own parts. That takes effect at the next start, and never in
+ * Expo Go. The app's layout does not depend on it, and follows the language at once (see Frame.jsx).
  */
 export const applyDirection = ({ rtl }) => {
   I18nManager.allowRTL(rtl);

@@ -1,2 +1,2 @@
-/** The user gets a sentence, and the developer's console the cause. Nothing leaves the device. */
+/** Writes an error's cause to the developer's console. Nothing leaves the device. */
 export const logFault = (error) => console.warn(error);
