@@ -1,6 +1,7 @@
 import { combineSlices, configureStore, createSlice } from "@reduxjs/toolkit";
 import { calendarSlice } from "./slices/calendar";
 import { localeSlice } from "./slices/locale";
+import { reminderSlice } from "./slices/reminder";
 import { todaySlice } from "./slices/today";
 import { viewSlice } from "./slices/view";
 
@@ -8,7 +9,7 @@ import { viewSlice } from "./slices/view";
 const recordsSlice = createSlice({
   name: "records",
   initialState: null,
-  reducers: { recordsReceived: (_, { payload }) => payload },
+  reducers: { recordsReceived: (_records, { payload }) => payload },
 });
 
 const { recordsReceived } = recordsSlice.actions;
@@ -21,9 +22,11 @@ export const createStore = (services) => {
       localeSlice,
       viewSlice,
       calendarSlice,
+      reminderSlice,
     ),
     preloadedState: { today: services.clock.today() },
-    // Both checks walk every record on every action, and the check-ins are in a Map.
+    // Redux Toolkit's two development checks are off. They would walk every record on
+    // every action, and complain of the Map that holds the check-ins.
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: services },

@@ -30,5 +30,22 @@ export const resetDevice = (platform, state) =>
     spoken: [],
     logged: [],
     randomError: null,
+    settingsOpened: 0,
+    notifications: {
+      /** Jest loads a module once for each test file, so only that test sees this turn true. */
+      isLibraryLoaded: false,
+      /** "unasked", "granted" or "denied". `answer` is what the user will say when asked. */
+      permission: "unasked",
+      answer: "granted",
+      timesAsked: 0,
+      channels: new Map(),
+      /** The requests that the system lists, by identifier. */
+      scheduled: new Map(),
+      timesScheduled: 0,
+      /** Scheduling and cancelling wait for this promise, and fail with `error` if there is one. */
+      delay: null,
+      error: null,
+      tapListeners: new Set(),
+    },
     ...state,
   });

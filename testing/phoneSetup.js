@@ -3,6 +3,7 @@ import {
   AccessibilityInfo,
   AppState,
   I18nManager,
+  Linking,
   Platform,
 } from "react-native";
 import { device as mockDevice, resetDevice } from "./device";
@@ -93,7 +94,7 @@ jest.mock("expo-file-system", () => {
   return { File, Directory: Entry, Paths: { cache: "file:///cache" } };
 });
 
-// It resolves with nothing, whether the user shares or closes the sheet.
+// shareAsync resolves with nothing, whether the user shares or closes the sheet.
 jest.mock("expo-sharing", () => ({
   async shareAsync(uri) {
     if (!(await mockDevice.canShare))
@@ -111,12 +112,11 @@ jest.mock("expo-document-picker", () => ({
     if (file instanceof Error) throw file;
     if (!file || !["*/*", file.mimeType].includes(type))
       return { canceled: true, assets: null };
-    const uri =
-      require("react-native").Platform.OS === "ios"
-        ? "file:///cache/DocumentPicker/copy"
-        : copyToCacheDirectory
-          ? "file:///expo-go/DocumentPicker/copy"
-          : "content://downloads/own";
+    const androidUri = copyToCacheDirectory
+      ? "file:///expo-go/DocumentPicker/copy"
+      : "content://downloads/own";
+    const isIos = require("react-native").Platform.OS === "ios";
+    const uri = isIos ? "file:///cache/DocumentPicker/copy" : androidUri;
     if (file.content) mockDevice.disk.set(uri, file.content);
     return { canceled: false, assets: [{ uri, mimeType: file.mimeType }] };
   },
@@ -132,8 +132,16 @@ jest.mock("expo-mail-composer", () => ({
 }));
 
 jest.mock("expo-clipboard", () => ({
-  setStringAsync: async (text) => Boolean((mockDevice.clipboard = text)),
+  async setStringAsync(text) {
+    mockDevice.clipboard = text;
+    return true;
+  },
 }));
+
+jest.mock("expo-notifications", () => {
+  mockDevice.notifications.isLibraryLoaded = true;
+  return require("./notificationsStandIn");
+});
 
 jest.mock("expo", () => ({
   ...jest.requireActual("expo"),
@@ -145,17 +153,21 @@ jest.mock("expo", () => ({
 jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,
   default: "DateTimePicker",
-  DateTimePickerAndroid: { open: (props) => (mockDevice.datePicker = props) },
+  DateTimePickerAndroid: {
+    open: (props) => {
+      mockDevice.datePicker = props;
+    },
+  },
 }));
 
 jest.mock("react-native/Libraries/Utilities/useColorScheme", () => ({
   __esModule: true,
   default: function useColorScheme() {
     return require("react").useSyncExternalStore(
-      (listener) => (
-        mockDevice.listeners.scheme.add(listener),
-        () => mockDevice.listeners.scheme.delete(listener)
-      ),
+      (listener) => {
+        mockDevice.listeners.scheme.add(listener);
+        return () => mockDevice.listeners.scheme.delete(listener);
+      },
       () => mockDevice.scheme,
     );
   },
@@ -173,14 +185,19 @@ jest.mock("../services/log", () => ({
 // React makes an Error for each element in development, and Jest would give each a hundred frames.
 Error.stackTraceLimit = 6;
 
-// As on Hermes.
+// Hermes has no plural rules.
 delete Intl.PluralRules;
 
 beforeEach(() => {
   resetDevice(Platform.OS);
-  // As in Expo Go, which undoes a forced direction at each start.
+  // Expo Go undoes a forced direction at each start.
   I18nManager.isRTL = false;
-  I18nManager.forceRTL = (isForced) => (mockDevice.isRtlForced = isForced);
+  I18nManager.forceRTL = (isForced) => {
+    mockDevice.isRtlForced = isForced;
+  };
+  Linking.openSettings = async () => {
+    mockDevice.settingsOpened += 1;
+  };
   AccessibilityInfo.isReduceMotionEnabled = async () => mockDevice.reduceMotion;
   AccessibilityInfo.isScreenReaderEnabled = async () =>
     mockDevice.hasScreenReader;

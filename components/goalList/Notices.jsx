@@ -1,10 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { yearOpened } from "../../redux/slices/calendar";
+import { openRecords } from "../../redux/thunks/lifecycle";
 import { dismissNotice } from "../../redux/thunks/settings";
-import { isBackupDue, yearToLookBackOn } from "../../rules/notices";
+import {
+  isBackupDue,
+  isReminderOffered,
+  yearToLookBackOn,
+} from "../../rules/notices";
+import { reminders } from "../../services/reminders";
 import { useAction } from "../hooks/useAction";
 import { useLocale } from "../providers/contexts";
+import { useChooseReminderTime } from "../reminder/useChooseReminderTime";
 import { useBackup } from "../settings/useBackup";
 import Icon from "../ui/Icon";
 import IconButton from "../ui/IconButton";
@@ -66,18 +74,44 @@ const YearRow = ({ year }) => {
   );
 };
 
+/** Taking the offer ends in Settings, whose row shows the time or says that permission was refused. */
+const ReminderRow = () => {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  const chooseTime = useChooseReminderTime({
+    onChosen: () => navigation.navigate("settings"),
+  });
+  return (
+    <QuietRow
+      id="reminder"
+      icon="notifications-outline"
+      title={t("reminder.offer")}
+      onPress={chooseTime}
+    />
+  );
+};
+
+const useNoticeRule = (rule) =>
+  useSelector(({ records, today }) => rule(records, today));
+
 /** The dismissible rows on top of the Active list. */
 const Notices = () => {
-  const isDue = useSelector(({ records, today }) =>
-    isBackupDue(records, today),
-  );
-  const year = useSelector(({ records, today }) =>
-    yearToLookBackOn(records, today),
-  );
+  const dispatch = useDispatch();
+  const hasGoals = useSelector((state) => state.records.goals.length > 0);
+  const year = useNoticeRule(yearToLookBackOn);
+  const showsBackup = useNoticeRule(isBackupDue);
+  const showsReminder = useNoticeRule(isReminderOffered) && reminders !== null;
+
+  // The diary is not read at start. With no goals, only it can say whether a backup is due.
+  useEffect(() => {
+    if (!hasGoals) dispatch(openRecords(["diary"]));
+  }, [hasGoals, dispatch]);
+
   return (
     <>
-      {year && <YearRow year={year} />}
-      {isDue && <BackupRow />}
+      {year !== null && <YearRow year={year} />}
+      {showsBackup && <BackupRow />}
+      {showsReminder && <ReminderRow />}
     </>
   );
 };

@@ -7,14 +7,16 @@ import { sampleWeek } from "../../rules/days";
 import ChoiceDialog from "../dialogs/ChoiceDialog";
 import { useAction } from "../hooks/useAction";
 import { useDialog, useLocale } from "../providers/contexts";
+import { useReminderRow } from "../reminder/useReminderRow";
 
-/** The Settings rows that each choose one value. */
+/** The Settings rows for the theme, the language, the first weekday and, on a phone, the reminder. */
 export const usePreferenceRows = () => {
   const change = useAction(changeSettings);
   const ask = useDialog();
   const { t, format } = useLocale();
   const settings = useSelector(selectSettings);
-  const device = { value: null, label: t("settings.device") };
+  const reminderRow = useReminderRow();
+  const deviceDefault = { value: null, label: t("settings.device") };
 
   const preferences = [
     {
@@ -28,7 +30,7 @@ export const usePreferenceRows = () => {
       icon: "language-outline",
       value: languageOf(settings.language)?.code ?? null,
       options: [
-        device,
+        deviceDefault,
         ...LANGUAGES.map(({ code, name }) => ({ value: code, label: name })),
       ],
     },
@@ -37,7 +39,7 @@ export const usePreferenceRows = () => {
       icon: "calendar-outline",
       value: settings.weekStart,
       options: [
-        device,
+        deviceDefault,
         ...sampleWeek(0).map((day, value) => ({
           value,
           label: format.day(day, "weekday"),
@@ -46,7 +48,7 @@ export const usePreferenceRows = () => {
     },
   ];
 
-  return preferences.map(({ name, icon, value, options }) => {
+  const choiceRows = preferences.map(({ name, icon, value, options }) => {
     const title = t(`settings.${name}`);
     const onPress = async () => {
       const chosen = await ask(ChoiceDialog, { title, options, value });
@@ -60,4 +62,6 @@ export const usePreferenceRows = () => {
       onPress,
     };
   });
+
+  return reminderRow ? [...choiceRows, reminderRow] : choiceRows;
 };

@@ -1,3 +1,5 @@
+import { dismiss } from "../../rules/notices";
+import { clearReminderTime, setReminderTime } from "../../rules/reminders";
 import { perform } from "./perform";
 
 const withSettings = ({ settings }, changed) => ({
@@ -6,8 +8,8 @@ const withSettings = ({ settings }, changed) => ({
 
 export const changeSettings = (changed) => perform(withSettings, changed);
 
-const dismissed = (_records, id, { today }) => ({
-  put: { local: [{ id, date: today }] },
-});
+export const dismissNotice = (id) => perform(dismiss, id);
 
-export const dismissNotice = (id) => perform(dismissed, id);
+export const turnReminderOn = (time) => perform(setReminderTime, time);
+
+export const turnReminderOff = () => perform(clearReminderTime);

@@ -1,0 +1,35 @@
+import { StyleSheet, Switch, View } from "react-native";
+import { TARGET } from "../../constants/theme";
+import { useLocale, useTheme } from "../providers/contexts";
+import Tap from "../ui/Tap";
+
+/** The system's switch is only the picture here, because turning on first asks for a time. */
+const ReminderSwitch = ({ isOn, onPress }) => {
+  const colors = useTheme();
+  const { t } = useLocale();
+  return (
+    <Tap
+      testID="reminder-switch"
+      role="switch"
+      aria-checked={isOn}
+      aria-label={t("reminder.title")}
+      style={styles.target}
+      onPress={onPress}
+    >
+      <View aria-hidden style={styles.picture}>
+        <Switch
+          value={isOn}
+          thumbColor="white"
+          trackColor={{ false: colors.outline, true: colors.primary }}
+        />
+      </View>
+    </Tap>
+  );
+};
+
+export default ReminderSwitch;
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, justifyContent: "center", paddingStart: 12 },
+  picture: { pointerEvents: "none" },
+});

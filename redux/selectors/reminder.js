@@ -1,0 +1,23 @@
+import { yearOf } from "../../rules/days";
+import { planReminders, reminderTimeOf } from "../../rules/reminders";
+import { selectEffort } from "./checkIns";
+import { selectTodaysGoals } from "./goals";
+
+/** The reminder's time of day. It is null while the reminder is off, and until the store is open. */
+export const selectReminderTime = ({ records }) =>
+  records ? reminderTimeOf(records) : null;
+
+export const selectReminderProblem = (state) => state.reminder.problem;
+
+/** A plan made in December reaches into January, when the new year's goals are on the list. */
+export const selectReminderPlan = (state, { now, timeZone }) => {
+  const { today } = state;
+  const newYearsDay = `${yearOf(today) + 1}-01-01`;
+  const stateAtNewYear = { ...state, today: newYearsDay };
+  const effortsOn = (day) => {
+    const goals = selectTodaysGoals(day < newYearsDay ? state : stateAtNewYear);
+    return goals.map((goal) => selectEffort(state, goal));
+  };
+  const time = selectReminderTime(state);
+  return planReminders(effortsOn, { today, now, time, timeZone });
+};

@@ -1,0 +1,2 @@
+/** A browser has no reminder. */
+export const reminders = null;
