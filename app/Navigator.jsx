@@ -10,6 +10,7 @@ import DiaryEditor from "./DiaryEditor";
 import GoalDetail from "./GoalDetail";
 import GoalForm from "./GoalForm";
 import TabNavigator from "./tabs/TabNavigator";
+import TimeOffForm from "./TimeOffForm";
 
 const Stack = createNativeStackNavigator();
 
@@ -17,6 +18,7 @@ const Stack = createNativeStackNavigator();
 const SCREENS = {
   GoalDetail: () => GoalDetail,
   GoalForm: () => GoalForm,
+  TimeOffForm: () => TimeOffForm,
   AddSubGoals: () => AddSubGoals,
   CheckInHistory: () => CheckInHistory,
   CompletedGoals: () => CompletedGoals,

@@ -34,7 +34,15 @@ export const MAX_AT_ONCE = 1000;
 
 /** Restore takes as much as Android's database may hold. */
 export const MAX_BACKUP_MB = 256;
-export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1024 * 1024;
 
 /** The list mentions Backup after this many days without one. */
 export const BACKUP_DUE_DAYS = 30;
+
+/** The list offers to look back on a year in which the app was in use for this many days. */
+export const LOOK_BACK_DAYS = 14;
+
+/** The list offers the reminder after check-ins on this many days. */
+export const REMINDER_OFFER_DAYS = 3;
+
+/** Reminders are planned for this many days, today included. iOS keeps 64 at most. */
+export const REMINDER_PLAN_DAYS = 30;

@@ -370,6 +370,17 @@ export default {
       aboutBody:
         "An offline tracker for your yearly resolutions. It has no account and sends nothing anywhere.",
     },
+    reminder: {
+      title: "Daily reminder",
+      off: "Off",
+      around: "Around {{time}}, if a goal is still due",
+      blocked:
+        "Notifications are off for this app. Tap to allow them in the phone's settings.",
+      failed: "Couldn't update the reminder. The app will try again.",
+      offer: "Get a daily reminder when a goal is still due",
+      body_one: "{{count, number}} goal is still due today",
+      body_other: "{{count, number}} goals are still due today",
+    },
     themes: { system: "System", light: "Light", dark: "Dark" },
     backup: {
       title: "Backup",
@@ -401,11 +412,35 @@ export default {
       erase: "Erase and restore",
       replace: "Replace all data",
       done: "Backup restored",
+      undo: "Undo restore",
+      undoHint:
+        "Brings back the data from before. Available until the app closes.",
+      undoTitle: "Undo the restore?",
+      undoBody:
+        "What you have changed since the restore will be lost. The app goes back to {{counts}}.",
+      undone: "Restore undone",
       invalid: "Invalid backup file",
+      quoted: "“{{title}}”",
+      field: "Look at its field “{{where}}”.",
+    },
+    numbered: {
+      goals: "goal {{number, number}}",
+      subGoals: "sub-goal {{number, number}}",
+      checkIns: "check-in {{number, number}}",
+      achievements: "achievement {{number, number}}",
+      diary: "diary entry {{number, number}}",
+    },
+    damagedText: {
+      discard: "Discard damaged text",
+      hint: "Text that could not be read goes into every backup until you discard it.",
+      confirmTitle: "Discard the damaged text?",
+      confirmBody:
+        "It will remain only in backup files that already hold it. This cannot be undone.",
+      discarded: "Damaged text discarded",
     },
     unlock: {
       title: "Go on with what can be read?",
-      body: "The rest is left out of streaks and progress. Whatever remains of its text goes into your next backup file.",
+      body: "The rest is left out of streaks and progress. Whatever remains of its text goes into every backup file until you discard it in Settings.",
       confirm: "Unlock",
       done: "Unlocked",
     },
@@ -485,6 +520,7 @@ export default {
       draftFailed:
         "Couldn't keep a copy of your unsaved text. Save before you leave the app.",
       recordTooLarge: "Couldn't save: one record is too large to store.",
+      unknownField: "Couldn't save: a backup would lose the field {{where}}.",
       storeUnreadable:
         "Couldn't read your data. Changes are paused to protect it. Restart the app.",
       storeStillUnreadable:
@@ -499,6 +535,7 @@ export default {
       backupOverLimit:
         "The backup file was created, but it is over the {{max, number}} MB that Restore accepts.",
       backupTooLarge: "It is larger than {{max, number}} MB.",
+      backupTooMany: "It holds more than {{max, number}} records and lists.",
       backupUnreadable: "It could not be opened.",
       backupNotText: "It is not JSON text saved as UTF-8.",
       backupNotJson: "It is not valid JSON.",
@@ -508,6 +545,8 @@ export default {
       backupReference:
         "A record refers to a goal that is not in the file: {{where}}",
       backupRecord: "A record is invalid: {{where}}",
+      backupOrder: "Rhythms or pauses are out of order: {{where}}",
+      backupPart: "Its part “{{where}}” is missing or invalid.",
       backupRepeat: "A record is repeated: {{where}}",
       restoreNeedsErase:
         "There is no room for the old and the new data at once",

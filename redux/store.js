@@ -2,6 +2,7 @@ import { combineSlices, configureStore, createSlice } from "@reduxjs/toolkit";
 import { calendarSlice } from "./slices/calendar";
 import { localeSlice } from "./slices/locale";
 import { reminderSlice } from "./slices/reminder";
+import { restoresSlice } from "./slices/restores";
 import { todaySlice } from "./slices/today";
 import { viewSlice } from "./slices/view";
 
@@ -23,6 +24,7 @@ export const createStore = (services) => {
       viewSlice,
       calendarSlice,
       reminderSlice,
+      restoresSlice,
     ),
     preloadedState: { today: services.clock.today() },
     // Redux Toolkit's two development checks are off. They would walk every record on

@@ -1,5 +1,6 @@
 import { AppState } from "react-native";
-import { dayOnDevice } from "./deviceLocale";
+import { instantOf } from "../rules/times";
+import { dayOnDevice, deviceTimeZone } from "./deviceLocale";
 
 const MINUTE = 60_000;
 
@@ -7,9 +8,8 @@ export const clock = {
   now: () => new Date().toISOString(),
   today: () => dayOnDevice(new Date()),
 
-  /** Whether it is before 04:00. */
   isSmallHours: () =>
-    dayOnDevice(new Date(Date.now() - 4 * 60 * MINUTE)) !== clock.today(),
+    Date.now() < instantOf(clock.today(), "04:00", deviceTimeZone()),
 
   /**
    * Calls `listener` whenever the day may have changed: on return to the foreground

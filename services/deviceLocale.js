@@ -11,6 +11,8 @@ export const useDeviceWeekStart = () => {
   return firstWeekday ? firstWeekday - 1 : null;
 };
 
+export const deviceTimeZone = () => getCalendars()[0].timeZone;
+
 /**
  * Hermes caches the time zone and React Native never resets it (facebook/hermes
  * issue 1751), so after a flight `Date` stays in the old zone. The system's own
@@ -18,9 +20,7 @@ export const useDeviceWeekStart = () => {
  */
 export const dayOnDevice = (instant) => {
   try {
-    return (
-      zonedDayOf(instant, getCalendars()[0].timeZone) ?? localDayOf(instant)
-    );
+    return zonedDayOf(instant, deviceTimeZone()) ?? localDayOf(instant);
   } catch {
     return localDayOf(instant);
   }

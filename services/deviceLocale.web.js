@@ -10,4 +10,7 @@ export const useDeviceWeekStart = () => {
   }
 };
 
+export const deviceTimeZone = () =>
+  Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 export { localDayOf as dayOnDevice } from "../rules/days";

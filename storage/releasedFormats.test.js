@@ -1,6 +1,6 @@
 // The fixtures are what released versions wrote. They never change, and every later release must open them.
 import { readFileSync } from "node:fs";
-import { goal, readBack, sorted } from "../testing/records";
+import { asideSince, goal, readBack, sorted, weekly } from "../testing/records";
 import { createStoreStandIn, PLATFORMS } from "../testing/storeStandIn";
 import { editorOn } from "../rules/drafts";
 import { readBackup } from "./backupFile";
@@ -12,10 +12,10 @@ const fixture = (name) =>
 describe.each([1, 2])("version %i", (version) => {
   const file = fixture(`backup-v${version}`);
   const { format, schemaVersion, exportedAt, ...stored } = JSON.parse(file);
-  const goals = stored.goals.map((old) => ({
-    daysPerWeek: null,
-    setAsideOn: null,
-    ...old,
+  const goals = stored.goals.map(({ daysPerWeek, setAsideOn, ...rest }) => ({
+    ...rest,
+    ...(daysPerWeek && weekly(daysPerWeek)),
+    ...(setAsideOn && asideSince(setAsideOn)),
   }));
   const whole = { ...stored, goals };
 
@@ -33,7 +33,7 @@ describe.each([1, 2])("version %i", (version) => {
       );
       const crowded = store.copy();
       crowded.leaveRoom(Math.floor(crowded.used() / 19));
-      await createRepository(crowded).settle();
+      await createRepository(crowded).tidyUp();
       const opened = await createRepository(crowded).listAll();
       expect(sorted(opened)).toMatchObject({ ...sorted(whole), damaged: [] });
       expect(editorOn(opened, "2027-06-10", "2027-07-01").fields.text).toBe(

@@ -65,7 +65,7 @@ const swap = ([first, second]) => {
 export const CHANGES = {
   "add goal": [
     () => saveGoal({ fields }),
-    (it) => it.goals.push(goal(id, { ...fields, order: 2 })),
+    (it) => it.goals.push(goal(id, { ...fields, order: 2, pauses: [] })),
   ],
   "edit goal": [
     () => saveGoal({ id: "a", fields }),
@@ -139,14 +139,14 @@ export const CHANGES = {
   complete: [
     () => completeGoal({ id: "a" }),
     (it) => {
-      set(it.goals[0], { status: "completed", completedAt: NOW });
+      set(it.goals[0], { status: "completed", completedAt: NOW, pauses: [] });
       it.achievements.push(star("a", TODAY, { id, type: "goal_completed" }));
     },
   ],
   reopen: [
     () => reopenGoal({ id: "b" }),
     (it) => {
-      set(it.goals[1], { status: "active", completedAt: null });
+      set(it.goals[1], { status: "active", completedAt: null, pauses: [] });
       it.achievements.pop();
     },
   ],

@@ -93,7 +93,10 @@ export const backupOf = (data) => ({
 
 export const storeWith = async (data, platform) => {
   const store = createStoreStandIn(platform);
-  if (data) await createRepository(store).replaceAll(records(data));
+  if (!data) return store;
+  const repository = createRepository(store);
+  await repository.replaceAll(records(data));
+  await repository.batch(() => ({ put: { local: data.local } }));
   return store;
 };
 

@@ -5,7 +5,7 @@ import { useSelector } from "react-redux";
 import { GUTTER, MAX_WIDTH, TARGET } from "../../constants/theme";
 import { selectDamage } from "../../redux/selectors/basics";
 import { useLocale } from "../providers/contexts";
-import DamageNotice from "../settings/DamageNotice";
+import DamageNotice from "./DamageNotice";
 import IconButton from "./IconButton";
 import Label from "./Label";
 
