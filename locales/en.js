@@ -71,6 +71,7 @@ export default {
       inARow: "In a row",
       short: "{{total, number}} in a row",
       ofDays: "Day streak {{total, number}}",
+      bestOfDays: "Best streak {{total, number}}",
     },
     rescue: {
       offer_one: "Did it yesterday? Makes {{count, number}} day",

@@ -41,7 +41,9 @@ export const readNumber = (text, decimalMark) => {
   const [usual, other] =
     decimalMark === "," ? [WITH_COMMA, WITH_POINT] : [WITH_POINT, WITH_COMMA];
   const match = plain.match(usual) ?? plain.match(other);
-  if (!match || !/\d/.test(plain)) return refused("notNumber");
+  // "5²" must not pass as the "52" that it normalises to.
+  if (!match || !/\d/.test(plain) || /\p{No}/u.test(text))
+    return refused("notNumber");
 
   const [, whole, decimals = ""] = match;
   if (/[1-9]/.test(decimals.slice(2))) return refused("tooManyDecimals");

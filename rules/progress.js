@@ -13,7 +13,9 @@ export const finishedSteps = (subGoals) =>
 
 /** A count reads 100 only once its target is reached. */
 export const countPercent = ({ total, target }) =>
-  total >= target ? 100 : Math.min(99, Math.round((total * 100) / target));
+  total >= target
+    ? 100
+    : Math.min(99, Math.round(Math.round(total * 100) / target));
 
 /** `counted` is the measure of the goal's count (see count.js), if it has one. */
 export const progressPercent = (goal, subGoals, counted) => {

@@ -38,6 +38,8 @@ const GoalBody = ({ goal, name, scroller }) => {
   const hasSubGoals = useSelector(
     (state) => selectSubGoals(state, goalId).length > 0,
   );
+  // The order is fixed when the page opens, so that adding a first sub-goal does not move its box.
+  const [isHistoryFirst] = useState(!hasSubGoals);
   const isActive = !isCompleted(goal);
   const { shownIds, finished, isOpen, toggle } = useFold(goal);
   const [revealedId, setRevealedId] = useState(null);
@@ -68,6 +70,7 @@ const GoalBody = ({ goal, name, scroller }) => {
             <FinishTop goal={goal} name={name} />
           )}
           <StartAgain goal={goal} />
+          {isHistoryFirst && <GoalHistory goal={goal} />}
           {(isActive || hasSubGoals) && (
             <View style={styles.heading}>
               <SectionTitle style={styles.title}>
@@ -104,7 +107,7 @@ const GoalBody = ({ goal, name, scroller }) => {
               />
             </SubGoalInput>
           )}
-          <GoalHistory goal={goal} />
+          {!isHistoryFirst && <GoalHistory goal={goal} />}
           <GoalStory goal={goal} />
           <GoalMenu goal={goal} />
         </>

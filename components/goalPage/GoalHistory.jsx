@@ -16,19 +16,37 @@ import { layout } from "../ui/layout";
 import SectionTitle from "../ui/SectionTitle";
 import { useFigures } from "./useFigures";
 
-/** The figures that have no room at the top of the page. */
-const SmallPrint = ({ goal }) => {
-  const { t } = useLocale();
-  const { rest } = useFigures(goal);
+const WIDE_SPACE = "\u2003";
+
+const Phrases = ({ figures, separator }) => {
+  if (!figures.length) return null;
   return (
-    <Label kind="detail" tone="muted" style={styles.smallPrint}>
-      {rest.map(({ testID, phrase }, index) => (
+    <Label kind="detail" tone="muted">
+      {figures.map(({ testID, phrase }, index) => (
         <Fragment key={testID}>
-          {index > 0 && t("counts.separator")}
+          {index > 0 && separator}
           <Text testID={testID}>{phrase}</Text>
         </Fragment>
       ))}
     </Label>
+  );
+};
+
+/** The figures that have no room at the top of the page. The day streak has a line of its own. */
+const SmallPrint = ({ goal }) => {
+  const { t } = useLocale();
+  const { rest } = useFigures(goal);
+  return (
+    <View style={styles.smallPrint}>
+      <Phrases
+        figures={rest.filter(({ isDayStreak }) => !isDayStreak)}
+        separator={t("counts.separator")}
+      />
+      <Phrases
+        figures={rest.filter(({ isDayStreak }) => isDayStreak)}
+        separator={WIDE_SPACE}
+      />
+    </View>
   );
 };
 

@@ -51,15 +51,17 @@ const useEffortFigures = (goal) => {
   const dayFigures = [
     {
       testID: "current-streak",
+      isDayStreak: true,
       value: t("common.days", { count: dayStreak }),
       label: t("goal.currentStreak"),
       phrase: t("streak.ofDays", { total: dayStreak }),
     },
     {
       testID: "best-streak",
+      isDayStreak: true,
       value: t("common.days", { count: bestDayStreak }),
       label: t(isNewBest ? "streak.newBest" : "goal.bestStreak"),
-      phrase: t("streak.best", { total: bestDayStreak }),
+      phrase: t("streak.bestOfDays", { total: bestDayStreak }),
     },
   ];
   const total = {

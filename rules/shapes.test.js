@@ -1,0 +1,47 @@
+import { checkIn, goal, monthly, TODAY, weekly } from "../testing/records";
+import { faultyField } from "./shapes";
+
+const daily = (from) => ({ from, per: "day" });
+const pause = (from, to) => ({
+  from: `2027-06-0${from}`,
+  to: to && `2027-06-0${to}`,
+});
+
+test.each([
+  { rhythms: null, pauses: null, count: null },
+  { rhythms: [{ per: "any" }, daily("2027-01-01"), daily("2027-01-02")] },
+  weekly(6, [0, 1, 2, 3, 4, 6]),
+  monthly(20),
+  { pauses: [pause(1, 1), pause(2, 3), pause(4)] },
+  { count: { target: 0.01 } },
+  { count: { target: 999_999_999, unit: "🏃".repeat(12), before: 1.15 } },
+])("a goal may have %j", (fields) => {
+  expect(faultyField("goals", goal("a", fields))).toBeUndefined();
+});
+
+test.each([
+  { rhythms: {} },
+  { rhythms: [null] },
+  { rhythms: [daily(TODAY)] },
+  { rhythms: [daily(null), daily(null)] },
+  { rhythms: [daily(null), daily(TODAY), daily(TODAY)] },
+  weekly(7),
+  weekly(1, [7]),
+  monthly(21),
+  { pauses: [pause(2, 1)] },
+  { pauses: [pause(1, 3), pause(3, 4)] },
+  { pauses: [pause(1), pause(3, 4)] },
+  { count: 5 },
+  { count: { target: 0 } },
+  { count: { target: "5" } },
+  { count: { target: 5, unit: "x".repeat(13) } },
+  { count: { target: 5, before: -1 } },
+])("a goal may not have %j", (fields) => {
+  expect(faultyField("goals", goal("a", fields))).toBe(Object.keys(fields)[0]);
+});
+
+test.each([-1, 0.001, 1e9, "5"])("an amount may not be %j", (amount) => {
+  expect(faultyField("checkIns", checkIn("a", TODAY, { amount }))).toBe(
+    "amount",
+  );
+});
