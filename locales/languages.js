@@ -18,19 +18,29 @@ export const LANGUAGES = [
   { code: "zh", name: "简体中文", load: () => import("./zh") },
 ];
 
+/** The app's language for a tag such as "pt-BR", if it has one. */
 export const languageOf = (tag) => {
+  const [first] = (tag ?? "").toLowerCase().split(/[-_]/);
   // Android still reports Hebrew by its old code.
-  const code = tag?.split(/[-_]/)[0].toLowerCase().replace(/^iw$/, "he");
+  const code = first === "iw" ? "he" : first;
   return LANGUAGES.find((language) => language.code === code);
 };
 
-const regionOf = (tag) => tag?.match(/[-_]([A-Z]{2}|\d{3})(?=$|[-_])/)?.[1];
+/** The region is the part of a tag that has two capitals or three digits: "BR", or "419". */
+const regionOf = (tag = "") =>
+  tag
+    .split(/[-_]/)
+    .slice(1)
+    .find((part) => /^([A-Z]{2}|\d{3})$/.test(part));
 
-/** The first language we have, from the user's choice and then the device's list, with its region. */
+/**
+ * The language is the user's choice, or else the first on the device's list that the app has.
+ * The region comes from a tag in that language, or else from the device's first tag.
+ */
 export const chooseLanguage = (choice, deviceTags) => {
   const tags = [choice, ...deviceTags];
   const language = tags.map(languageOf).find(Boolean) ?? LANGUAGES[0];
-  const own = tags.filter((tag) => languageOf(tag) === language);
-  const region = own.map(regionOf).find(Boolean) ?? regionOf(deviceTags[0]);
+  const ownTags = tags.filter((tag) => languageOf(tag) === language);
+  const region = ownTags.map(regionOf).find(Boolean) ?? regionOf(deviceTags[0]);
   return { code: language.code, region };
 };

@@ -109,3 +109,10 @@ export const fitMarkers = ({ dots, stars }) => {
     moreStars: stars - shownStars,
   };
 };
+
+export const emptyMarker = () => ({
+  dots: [],
+  stars: 0,
+  isFinish: false,
+  pen: false,
+});

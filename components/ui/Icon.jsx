@@ -4,21 +4,15 @@ import { StyleSheet, Text } from "react-native";
 import { useLocale, useTheme } from "../providers/contexts";
 import { layout } from "./layout";
 
-/** Root.jsx loads them once, so an icon is a plain text and has no loading of its own. Feather has the calendar's pen. */
+/** Root.jsx loads these fonts once, so an icon can be a plain text. Feather has the calendar's pen. */
 export const ICON_FONTS = { ...Ionicons.font, ...Feather.font };
 
-export const glyphOf = (name) => String.fromCodePoint(Ionicons.glyphMap[name]);
+/** The character that stands for an icon in its family's font. */
+export const glyphOf = (name, family = Ionicons) =>
+  String.fromCodePoint(family.glyphMap[name]);
 
-/** The glyph `name`, or `children` in the icons' font. Hidden from screen readers unless told otherwise. Arrows mirror. */
-const Icon = ({
-  name,
-  size = 22,
-  tone = "text",
-  color,
-  style,
-  children,
-  ...rest
-}) => {
+/** An icon is hidden from screen readers unless told otherwise. An arrow mirrors with the layout. */
+const Icon = ({ name, size = 22, tone = "text", color, style, ...rest }) => {
   const colors = useTheme();
   const { rtl } = useLocale();
   const isMirrored = rtl && /back|forward|undo|play/.test(name);
@@ -35,7 +29,7 @@ const Icon = ({
       ]}
       {...rest}
     >
-      {children ?? glyphOf(name)}
+      {glyphOf(name)}
     </Text>
   );
 };
