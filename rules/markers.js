@@ -1,101 +1,82 @@
-// What the calendar shows of a `period`: a year ("2027"), a month ("2027-06") or a day.
+// What the calendar shows of a range of days. A range is named by the start of its
+// days' names: a year ("2027"), a month ("2027-06") or one day ("2027-06-10").
 import { isCompletion } from "./achievements";
-import { dayNumber } from "./days";
 import { checkInsOf } from "./goals";
 import { groupBy, inOrder, newestFirst } from "./lists";
-import { bestRun } from "./streaks";
 
 const MAX_DOTS = 10;
 const DOTS_BESIDE_MORE = 7;
 const MAX_STARS = 2;
+const FOLDED_LEGEND_ROWS = 5;
 
-export const achievementsIn = (achievements, period) =>
-  newestFirst(achievements.filter(({ date }) => date.startsWith(period)));
+export const hasBegun = (range, today) => range <= today.slice(0, range.length);
 
-/** The goals with a check-in or a star in the period, and any that is `chosen`, in their order: { goal, stars, dates }. */
-const legendOf = (records, period, today, chosen) => {
-  const starred = groupBy(
-    achievementsIn(records.achievements, period),
+export const achievementsIn = (achievements, range) =>
+  newestFirst(achievements.filter(({ date }) => date.startsWith(range)));
+
+/** Every goal in its order, with its check-ins up to today and its achievements in the range. */
+export const activityIn = (records, range, today) => {
+  const achievementsByGoal = groupBy(
+    achievementsIn(records.achievements, range),
     ({ goalId }) => goalId,
   );
-  // "~" sorts after every day of the period.
-  const last = today < `${period}~` ? today : `${period}~`;
-  return inOrder(records.goals)
-    .map((goal) => ({
-      goal,
-      stars: starred.get(goal.id)?.length ?? 0,
-      dates: checkInsOf(records, goal.id)
-        .filter(({ date }) => date >= period && date <= last)
-        .map(({ date }) => date),
-    }))
-    .filter(
-      ({ goal, dates, stars }) => dates.length || stars || goal.id === chosen,
-    );
+  // Comparing is quicker than `startsWith`, and this runs over every check-in. "~" sorts after any day.
+  const afterRange = `${range}~`;
+  const isCounted = ({ date }) =>
+    date >= range && date < afterRange && date <= today;
+  return inOrder(records.goals).map((goal) => ({
+    goal,
+    checkIns: checkInsOf(records, goal.id).filter(isCounted),
+    achievements: achievementsByGoal.get(goal.id) ?? [],
+  }));
 };
 
-/**
- * The period, for all goals or the `chosen` one: its legend, its achievements, and by day its
- * markers, { dots: colours in the goals' order, stars: a count, isFinish, pen }.
- */
-export const periodOf = (records, period, today, chosen) => {
-  const isShown = (goalId) => !chosen || goalId === chosen;
-  const legend = legendOf(records, period, today, chosen);
-  const shown = legend.filter(({ goal }) => isShown(goal.id));
-  const achievements = achievementsIn(records.achievements, period).filter(
+export const hasActivity = ({ checkIns, achievements }) =>
+  checkIns.length > 0 || achievements.length > 0;
+
+/** A month lists the goals with a check-in or an achievement in it, and the chosen one. */
+export const monthLegend = (activity, chosenId) =>
+  activity.filter((row) => hasActivity(row) || row.goal.id === chosenId);
+
+/** A day's marker has a colour in `dots` for each check-in, and a count of `stars`. `pen` is for a diary entry. */
+export const emptyMarker = () => ({
+  dots: [],
+  stars: 0,
+  isFinish: false,
+  pen: false,
+});
+
+/** The range's achievements and each day's marker, for all goals or for the goal `chosenId`. */
+export const calendarOf = (records, activity, range, chosenId) => {
+  const isShown = (goalId) => !chosenId || goalId === chosenId;
+  const achievements = achievementsIn(records.achievements, range).filter(
     ({ goalId }) => isShown(goalId),
   );
 
   const markers = {};
-  const on = (date) =>
-    (markers[date] ??= { dots: [], stars: 0, isFinish: false, pen: false });
-  for (const { goal, dates } of shown)
-    for (const date of dates) on(date).dots.push(goal.color);
-  for (const star of achievements) {
-    on(star.date).stars += 1;
-    if (isCompletion(star)) on(star.date).isFinish = true;
+  const markerOn = (date) => {
+    markers[date] ??= emptyMarker();
+    return markers[date];
+  };
+  for (const { goal, checkIns } of activity) {
+    if (!isShown(goal.id)) continue;
+    for (const { date } of checkIns) markerOn(date).dots.push(goal.color);
   }
-  for (const { date, goalIds } of records.diary ?? [])
-    if (date.startsWith(period) && (!chosen || goalIds.includes(chosen)))
-      on(date).pen = true;
-  return { legend, shown, achievements, markers };
+  for (const achievement of achievements) {
+    const marker = markerOn(achievement.date);
+    marker.stars += 1;
+    if (isCompletion(achievement)) marker.isFinish = true;
+  }
+  // There is no diary until it has been read.
+  for (const { date, goalIds } of records.diary ?? []) {
+    const isLinked = !chosenId || goalIds.includes(chosenId);
+    if (isLinked && date.startsWith(range)) markerOn(date).pen = true;
+  }
+  return { achievements, markers };
 };
 
-/** A year's figures, from its `periodOf`. Its goals are its own and those checked or starred in it, and a run counts as far as it is inside it. */
-export const yearTotals = ({ shown, achievements }, goals, year, chosen) => {
-  const own = goals.filter((goal) => goal.year === year && !chosen);
-  return {
-    checkIns: shown.reduce((sum, { dates }) => sum + dates.length, 0),
-    completed: achievements.filter((star) => isCompletion(star) && star.goalId)
-      .length,
-    goals: new Set([...own, ...shown.map(({ goal }) => goal)]).size,
-    bestStreak: shown.reduce(
-      (best, { dates }) =>
-        Math.max(best, bestRun(new Set(dates.map(dayNumber)))),
-      0,
-    ),
-  };
-};
-
-/** How each day of a year is drawn, by its number: darker the nearer it comes to the year's busiest. */
-export const shadesOf = (markers, today) => {
-  const counts = new Map(
-    Object.entries(markers)
-      .filter(([, { dots }]) => dots.length)
-      .map(([date, { dots }]) => [dayNumber(date), dots.length]),
-  );
-  const [busiest, first] = [
-    Math.max(...counts.values()),
-    Math.min(...counts.keys()),
-  ];
-  return (day) => {
-    if (counts.has(day))
-      return ["some", "most", "kept"][
-        Math.ceil((3 * counts.get(day)) / busiest) - 1
-      ];
-    // With several goals, some of them weekly, an empty day need not be a missed one.
-    return day < first || day >= dayNumber(today) ? "blank" : "rest";
-  };
-};
+export const countDots = (markers) =>
+  Object.values(markers).reduce((sum, { dots }) => sum + dots.length, 0);
 
 /** What a cell draws. Where markers cannot fit, the last give way to "+N". */
 export const fitMarkers = ({ dots, stars }) => {
@@ -110,9 +91,10 @@ export const fitMarkers = ({ dots, stars }) => {
   };
 };
 
-export const emptyMarker = () => ({
-  dots: [],
-  stars: 0,
-  isFinish: false,
-  pen: false,
-});
+/** The rows that a folded legend shows: the first few and the chosen goal's. A single row is not worth folding away. */
+export const foldLegend = (legend, chosenId) => {
+  const shown = legend.filter(
+    ({ goal }, index) => index < FOLDED_LEGEND_ROWS || goal.id === chosenId,
+  );
+  return legend.length - shown.length > 1 ? shown : legend;
+};

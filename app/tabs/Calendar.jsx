@@ -1,7 +1,8 @@
 import { useNavigationState } from "@react-navigation/native";
+import { useRef } from "react";
 import { StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
-import PeriodList from "../../components/calendar/PeriodList";
+import CalendarBody from "../../components/calendar/CalendarBody";
 import { useLocale } from "../../components/providers/contexts";
 import IconButton from "../../components/ui/IconButton";
 import { layout } from "../../components/ui/layout";
@@ -9,27 +10,33 @@ import PillButton from "../../components/ui/PillButton";
 import Screen from "../../components/ui/Screen";
 import Toggle from "../../components/ui/Toggle";
 import { TARGET } from "../../constants/theme";
-import { selectChosenGoal } from "../../redux/selectors/calendar";
+import {
+  selectChosenGoal,
+  selectShowsYear,
+} from "../../redux/selectors/calendar";
 import {
   goalChosen,
   monthChosen,
   yearViewChosen,
 } from "../../redux/slices/calendar";
-import { monthOf } from "../../rules/days";
 
-/** While it shows one goal alone, that goal's name is its title. */
+/** While the calendar shows one goal alone, that goal's name is the title. */
 const Calendar = ({ route }) => {
   const dispatch = useDispatch();
   const { t } = useLocale();
-  const month = useSelector(
-    ({ calendar, today }) => calendar.month ?? monthOf(today),
-  );
-  const showsYear = useSelector(({ calendar }) => calendar.showsYear);
+  const listRef = useRef(null);
+  const showsYear = useSelector(selectShowsYear);
   const chosen = useSelector(selectChosenGoal);
-  // Behind another tab the grid is not kept, so a check-in there redraws nothing here.
+  // The grid is not kept behind another tab, so a check-in there redraws nothing here.
   const isShown = useNavigationState(
     ({ routes, index }) => routes[index].key === route.key,
   );
+
+  /** Changes what the calendar shows, and scrolls to the top, where the result is. */
+  const show = (action) => {
+    dispatch(action);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  };
 
   return (
     <Screen
@@ -43,14 +50,14 @@ const Calendar = ({ route }) => {
               icon="close-circle"
               tone="muted"
               label={t("calendar.showAll")}
-              onPress={() => dispatch(goalChosen(null))}
+              onPress={() => show(goalChosen(null))}
             />
           )}
           <PillButton
             testID="month-today"
             look="soft"
             label={t("common.today")}
-            onPress={() => dispatch(monthChosen(null))}
+            onPress={() => show(monthChosen(null))}
             style={styles.today}
           />
         </>
@@ -62,10 +69,10 @@ const Calendar = ({ route }) => {
           { value: true, label: t("common.year"), testID: "view-year" },
         ]}
         value={showsYear}
-        onChange={(value) => dispatch(yearViewChosen(value))}
+        onChange={(value) => show(yearViewChosen(value))}
         style={layout.gutter}
       />
-      {isShown && <PeriodList month={month} isYear={showsYear} />}
+      {isShown && <CalendarBody listRef={listRef} onShow={show} />}
     </Screen>
   );
 };

@@ -2,20 +2,22 @@ import { useSelector } from "react-redux";
 import { selectGoal } from "../../redux/selectors/goals";
 import { isCompletion } from "../../rules/achievements";
 import EventRow from "../goals/EventRow";
+import { useGoalName } from "../goals/useGoalName";
 import { useLocale } from "../providers/contexts";
 
-/** An achievement with no goal shows by its note. */
+/** An achievement under its goal's name. With no goal, the next thing known of it is its title. */
 const AchievementRow = ({ achievement, isDated, ...row }) => {
   const { t, format, listOf } = useLocale();
   const goal = useSelector((state) => selectGoal(state, achievement.goalId));
+  const goalName = useGoalName(goal);
   const { note, date } = achievement;
   const isFinish = isCompletion(achievement);
-  const [title, ...details] = [
-    goal?.title,
-    isFinish && t("completion.star"),
-    note,
-    !isFinish && !(goal && note) && t("milestone.name"),
-  ].filter(Boolean);
+  // A milestone that has a goal and a note needs no word for its kind.
+  const isDescribed = Boolean(goal && note);
+  const texts = isFinish
+    ? [goalName, t("completion.star"), note]
+    : [goalName, note, !isDescribed && t("milestone.name")];
+  const [title, ...details] = texts.filter(Boolean);
   return (
     <EventRow
       testID="achievement-row"

@@ -1,24 +1,23 @@
 import { StyleSheet, View } from "react-native";
 import { TARGET, washOf } from "../../constants/theme";
-import ProgressBar from "../charts/ProgressBar";
-import { useLocale, useTheme } from "../providers/contexts";
+import { useGoalName } from "../goals/useGoalName";
+import { useTheme } from "../providers/contexts";
 import Icon from "../ui/Icon";
 import Label from "../ui/Label";
-import { layout } from "../ui/layout";
 import Tap from "../ui/Tap";
 
-/** A goal, its colour and its days, or its stars if it has only those. With `most`, the most days that any goal has, it also has a bar. */
-const LegendRow = ({ goal, count, stars, most, chosenId, onPress }) => {
+/** A goal's colour, its name with any `badge`, and its `figure` with any `bar`. A tap shows that goal alone. */
+const LegendRow = ({ goal, badge, figure, bar, chosenId, onChoose }) => {
   const colors = useTheme();
-  const { t } = useLocale();
-  const { id, title, color } = goal;
+  const name = useGoalName(goal);
+  const { id, color } = goal;
   const isChosen = id === chosenId;
   return (
     <Tap
       testID="legend-row"
       role="checkbox"
       aria-checked={isChosen}
-      onPress={() => onPress(id)}
+      onPress={() => onChoose(isChosen ? null : id)}
       style={[
         styles.row,
         isChosen && { backgroundColor: washOf(color, colors) },
@@ -37,23 +36,16 @@ const LegendRow = ({ goal, count, stars, most, chosenId, onPress }) => {
       <Label
         kind={isChosen ? "title" : "body"}
         tone={chosenId && !isChosen ? "muted" : "text"}
-        numberOfLines={1}
-        style={layout.fill}
+        numberOfLines={2}
+        style={styles.name}
       >
-        {title}
+        {name}
       </Label>
-      {most && count > 0 && (
-        <ProgressBar
-          percent={(100 * count) / most}
-          color={color}
-          style={styles.bar}
-        />
-      )}
-      <Label kind="detail" tone="muted" style={most && styles.count}>
-        {count || !stars
-          ? t("common.days", { count })
-          : t("counts.achievements", { count: stars })}
+      {badge}
+      <Label kind="detail" tone="muted" style={styles.figure}>
+        {figure}
       </Label>
+      {bar}
     </Tap>
   );
 };
@@ -68,10 +60,10 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     flexDirection: "row",
     alignItems: "center",
-    gap: 10,
+    gap: 8,
   },
   dot: { width: 12, height: 12, borderRadius: 6 },
   mark: { marginHorizontal: -3 },
-  bar: { width: "15%" },
-  count: { minWidth: 56 },
+  name: { flexShrink: 1 },
+  figure: { marginStart: "auto", maxWidth: "40%" },
 });

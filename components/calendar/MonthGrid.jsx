@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Calendar from "react-native-calendars/src/calendar";
 import { useSelector } from "react-redux";
 import { selectWeekStart } from "../../redux/selectors/basics";
+import { selectCalendar, selectMonth } from "../../redux/selectors/calendar";
 import { firstDayOf, sampleWeek } from "../../rules/days";
 import { useLocale } from "../providers/contexts";
 import Label from "../ui/Label";
@@ -12,7 +13,7 @@ import DayCell from "./DayCell";
 // The library caches its theme at mount, so it is given no colours: the cells draw their own.
 const THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
 
-/** Hidden from screen readers: each day says its own weekday. */
+/** The headings are hidden from screen readers, since each day says its own weekday. */
 const Weekdays = () => {
   const { format } = useLocale();
   const weekStart = useSelector(selectWeekStart);
@@ -37,7 +38,9 @@ const Weekdays = () => {
 };
 
 /** With `disableMonthChange` the patched library follows `current`, so the cells stay from month to month. */
-const MonthGrid = ({ month, markers, onOpenDay }) => {
+const MonthGrid = ({ onOpenDay }) => {
+  const month = useSelector(selectMonth);
+  const { markers } = useSelector((state) => selectCalendar(state, month));
   const weekStart = useSelector(selectWeekStart);
   return (
     <Calendar

@@ -1,73 +1,60 @@
-import Svg, { Path } from "react-native-svg";
-import { useLocale, useTheme } from "../providers/contexts";
+import { Path } from "react-native-svg";
+import { groupBy } from "../../rules/lists";
+import { useTheme } from "../providers/contexts";
 
-const ROUNDING = 3;
-const OVERFLOWING = { overflow: "visible", flexShrink: 0 };
+// Each shape is drawn with a round pen of this width, which rounds its corners.
+const PEN = 3;
 
-// The share of a cell that each state fills, so that states differ by more than colour.
+// States differ in shape or size as well as in colour. A state with no `tone` takes the map's colour.
 const LOOKS = {
-  kept: { size: 1 },
-  most: { size: 1, opacity: 0.66 },
-  some: { size: 0.85, opacity: 0.36 },
-  missed: { size: 0.85, tone: "track" },
-  rest: { size: 0, tone: "outline", opacity: 0.6 },
-  blank: { size: 0.9, tone: "track", isHollow: true },
+  kept: { shape: "full" },
+  most: { shape: "full", opacity: 0.66 },
+  some: { shape: "small", opacity: 0.36 },
+  missed: { shape: "small", tone: "track" },
+  paused: { shape: "line", tone: "outline" },
+  rest: { shape: "dot", tone: "outline", opacity: 0.6 },
+  blank: { shape: "dot", tone: "track" },
 };
 
-/**
- * Days as a grid of cells that runs the way the language does, in one path for each state.
- * `rows` are lists of states, and `children(centreOf)` draws on top. It stretches to `width`.
- */
-const DayCells = ({ rows, columns, step, cell, color, width, children }) => {
+/** The width and height of each shape. A line is as wide as its column, so paused days join up. */
+const sizesOf = ({ width, height }, columnWidth) => ({
+  full: [width, height],
+  small: [Math.round(0.85 * width), Math.round(0.85 * height)],
+  line: [columnWidth + PEN, PEN],
+  dot: [PEN, PEN],
+});
+
+const pathOf = (cells, [width, height]) => {
+  // The pen adds its own width. A path with no length at all might not be drawn.
+  const across = Math.max(0.1, width - PEN);
+  const down = Math.max(0.1, height - PEN);
+  const box = `h${across}v${down}h${-across}z`;
+  return cells
+    .map(({ x, y }) => `M${x - across / 2} ${y - down / 2}${box}`)
+    .join("");
+};
+
+/** A map's days, as one SVG path for each state. Each of `cells` is a `state` centred on `x` and `y`. */
+const DayCells = ({ cells, cellSize, columnWidth, color }) => {
   const colors = useTheme();
-  const { rtl } = useLocale();
-  const centreOf = (row, column) => [
-    ((rtl ? columns - 1 - column : column) + 0.5) * step.x,
-    (row + 0.5) * step.y,
-  ];
-
-  // A filled cell is drawn small and outlined, which rounds its corners.
-  const paths = {};
-  rows.forEach((states, row) =>
-    states.forEach((state, column) => {
-      const { size, isHollow } = LOOKS[state];
-      const [across, down] = [cell.x, cell.y].map((side) =>
-        Math.max(0.1, Math.round(side * size) - (isHollow ? 1 : ROUNDING)),
-      );
-      const [x, y] = centreOf(row, column);
-      paths[state] =
-        `${paths[state] ?? ""}M${x - across / 2} ${y - down / 2}h${across}v${down}h${-across}z`;
-    }),
-  );
-
-  return (
-    <Svg
-      aria-hidden
-      viewBox={`0 0 ${columns * step.x} ${rows.length * step.y}`}
-      preserveAspectRatio="none"
-      height={rows.length * step.y}
-      width={width ?? columns * step.x}
-      style={OVERFLOWING}
-    >
-      {Object.entries(paths).map(([state, d]) => {
-        const { tone, opacity, isHollow } = LOOKS[state];
-        const ink = colors[tone] ?? color;
-        return (
-          <Path
-            key={state}
-            testID={`cells-${state}`}
-            d={d}
-            fill={isHollow ? "none" : ink}
-            stroke={ink}
-            strokeWidth={isHollow ? 0.8 : ROUNDING}
-            strokeLinejoin="round"
-            opacity={opacity}
-          />
-        );
-      })}
-      {children?.(centreOf)}
-    </Svg>
-  );
+  const sizes = sizesOf(cellSize, columnWidth);
+  const byState = groupBy(cells, ({ state }) => state);
+  return [...byState].map(([state, stateCells]) => {
+    const { shape, tone, opacity } = LOOKS[state];
+    const ink = tone ? colors[tone] : color;
+    return (
+      <Path
+        key={state}
+        testID={`cells-${state}`}
+        d={pathOf(stateCells, sizes[shape])}
+        fill={ink}
+        stroke={ink}
+        strokeWidth={PEN}
+        strokeLinejoin="round"
+        opacity={opacity}
+      />
+    );
+  });
 };
 
 export default DayCells;

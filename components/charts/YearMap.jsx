@@ -1,79 +1,58 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { Path } from "react-native-svg";
+import Svg from "react-native-svg";
+import { useSelector } from "react-redux";
 import { GUTTER, MAX_WIDTH } from "../../constants/theme";
-import { isCompletion } from "../../rules/achievements";
-import {
-  dayNumber,
-  dayNumbersOf,
-  firstDayOf,
-  monthOf,
-  monthsOf,
-} from "../../rules/days";
+import { selectToday } from "../../redux/selectors/basics";
+import { firstDayOf } from "../../rules/days";
+import { mapOf } from "../../rules/yearMap";
 import { useLocale, useTheme } from "../providers/contexts";
 import Label from "../ui/Label";
 import { layout } from "../ui/layout";
 import Tap from "../ui/Tap";
 import DayCells from "./DayCells";
+import MapStars, { STAR_REACH } from "./MapStars";
 
+const COLUMNS = 31;
 const NAMES_WIDTH = 32;
 
-const starAt = ([x, y], radius) => {
-  const corners = Array.from({ length: 10 }, (_, corner) => {
-    const [angle, reach] = [
-      (corner * Math.PI) / 5,
-      corner % 2 ? 0.48 * radius : radius,
-    ];
-    return `${(x + reach * Math.sin(angle)).toFixed(1)} ${(y - reach * Math.cos(angle)).toFixed(1)}`;
-  });
-  return `M${corners.join("L")}z`;
-};
-
-const discAt = ([x, y], radius) =>
-  `M${x - radius} ${y}a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
+const SHORT_ROWS = { rowHeight: 2 * STAR_REACH, cellHeight: 11 };
+const TALL_ROWS = { rowHeight: 24, cellHeight: 19 };
 
 /**
- * A year as twelve rows of days. `stateOf` takes a day's number (see DayCells), and `stars`
- * are that year's achievements. With `onOpenMonth`, each row is taller and opens its month.
+ * A year up to today, with a row of days for each month. `stateOf` gives the state of a day's
+ * number, and `stars` are that year's achievements. With `onOpenMonth`, each row opens its month.
  */
 const YearMap = ({ year, stateOf, stars, color, checkIns, onOpenMonth }) => {
   const colors = useTheme();
-  const { t, format, listOf } = useLocale();
-  const width =
-    Math.min(useWindowDimensions().width, MAX_WIDTH) - 2 * GUTTER - NAMES_WIDTH;
-  const step = { x: Math.round(width / 31), y: onOpenMonth ? 24 : 14 };
-  const months = monthsOf(year);
-  const named = (month, style) => format.day(firstDayOf(month), style);
+  const { t, format, listOf, rtl } = useLocale();
+  const today = useSelector(selectToday);
+  const screenWidth = Math.min(useWindowDimensions().width, MAX_WIDTH);
+  const { months, days, starredDays } = mapOf(year, today, stars);
+  if (months.length === 0) return null;
 
-  // A milestone is a star on a clear spot, and a completion one cut out of a solid disc.
-  const drawStars = (centreOf) => {
-    const [finishes, milestones] = [true, false].map((isFinish) =>
-      stars
-        .filter((star) => isCompletion(star) === isFinish)
-        .map(({ date }) =>
-          centreOf(
-            months.indexOf(monthOf(date)),
-            dayNumber(date) - dayNumber(firstDayOf(monthOf(date))),
-          ),
-        ),
-    );
-    return [
-      ["clearing", milestones, discAt, 6.5, colors.ground],
-      ["stars", milestones, starAt, 6.5, colors.star],
-      ["finishes", finishes, discAt, 7.5, colors.star],
-      ["cut-outs", finishes, starAt, 6, colors.ground],
-    ].map(
-      ([name, spots, shape, radius, fill]) =>
-        spots.length > 0 && (
-          <Path
-            key={name}
-            testID={`map-${name}`}
-            d={spots.map((spot) => shape(spot, radius)).join("")}
-            fill={fill}
-          />
-        ),
-    );
-  };
+  const { rowHeight, cellHeight } = onOpenMonth ? TALL_ROWS : SHORT_ROWS;
+  const columnWidth = Math.round(
+    (screenWidth - 2 * GUTTER - NAMES_WIDTH) / COLUMNS,
+  );
+  // A phone cuts off whatever lies outside an SVG, and a star is wider than its column.
+  const margin = Math.max(STAR_REACH, columnWidth / 2);
+  const width = (COLUMNS - 1) * columnWidth + 2 * margin;
+  const height = months.length * rowHeight;
+  const xOf = (column) =>
+    margin + (rtl ? COLUMNS - 1 - column : column) * columnWidth;
+  const yOf = (row) => (row + 0.5) * rowHeight;
 
+  const cells = days.map(({ number, row, column }) => ({
+    state: stateOf(number),
+    x: xOf(column),
+    y: yOf(row),
+  }));
+  const spots = starredDays.map(({ isFinish, row, column }) => ({
+    isFinish,
+    x: xOf(column),
+    y: yOf(row),
+  }));
+  const nameOf = (month, style) => format.day(firstDayOf(month), style);
   const summary = listOf([
     format.digits(year),
     t("counts.checkIns", { count: checkIns }),
@@ -90,24 +69,30 @@ const YearMap = ({ year, stateOf, stars, color, checkIns, onOpenMonth }) => {
         style={styles.map}
       >
         <Label
+          testID="map-months"
           kind="tiny"
           tone="muted"
           allowFontScaling={false}
-          style={{ lineHeight: step.y }}
+          style={{ lineHeight: rowHeight }}
         >
-          {months.map((month) => named(month, "month")).join("\n")}
+          {months.map((month) => nameOf(month, "month")).join("\n")}
         </Label>
         <View style={layout.fill}>
-          <DayCells
-            rows={months.map((month) => dayNumbersOf(month).map(stateOf))}
-            columns={31}
-            step={step}
-            cell={{ x: step.x - 2, y: step.y - (onOpenMonth ? 6 : 3) }}
-            color={color}
+          <Svg
+            aria-hidden
+            viewBox={`0 0 ${width} ${height}`}
+            preserveAspectRatio="none"
             width="100%"
+            height={height}
           >
-            {drawStars}
-          </DayCells>
+            <DayCells
+              cells={cells}
+              cellSize={{ width: columnWidth - 2, height: cellHeight }}
+              columnWidth={columnWidth}
+              color={color}
+            />
+            <MapStars spots={spots} />
+          </Svg>
         </View>
       </View>
       {onOpenMonth && (
@@ -116,7 +101,7 @@ const YearMap = ({ year, stateOf, stars, color, checkIns, onOpenMonth }) => {
             <Tap
               key={month}
               testID={`month-${month}`}
-              aria-label={named(month, "monthYear")}
+              aria-label={nameOf(month, "monthYear")}
               onPress={() => onOpenMonth(month)}
               pressedStyle={{ backgroundColor: colors.banner }}
               style={layout.fill}

@@ -24,6 +24,10 @@ export const calendarSlice = createSlice({
     goalChosen(calendar, { payload }) {
       calendar.chosenId = payload;
     },
+    monthOpened(calendar, { payload }) {
+      calendar.month = payload;
+      calendar.showsYear = false;
+    },
     yearOpened: (_, { payload: year }) => ({
       month: `${year}-12`,
       showsYear: true,
@@ -33,5 +37,10 @@ export const calendarSlice = createSlice({
   extraReducers: (builder) => builder.addCase(viewReset, () => initialState),
 });
 
-export const { monthChosen, yearViewChosen, goalChosen, yearOpened } =
-  calendarSlice.actions;
+export const {
+  monthChosen,
+  yearViewChosen,
+  goalChosen,
+  monthOpened,
+  yearOpened,
+} = calendarSlice.actions;

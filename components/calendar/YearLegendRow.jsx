@@ -1,0 +1,55 @@
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+import {
+  selectIsCompletedIn,
+  selectYearResult,
+} from "../../redux/selectors/calendar";
+import ProgressBar from "../charts/ProgressBar";
+import { useLocale } from "../providers/contexts";
+import Icon from "../ui/Icon";
+import LegendRow from "./LegendRow";
+import { useResultText } from "./useResultText";
+
+/** A goal's year in its own terms. A goal on that year's Completed list has a star. */
+const YearLegendRow = ({ goal, year, ...row }) => {
+  const { t } = useLocale();
+  const resultText = useResultText();
+  const result = useSelector((state) => selectYearResult(state, goal, year));
+  const isCompleted = useSelector((state) =>
+    selectIsCompletedIn(state, goal.id, year),
+  );
+  return (
+    <LegendRow
+      goal={goal}
+      badge={
+        isCompleted && (
+          <Icon
+            testID="legend-star"
+            name="star"
+            size={14}
+            tone="star"
+            role="img"
+            aria-hidden={false}
+            aria-label={t("completion.star")}
+          />
+        )
+      }
+      figure={resultText(result)}
+      bar={
+        <View style={styles.bar}>
+          {Boolean(result?.total) && (
+            <ProgressBar
+              percent={Math.min(100, (100 * result.done) / result.total)}
+              color={goal.color}
+            />
+          )}
+        </View>
+      }
+      {...row}
+    />
+  );
+};
+
+export default YearLegendRow;
+
+const styles = StyleSheet.create({ bar: { width: "13%" } });

@@ -1,0 +1,43 @@
+// A year's map has a row for each month and a column for each day of the month.
+import { isCompletion } from "./achievements";
+import { dayNumber, dayNumbersOf, monthOf, monthsOf } from "./days";
+
+/** The months of `year` that have begun, and the places of their days up to today and of their achievements. */
+export const mapOf = (year, today, achievements) => {
+  const months = monthsOf(year).filter((month) => month <= monthOf(today));
+  const todayNumber = dayNumber(today);
+  const days = months.flatMap((month, row) =>
+    dayNumbersOf(month)
+      .filter((number) => number <= todayNumber)
+      .map((number, column) => ({ number, row, column })),
+  );
+  const starredDays = achievements
+    .filter(({ date }) => months.includes(monthOf(date)))
+    .map((achievement) => ({
+      isFinish: isCompletion(achievement),
+      row: months.indexOf(monthOf(achievement.date)),
+      column: Number(achievement.date.slice(8)) - 1,
+    }));
+  return { months, days, starredDays };
+};
+
+/**
+ * Gives the state of a day's number on the map of all goals. A day is darker the nearer it comes
+ * to the busiest. An empty day is never drawn as missed, since nothing may have been due on it.
+ */
+export const shadesOf = (markers) => {
+  const counts = new Map(
+    Object.entries(markers).map(([date, { dots }]) => [
+      dayNumber(date),
+      dots.length,
+    ]),
+  );
+  const busiest = Math.max(...counts.values());
+  return (number) => {
+    const count = counts.get(number) ?? 0;
+    if (count === 0) return "rest";
+    if (3 * count <= busiest) return "some";
+    if (3 * count <= 2 * busiest) return "most";
+    return "kept";
+  };
+};

@@ -1,0 +1,59 @@
+// What the Year view says of each goal.
+import { countMeasure, subGoalMeasure } from "./count";
+import { dayNumber, earliest, yearName, yearOf } from "./days";
+import { hasActivity } from "./markers";
+import { tallyBetween } from "./periods";
+import { finishedSteps } from "./progress";
+
+/** A year lists its own goals, those with a check-in, an achievement or a tick in it, and the chosen one. */
+export const yearLegend = (activity, subGoals, year, chosenId) => {
+  const tickedIds = new Set(
+    finishedSteps(subGoals)
+      .filter(({ date }) => yearOf(date) === year)
+      .map(({ goalId }) => goalId),
+  );
+  return activity.filter((row) => {
+    const { id, year: goalYear } = row.goal;
+    return (
+      goalYear === year ||
+      hasActivity(row) ||
+      tickedIds.has(id) ||
+      id === chosenId
+    );
+  });
+};
+
+/**
+ * A goal's year in its own terms, as `done` out of `total`. Its `kind` is the first that the goal
+ * has of "count", "subGoals", "periods" and "checkIns". The first two are as they stood at the
+ * year's end, and the last has no total.
+ */
+export const yearResult = (goal, checkIns, subGoals, timeline, year, today) => {
+  const firstDay = `${yearName(year)}-01-01`;
+  const lastDay = `${yearName(year)}-12-31`;
+
+  if (goal.count) {
+    const { total, target, unit } = countMeasure(
+      goal.count,
+      checkIns,
+      earliest(lastDay, today),
+    );
+    return { kind: "count", done: total, total: target, unit };
+  }
+
+  if (subGoals.length > 0) {
+    const { total, target, gains } = subGoalMeasure(subGoals);
+    const later = gains.filter(({ date }) => date > lastDay);
+    return { kind: "subGoals", done: total - later.length, total: target };
+  }
+
+  const first = dayNumber(firstDay);
+  const last = dayNumber(lastDay);
+  const { per, met, judged } = tallyBetween(timeline, first, last);
+  if (judged > 0) return { kind: "periods", done: met, total: judged, per };
+
+  const checked = [...timeline.days].filter(
+    (day) => day >= first && day <= last,
+  );
+  return { kind: "checkIns", done: checked.length };
+};
