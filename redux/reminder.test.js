@@ -51,20 +51,26 @@ test("a resolution made in December is reminded of from 1 January", async () => 
   expect([days[0], days.at(-1)]).toEqual(["2028-01-01", "2028-01-26"]);
 });
 
+test("chosen weekdays alone are planned, until the app sees that one was missed", async () => {
+  const rhythms = [{ from: null, per: "week", times: 1, weekdays: [5] }];
+  const app = await openWithReminder({ goals: [goal("Run", { rhythms })] });
+  const nextTwo = () => Object.keys(countsOf(app)).slice(0, 2);
+  expect(nextTwo()).toEqual(["2027-06-11", "2027-06-18"]);
+  app.dispatch(dayTurned("2027-06-12"));
+  expect(nextTwo()).toEqual(["2027-06-12", "2027-06-18"]);
+});
+
 test("a stored time that is no time reads as off", () => {
   const local = [{ id: "reminder-time", time: "25:00" }];
   expect(reminderTimeOf({ local })).toBe(null);
 });
 
-test("each planned number is what the list shows as due and unchecked when that day comes", async () => {
+test("without chosen weekdays, each planned number is what the list shows as due and unchecked when that day comes", async () => {
   const between = (min, max) => fc.integer({ min, max });
   const rhythms = fc.oneof(
     fc.constantFrom({ per: "day" }, { per: "any" }),
     between(1, 6).map((times) => ({ per: "week", times })),
     between(1, 20).map((times) => ({ per: "month", times })),
-    fc
-      .subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1, maxLength: 6 })
-      .map((weekdays) => ({ per: "week", times: weekdays.length, weekdays })),
   );
   const sketches = fc.record({
     rhythm: rhythms,

@@ -30,8 +30,8 @@ const countStillDue = (efforts, day) =>
     .length;
 
 /**
- * The reminders still to come, supposing no further check-ins. Each is { day, time, instant, count },
- * where `count` goals are due and unchecked. `effortsOn(day)` gives the efforts of that day's Active list.
+ * The reminders still to come, as the records stand. Each is { day, time, instant, count }, where
+ * `count` goals are due and unchecked. `effortsOn(day)` gives the efforts of that day's Active list.
  */
 export const planReminders = (effortsOn, { today, now, time, timeZone }) => {
   const plan = [];
