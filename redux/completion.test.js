@@ -1,9 +1,8 @@
 import * as fc from "fast-check";
 import { addDays, monthOf } from "../rules/days";
-import { recount } from "../testing/plainYear";
+import { recount, shownOn } from "../testing/plainYear";
 import { goal, readBack, storeWith, subGoal } from "../testing/records";
 import { openApp } from "../testing/storeHarness";
-import { selectPeriod, selectYearTotals } from "./selectors/calendar";
 import { selectCompletion, selectSubGoals } from "./selectors/goals";
 import { goalChosen } from "./slices/calendar";
 import {
@@ -132,20 +131,9 @@ const expectAgreement = async (app, disk, model, picked) => {
       "2027",
       "2028",
     ])) {
-      const { markers, legend } = selectPeriod(app.getState(), period);
-      const plain = recount(
-        model,
-        period,
-        model.has(chosenId) ? chosenId : null,
+      expect(shownOn(app.getState(), period)).toEqual(
+        recount(model, period, model.has(chosenId) ? chosenId : null),
       );
-      expect({
-        markers,
-        legend: legend.map((row) => [row.goal.id, row.dates.length]),
-        totals:
-          period.length === 4
-            ? selectYearTotals(app.getState(), period)
-            : plain.totals,
-      }).toEqual(plain);
     }
   }
 };
