@@ -7,6 +7,7 @@ import {
   star,
   subGoal,
   TODAY,
+  weekly,
 } from "../testing/records";
 
 const TITLES = ["Run", "Read", "Swim", "Cook", "Walk", "Draw", "Sing"];
@@ -16,7 +17,7 @@ export const TOUR_DATA = {
     goal(id, {
       order,
       createdAt: "2027-01-01T12:00:00Z",
-      ...(id === "Read" && { daysPerWeek: 3, targetDate: "2027-03-01" }),
+      ...(id === "Read" && { ...weekly(3), targetDate: "2027-03-01" }),
       ...(id === "Sing" && { year: 2026 }),
     }),
   ),

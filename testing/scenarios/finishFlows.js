@@ -1,4 +1,12 @@
-import { checkInRun, entry, goal, star, subGoal, TODAY } from "../records";
+import {
+  checkInRun,
+  entry,
+  goal,
+  star,
+  subGoal,
+  TODAY,
+  weekly,
+} from "../records";
 
 const RUN = {
   goals: [
@@ -67,13 +75,21 @@ export const finishFlows = (user) => {
   });
 
   test("a completion moves to its real day with a note, star and all, and never into the future", async () => {
-    await user.start({ data: done("Run", TODAY) });
+    await user.start({
+      data: {
+        ...done("Run", TODAY),
+        checkIns: checkInRun("Run", "2027-06-07", 1),
+      },
+    });
     await user.tap("filter-completed");
     await user.tap("completed-row");
     await user.tap("completion-day");
     await user.pickDate("milestone-date", "2027-06-11");
     await user.sees("An achievement can't be in the future.");
     await user.pickDate("milestone-date", "2027-06-06");
+    await user.sees(
+      "This is before the goal's latest check-in, on Jun 7, 2027.",
+    );
     await user.type("milestone-note", "2:04");
     await user.tap("save");
     await user.reads("completion-day", "Completed Jun 6, 2027");
@@ -85,9 +101,28 @@ export const finishFlows = (user) => {
     });
   });
 
+  test("a restored completion with no goal can be deleted", async () => {
+    await user.start({
+      data: { achievements: [star(null, TODAY, { type: "goal_completed" })] },
+    });
+    await user.openDay(TODAY);
+    await user.tap("achievement-row");
+    await user.deleteShown();
+    expect((await user.stored()).achievements).toEqual([]);
+  });
+
+  test("Mark achievement starts from the goal that the calendar shows", async () => {
+    await user.start({ data: { ...RUN, goals: [...RUN.goals, goal("Read")] } });
+    await user.tap("tab-calendar");
+    await user.tap("legend-row");
+    await user.tap(`day-${TODAY}`);
+    await user.tap("mark-achievement");
+    await user.reads("milestone-goal", "Run");
+  });
+
   test("each completed row has its own figures, under its year", async () => {
     const parts = [
-      done("Run", TODAY, { daysPerWeek: 3 }),
+      done("Run", TODAY, weekly(3)),
       done("Read", "2026-11-01", { year: 2026, targetDate: "2026-11-03" }),
       done("Dentist", "2026-02-01", { year: 2026 }),
     ];

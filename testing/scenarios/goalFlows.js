@@ -76,7 +76,7 @@ export const goalFlows = (user) => {
       goal("Due", { targetDate: TODAY, order: 1 }),
     ];
     await user.start({ data: { goals } });
-    await user.reads("goal-card", /Overdue since Jun 9/, /0%\s*Jun 10/);
+    await user.reads("goal-card", /Overdue since Jun 9/, /0 days\s*Jun 10/);
     await user.openGoal("Late");
     await user.sees("Overdue by 1 day");
   });

@@ -1,4 +1,4 @@
-import { checkIn, checkInRun, goal, subGoal } from "../records";
+import { checkIn, checkInRun, goal, subGoal, weekly } from "../records";
 
 export const newYear = (user) => {
   const NEW_YEAR = "2028-01-01T00:01:00Z";
@@ -66,16 +66,70 @@ export const newYear = (user) => {
         checkIns: checkInRun("Run", "2027-12-31", 40),
       },
     });
+    const before = await user.stored();
     await user.openGoal("Run");
     await user.doubleTap("start-again", "goal-check");
-    await user.reads("goal-card", /0 days.*0 of 1.*0%\s*Oct 3$/s);
+    await user.reads("goal-card", /0%.*0 days.*0 of 1\s*Oct 3$/s);
     await user.sees("Set aside (1)");
     await user.tapText("Undo");
     await user.reads("goal-streak", "40 days");
-    expect(await user.stored()).toMatchObject({
-      goals: [{ setAsideOn: null }],
-      subGoals: [{ done: true }],
+    expect(await user.stored()).toEqual(before);
+  });
+
+  test("after Start again, 31 December is the old goal's, and each goal gives its year", async () => {
+    await user.start({
+      now: "2028-01-01T12:00:00Z",
+      data: {
+        goals: [
+          goal("Run", { count: { target: 100 } }),
+          goal("Floss", { order: 1 }),
+        ],
+      },
     });
+    await user.openGoal("Floss");
+    await user.counts("check-in-today", 1);
+    await user.counts("start-again", 0);
+    await user.tap("back");
+    await user.openGoal("Run");
+    await user.tap("start-again");
+    await user.tapLabel("Check in: Run (2028)");
+    await user.counts("toast", 0);
+    await user.tap("yesterday");
+    await user.counts("day-check", 2);
+    await user.tapLabel("Check in: Run (2027)");
+    await user.tap("back");
+    await user.tap("set-aside-row");
+    await user.reads("aside-goal", /Run \(2027\)/);
+    expect((await user.stored()).checkIns).toContainEqual(
+      expect.objectContaining({ goalId: "Run", date: "2027-12-31" }),
+    );
+  });
+
+  test("next year's list shows what will carry over, and the banner stays today's", async () => {
+    await user.start({
+      data: { goals: [goal("Run"), goal("Sail", { year: 2028 })] },
+    });
+    await user.tap("year-filter");
+    await user.tapText("2028");
+    await user.sees("These will carry over");
+    await user.reads("goal-card", /Sail/, /Run/);
+    await user.reads("today-banner", "Thursday, 0 of 1 checked in");
+  });
+
+  test("a week streak crosses New Year, and the year counts its own check-ins", async () => {
+    const days = ["2026-12-31", "2027-01-01", "2027-01-04", "2027-01-05"];
+    await user.start({
+      now: "2027-01-06T12:00:00Z",
+      data: {
+        goals: [goal("Run", weekly(2))],
+        checkIns: days.map((day) => checkIn("Run", day)),
+        settings: { weekStart: 1 },
+      },
+    });
+    await user.reads("goal-period-streak", "2 in a row");
+    await user.tap("tab-calendar");
+    await user.tap("view-year");
+    await user.reads("year-check-ins", "3");
   });
 
   test("taking back an old goal's last check-in leaves its card and its row in place", async () => {
