@@ -1,7 +1,9 @@
-// What the app imports runs when it is first used. Metro's inline requires pass over default imports.
+// In the app's own files, an imported module runs when it is first used, not at start-up.
+// Metro's inline requires do the same, but not for default imports such as moment.
+// app/startUp.test.js checks what runs before the first list.
 const lazyImports = {
   exclude: (file) =>
-    !file || /node_modules|testing/.test(file.slice(__dirname.length)),
+    !file || /node_modules|testing|\.test\./.test(file.slice(__dirname.length)),
   plugins: [["@babel/plugin-transform-modules-commonjs", { lazy: () => true }]],
 };
 

@@ -26,13 +26,13 @@ const sandboxInjectedGlobals = [
   "Symbol",
 ];
 
-const phone = (platform) => ({
+const phone = (platform, isEager = !process.env.LAZY_IMPORTS) => ({
   sandboxInjectedGlobals,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/{app,components}/**/*.test.jsx"],
-  // The preset's own caller, and the React Compiler as in the app's builds. Imports are
-  // eager, so that compiling them on a cold cache does not use up a test's patience.
+  // The caller is the preset's own, plus the React Compiler as in the app's builds. With `isEager`,
+  // imports are compiled before the tests begin, so a cold cache cannot make a test time out.
   transform: {
     "\\.[jt]sx?$": [
       "babel-jest",
@@ -42,7 +42,7 @@ const phone = (platform) => ({
           bundler: "metro",
           platform,
           supportsReactCompiler: true,
-          isEager: !process.env.LAZY_IMPORTS,
+          isEager,
         },
       },
     ],
@@ -78,5 +78,10 @@ module.exports = {
     },
     phone("ios"),
     phone("android"),
+    {
+      ...phone("android", false),
+      displayName: "start-up",
+      testMatch: ["<rootDir>/app/startUp.test.js"],
+    },
   ],
 };

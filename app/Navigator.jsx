@@ -1,32 +1,29 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Fragment } from "react";
 import { useLocale, useTheme } from "../components/providers/contexts";
-import AchievementForm from "./AchievementForm";
-import AddSubGoals from "./AddSubGoals";
-import CheckInHistory from "./CheckInHistory";
-import CompletedGoals from "./CompletedGoals";
-import DayDetail from "./DayDetail";
-import DiaryEditor from "./DiaryEditor";
-import GoalDetail from "./GoalDetail";
-import GoalForm from "./GoalForm";
 import TabNavigator from "./tabs/TabNavigator";
 
 const Stack = createNativeStackNavigator();
 
-// A module runs when it is first used (see babel.config.js), so a screen's code waits for its first visit.
+// Each screen is required at its first visit, so that its code does not run at start-up.
 const SCREENS = {
-  GoalDetail: () => GoalDetail,
-  GoalForm: () => GoalForm,
-  AddSubGoals: () => AddSubGoals,
-  CheckInHistory: () => CheckInHistory,
-  CompletedGoals: () => CompletedGoals,
-  DayDetail: () => DayDetail,
-  AchievementForm: () => AchievementForm,
-  DiaryEditor: () => DiaryEditor,
+  GoalDetail: () => require("./GoalDetail").default,
+  GoalForm: () => require("./GoalForm").default,
+  AddSubGoals: () => require("./AddSubGoals").default,
+  CheckInHistory: () => require("./CheckInHistory").default,
+  CompletedGoals: () => require("./CompletedGoals").default,
+  DayDetail: () => require("./DayDetail").default,
+  AchievementForm: () => require("./AchievementForm").default,
+  DiaryEditor: () => require("./DiaryEditor").default,
 };
 
-// A screen is known by its parameters, so a double tap opens it once.
-const getId = ({ params }) => JSON.stringify(params ?? {});
+// Navigating to the screen that is already on top only changes its parameters, as when two rows are
+// tapped at once. The key starts that screen afresh. Do not use `getId` for this: it reorders the
+// stack, and react-native-screens then stops taking taps.
+const keyedByParams = ({ route, children }) => (
+  <Fragment key={JSON.stringify(route.params)}>{children}</Fragment>
+);
 
 const Navigator = () => {
   const colors = useTheme();
@@ -56,7 +53,7 @@ const Navigator = () => {
             key={name}
             name={name}
             getComponent={getComponent}
-            getId={getId}
+            layout={keyedByParams}
           />
         ))}
       </Stack.Navigator>

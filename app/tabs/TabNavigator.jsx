@@ -5,18 +5,31 @@ import { useLocale, useTheme } from "../../components/providers/contexts";
 import Icon from "../../components/ui/Icon";
 import Tap from "../../components/ui/Tap";
 import { TAB_BAR_HEIGHT } from "../../constants/theme";
-import Calendar from "./Calendar";
-import Diary from "./Diary";
-import Goals from "./Goals";
-import Settings from "./Settings";
 
 const Tabs = createBottomTabNavigator();
 
+// Each tab is required at its first visit, so that only the first one's code runs at start-up.
 const TABS = [
-  { name: "goals", icon: "flag-outline", getComponent: () => Goals },
-  { name: "calendar", icon: "calendar-outline", getComponent: () => Calendar },
-  { name: "diary", icon: "book-outline", getComponent: () => Diary },
-  { name: "settings", icon: "settings-outline", getComponent: () => Settings },
+  {
+    name: "goals",
+    icon: "flag-outline",
+    getComponent: () => require("./Goals").default,
+  },
+  {
+    name: "calendar",
+    icon: "calendar-outline",
+    getComponent: () => require("./Calendar").default,
+  },
+  {
+    name: "diary",
+    icon: "book-outline",
+    getComponent: () => require("./Diary").default,
+  },
+  {
+    name: "settings",
+    icon: "settings-outline",
+    getComponent: () => require("./Settings").default,
+  },
 ];
 
 const TabNavigator = () => {
