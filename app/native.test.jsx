@@ -1,12 +1,12 @@
 // What only a phone's own layout, gestures and screen readers would show, checked by what they are given.
-import { fireEvent, screen } from "@testing-library/react-native";
-import { Platform, StyleSheet } from "react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { device } from "../testing/device";
-import { ancestors, one } from "../testing/phoneScreen";
+import { ancestors, locate, one, textOf } from "../testing/phoneScreen";
 import { phoneUser } from "../testing/phoneUser";
-import { goal } from "../testing/records";
+import { checkIn, entry, goal, TODAY } from "../testing/records";
 
 const user = phoneUser();
 const styleOf = (node) => StyleSheet.flatten(node.props.style);
@@ -53,8 +53,9 @@ test("a form's error reaches the screen reader, and the year filter is a button 
   const { props } = ancestors(await one({ text: "This can't be empty." })).find(
     (node) => node.props.role === "alert",
   );
-  expect([props["aria-live"], device.spoken]).toEqual([
+  expect([props["aria-live"], props.collapsable, device.spoken]).toEqual([
     "polite",
+    false,
     Platform.OS === "ios" ? ["This can't be empty."] : [],
   ]);
 });
@@ -82,5 +83,91 @@ test("on a wide screen, every layer of a dialog has one width, and iOS's date pi
   expect([layers[0].width, layers.filter(({ maxWidth }) => maxWidth)]).toEqual([
     420,
     [],
+  ]);
+});
+
+test("going from a goal to a note's day and to that goal again never reorders the native stack", async () => {
+  const checkIns = [checkIn("Run", "2027-06-08", { note: "Windy" })];
+  await user.start({ data: { goals: [goal("Run")], checkIns } });
+  const stack = () =>
+    screen.root
+      .findAllByType("RNSScreen")
+      .map(({ props }) => props.screenId)
+      .filter(Boolean);
+  await user.openGoal("Run");
+  await user.tapText("Windy");
+  const before = stack();
+  expect(before).toHaveLength(3);
+  await user.tapText("Run");
+  await user.counts("edit-goal", 1);
+  expect(stack().slice(0, 3)).toEqual(before);
+});
+
+test("two rows tapped at once open one screen, for the later row", async () => {
+  const diary = [entry(TODAY, "First"), entry("2027-06-01", "Second")];
+  await user.start({ data: { diary } });
+  await user.tap("tab-diary");
+  await user.counts("diary-row", 2);
+  for (const row of locate({ id: "diary-row" }))
+    await act(async () => row.props.onClick({}));
+  await user.reads("diary-text", "Second");
+  await user.tap("back");
+  await user.counts("diary-row", 2);
+});
+
+test("a change of month or year is spoken, and opening the calendar is not", async () => {
+  await user.start({ data: { goals: [goal("Run")] } });
+  for (const id of [
+    "tab-calendar",
+    "month-previous",
+    "month-name",
+    "year-previous",
+  ])
+    await user.tap(id);
+  expect(device.spoken).toEqual(["May 2027", "2026"]);
+});
+
+test("tabs, toggles and the year list say what is selected, by a role that the phone knows", async () => {
+  await user.start({ data: { goals: [goal("Run")] } });
+  const selected = (role) =>
+    screen.getAllByRole(role, { selected: true }).map(textOf);
+  expect(selected(Platform.OS === "ios" ? "button" : "tab")).toEqual([
+    "Active",
+    "Goals",
+  ]);
+  await user.tap("year-filter");
+  await user.sees("2028");
+  expect(selected("button")).toContain("2027");
+});
+
+test("a dialog takes the screen reader to its heading", async () => {
+  await user.start({ data: { goals: [goal("Run")] } });
+  await user.tap("add-goal");
+  await user.type("goal-title-input", "Swim");
+  await user.tap("back");
+  fireEvent(await one({ text: "Discard changes?" }), "layout");
+  const [view, event] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
+  expect([view.props.children, event]).toEqual(["Discard changes?", "focus"]);
+});
+
+test("Keep editing and Discard end the dialog in one order, with or without a third choice", async () => {
+  const buttons = async () =>
+    within(await one({ id: "dialog" }))
+      .getAllByRole("button")
+      .map(textOf);
+  await user.start();
+  await user.tap("add-goal");
+  await user.type("goal-title-input", "Swim");
+  await user.tap("back");
+  expect(await buttons()).toEqual(["Keep editing", "Discard"]);
+  await user.tap("confirm");
+  await user.tap("tab-diary");
+  await user.tap("add-entry");
+  await user.type("diary-text", "Swam");
+  await user.tap("back");
+  expect(await buttons()).toEqual([
+    "Keep for later",
+    "Keep editing",
+    "Discard",
   ]);
 });

@@ -14,7 +14,7 @@ export const isHost = (node) => typeof node.type === "string";
 export const ancestors = (node) =>
   node.parent ? [node.parent, ...ancestors(node.parent)] : [];
 
-// Icons and markers are hidden from screen readers but in view. Covered screens are neither.
+/** Whether a dialog, another tab or another screen lies over `node`. */
 export const isCovered = (node) =>
   ancestors(node).some(
     ({ props, type }) =>
@@ -23,24 +23,26 @@ export const isCovered = (node) =>
       (type === "RNSScreen" && props["aria-hidden"]),
   );
 
+/** A node's text. Icons are glyphs from a font's private range, and are left out. */
 export const textOf = (node) =>
   typeof node === "string"
     ? node.replace(/[\uE000-\uF8FF]/g, "")
     : (node.props.value ?? node.children.map(textOf).join(""));
 
-export const locate = ({ id, text, label, within: parent, index }) => {
-  const all = { includeHiddenElements: true };
+const HIDDEN_TOO = { includeHiddenElements: true };
+
+const findIn = (scope, { id, text, label }) => {
+  if (id) return scope.queryAllByTestId(id, HIDDEN_TOO);
+  if (text) return scope.queryAllByText(text, HIDDEN_TOO);
+  return scope.queryAllByLabelText(label, HIDDEN_TOO);
+};
+
+export const locate = ({ within: parent, index, ...query }) => {
   const scopes = parent
-    ? screen.queryAllByTestId(parent, all).map(within)
+    ? screen.queryAllByTestId(parent, HIDDEN_TOO).map(within)
     : [screen];
   const found = scopes
-    .flatMap((scope) =>
-      id
-        ? scope.queryAllByTestId(id, all)
-        : text
-          ? scope.queryAllByText(text, all)
-          : scope.queryAllByLabelText(label, all),
-    )
+    .flatMap((scope) => findIn(scope, query))
     .filter((node) => !isCovered(node));
   return index === undefined ? found : found.slice(index, index + 1);
 };

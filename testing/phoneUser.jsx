@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { readdirSync } from "node:fs";
 import { Platform, StyleSheet } from "react-native";
 import { State } from "react-native-gesture-handler";
 import {
@@ -7,6 +8,7 @@ import {
 } from "react-native-gesture-handler/jest-utils";
 import App from "../App";
 import { device } from "./device";
+import { resetLayout } from "./phoneLayout";
 import {
   ancestors,
   eventually,
@@ -18,6 +20,13 @@ import {
 } from "./phoneScreen";
 import { userOf } from "./user";
 
+// The app loads these late. They are compiled here, so that a cold cache cannot make a test time out.
+require("../components/ui/gestures");
+for (const file of readdirSync("app", { recursive: true }))
+  if (file.endsWith(".jsx") && !file.includes(".test."))
+    require(`../app/${file}`);
+
+/** Only the date is faked. These keep running in real time. */
 const REAL = [
   "setTimeout",
   "clearTimeout",
@@ -40,7 +49,7 @@ const fire = async (query, ...event) => {
   await finishPendingWork();
 };
 
-/** A finger comes down on it: each view around it hears that first. */
+/** Puts a finger down on a control. The views around it hear that, outermost first. */
 const touch = async (query, timeStamp = 0, pageX = 0) => {
   const event = { timeStamp, nativeEvent: { pageX, pageY: 0 } };
   for (const node of ancestors(await one(query))
@@ -69,9 +78,13 @@ export const phoneUser = () => {
     await fire(query, "press");
     if (isReloadDue) await reload();
   };
-  const reload = () => ((isReloadDue = false), restart());
+  const reload = () => {
+    isReloadDue = false;
+    return restart();
+  };
 
   beforeEach(() => {
+    resetLayout();
     errors = jest.spyOn(console, "error").mockImplementation(() => {});
   });
   afterEach(() => {
@@ -89,20 +102,22 @@ export const phoneUser = () => {
     platform: Platform.OS,
     eventually,
     async launch({ now, expectsErrors, ...state }) {
-      // Compiled here, for the same reason as the eager imports in jest.config.js.
-      require("../components/ui/gestures");
       jest.useFakeTimers({
         now: new Date(now),
         doNotFake: REAL,
         advanceTimers: true,
       });
-      [isStrict, isReloadDue] = [!expectsErrors, false];
-      Object.assign(device, state, { onReload: () => (isReloadDue = true) });
+      isStrict = !expectsErrors;
+      isReloadDue = false;
+      Object.assign(device, state);
+      device.onReload = () => {
+        isReloadDue = true;
+      };
       await boot();
     },
     restart,
     press,
-    /** The second tap lands where the first did, on `uncovered`: there is no layout here to say what that is. */
+    /** Taps one spot twice. With no layout here, the test names what the first tap `uncovered` there. */
     async doubleTap(first, uncovered) {
       const start = performance.now();
       await fire(first, "press", await touch(first, start, start));
@@ -161,10 +176,10 @@ export const phoneUser = () => {
     },
     async columnOf(id) {
       const line = ancestors(await one({ id }));
-      const week = line.find((node) =>
-        !isHost(node)
-          ? false
-          : StyleSheet.flatten(node.props.style)?.flexDirection === "row",
+      const week = line.find(
+        (node) =>
+          isHost(node) &&
+          StyleSheet.flatten(node.props.style)?.flexDirection === "row",
       );
       return week.children.findIndex((child) => line.includes(child)) + 1;
     },
@@ -176,12 +191,10 @@ export const phoneUser = () => {
         .backgroundColor,
     }),
     turnDark: () =>
-      act(
-        async () => (
-          (device.scheme = "dark"),
-          device.listeners.scheme.forEach((listener) => listener())
-        ),
-      ),
+      act(async () => {
+        device.scheme = "dark";
+        device.listeners.scheme.forEach((listener) => listener());
+      }),
     async returnAt(time) {
       jest.setSystemTime(new Date(time));
       await act(async () =>
@@ -207,7 +220,9 @@ export const phoneUser = () => {
       await press({ id: "restore" });
     },
     fillDisk: async (room = 0) => device.store.leaveRoom(room),
-    breakStore: async (kind) => (device.broken = kind),
+    breakStore: async (kind) => {
+      device.broken = kind;
+    },
     store: async () => device.store,
   });
 };

@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { TARGET } from "../../constants/theme";
 import { firstDayOf } from "../../rules/days";
+import { useSpokenChange } from "../hooks/useSpokenChange";
 import { useDialog, useLocale } from "../providers/contexts";
 import Icon from "../ui/Icon";
 import Label from "../ui/Label";
@@ -11,6 +12,9 @@ import MonthDialog from "./MonthDialog";
 const MonthHeader = ({ month, onTurn, onJump }) => {
   const ask = useDialog();
   const { t, format } = useLocale();
+  const name = format.day(firstDayOf(month), "monthYear");
+  useSpokenChange(name);
+
   const jump = async () => {
     const picked = await ask(MonthDialog, { month });
     if (picked) onJump(picked);
@@ -42,7 +46,7 @@ const MonthHeader = ({ month, onTurn, onJump }) => {
           aria-live="polite"
           style={styles.text}
         >
-          {format.day(firstDayOf(month), "monthYear")}
+          {name}
         </Label>
         <Icon name="chevron-down" size={14} tone="muted" />
       </Tap>

@@ -3,7 +3,10 @@ import Label from "../ui/Label";
 import PillButton from "../ui/PillButton";
 import Dialog from "./Dialog";
 
-/** Answers true, false for the cancel button, or nothing when dismissed. With no `confirm` it only informs. */
+/**
+ * Answers true for the confirm button, false for the cancel button, and undefined when dismissed.
+ * With no `confirm` it only informs. `thirdChoice` ({ label, answer, testID }) adds another button.
+ */
 const ConfirmDialog = ({
   title,
   subject,
@@ -11,6 +14,7 @@ const ConfirmDialog = ({
   confirm,
   cancel,
   isDestructive,
+  thirdChoice,
   testID = "confirm",
   onClose,
 }) => {
@@ -34,6 +38,14 @@ const ConfirmDialog = ({
         {subject && <Label kind="title">{subject}</Label>}
         {body && <Label tone="muted">{body}</Label>}
       </ScrollView>
+      {thirdChoice && (
+        <PillButton
+          testID={thirdChoice.testID}
+          look="soft"
+          label={thirdChoice.label}
+          onPress={() => onClose(thirdChoice.answer)}
+        />
+      )}
     </Dialog>
   );
 };

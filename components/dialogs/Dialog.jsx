@@ -1,5 +1,6 @@
 import { useEffect, useRef } from "react";
 import {
+  AccessibilityInfo,
   Keyboard,
   Platform,
   StyleSheet,
@@ -16,9 +17,11 @@ const MARGIN = 20;
 const MAX_WIDTH = 420;
 
 /**
- * Paper's Modal, which its Dialog wraps: only here can the backdrop's spoken name be
- * translated. The cancel button answers false. A tap outside, Back or Escape answers
- * nothing, and is ignored while the dialog `hasUnsavedInput`.
+ * Every dialog ends in one row: first the cancel button, which changes nothing and answers false,
+ * and then the `buttons` that act. A tap outside, Back or Escape answers undefined, and is ignored
+ * while the dialog `hasUnsavedInput`.
+ *
+ * It is built on Paper's Modal, because Paper's Dialog cannot translate the backdrop's spoken name.
  */
 const Dialog = ({
   title,
@@ -31,11 +34,28 @@ const Dialog = ({
   const colors = useTheme();
   const { t } = useLocale();
   const box = useRef(null);
+  const heading = useRef(null);
   // On iOS, Paper gives `width` to one view and `maxWidth` to another inside it.
   const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * MARGIN);
 
-  const dismiss = () => !hasUnsavedInput && onClose();
+  const dismiss = () => {
+    if (!hasUnsavedInput) onClose();
+  };
+  // Paper passes an event for a tap on the backdrop, and none for Android's Back.
+  const onDismiss = (event) => {
+    if (!event || admitsTap(box, event)) dismiss();
+  };
+  const onKeyDown = ({ key }) => {
+    if (key === "Escape") dismiss();
+  };
 
+  // A phone's screen reader can move to the heading only once the heading is laid out.
+  const focusHeading = () => {
+    if (Platform.OS !== "web" && heading.current)
+      AccessibilityInfo.sendAccessibilityEvent(heading.current, "focus");
+  };
+
+  // In a browser the dialog takes the keyboard's focus, unless an input in it already has.
   useEffect(() => {
     if (Platform.OS === "web" && !box.current.contains(document.activeElement))
       box.current.focus();
@@ -45,7 +65,7 @@ const Dialog = ({
   return (
     <Modal
       visible
-      onDismiss={(event) => (!event || admitsTap(box, event)) && dismiss()}
+      onDismiss={onDismiss}
       overlayAccessibilityLabel={t("common.close")}
       theme={{ colors: { backdrop: colors.backdrop } }}
       style={styles.place}
@@ -60,18 +80,24 @@ const Dialog = ({
         role="dialog"
         aria-label={title}
         tabIndex={-1}
-        onKeyDownCapture={({ key }) => key === "Escape" && dismiss()}
+        onKeyDownCapture={onKeyDown}
         style={styles.box}
       >
-        <Label role="heading" kind="heading">
+        <Label
+          ref={heading}
+          role="heading"
+          kind="heading"
+          onLayout={focusHeading}
+        >
           {title}
         </Label>
         {children}
         <View style={styles.buttons}>
           <PillButton
-            look="soft"
+            look="quiet"
             label={cancel ?? t("common.cancel")}
             onPress={() => onClose(false)}
+            style={{ backgroundColor: colors.raised }}
           />
           {buttons}
         </View>

@@ -1,13 +1,13 @@
 import { useState } from "react";
-import { ScrollView } from "react-native";
 import { fieldProblems } from "../../rules/validation";
+import FieldList from "../forms/FieldList";
 import TextField from "../forms/TextField";
 import { useSubmit } from "../hooks/useAction";
 import { useLocale } from "../providers/contexts";
 import PillButton from "../ui/PillButton";
 import Dialog from "./Dialog";
 
-/** Edits one text, ruled by `shape` ([collection, field]), and stays open until it is saved. */
+/** Edits one text, and stays open until the text is saved. `shape` ([collection, field]) names the rule that it must meet. */
 const TextDialog = ({
   title,
   label,
@@ -21,9 +21,13 @@ const TextDialog = ({
   const { t } = useLocale();
   const [typed, setTyped] = useState(text);
   const problem = fieldProblems(collection, { [field]: typed })[field];
-  const submit = useSubmit(() => !problem && thunkOf(typed), {
-    onDone: () => onClose(),
-  });
+  const [attempts, setAttempts] = useState(0);
+  const thunkIfValid = () => {
+    if (!problem) return thunkOf(typed);
+    setAttempts(attempts + 1);
+    return null;
+  };
+  const submit = useSubmit(thunkIfValid, { onDone: () => onClose() });
 
   return (
     <Dialog
@@ -39,12 +43,11 @@ const TextDialog = ({
               onPress={() => onClose("delete")}
             />
           )}
-
           <PillButton testID="save" label={t("common.save")} onPress={submit} />
         </>
       }
     >
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <FieldList attempts={attempts}>
         <TextField
           autoFocus
           testID="dialog-input"
@@ -55,7 +58,7 @@ const TextDialog = ({
           lines={multiline ? 3 : 1}
           onSubmitEditing={submit}
         />
-      </ScrollView>
+      </FieldList>
     </Dialog>
   );
 };

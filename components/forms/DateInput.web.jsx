@@ -3,9 +3,9 @@ import { useTheme } from "../providers/contexts";
 import { inputBox } from "./inputStyle";
 
 /**
- * A picked date is reported at once, and a typed one on Enter or on leaving the field,
- * since "15" passes through the 1st. A half-typed date is reported as "", which is
- * invalid, so it is never saved as "no date".
+ * A picked date is reported at once. A typed date waits for Enter or for the user to leave the
+ * field, because someone typing "15" has the 1st there for a moment. A half-typed date is
+ * reported as "", which is invalid, so it is never saved as "no date".
  */
 const DateInput = ({ label, value, onChange, problem, testID }) => {
   const colors = useTheme();
@@ -32,10 +32,13 @@ const DateInput = ({ label, value, onChange, problem, testID }) => {
         isKeyDown.current = true;
         if (event.key === "Enter") report(event);
       }}
-      onKeyUp={() => (isKeyDown.current = false)}
-      onChange={(event) =>
-        isKeyDown.current ? setTyped(event.target.value) : report(event)
-      }
+      onKeyUp={() => {
+        isKeyDown.current = false;
+      }}
+      onChange={(event) => {
+        if (isKeyDown.current) setTyped(event.target.value);
+        else report(event);
+      }}
       onBlur={report}
       style={{
         ...box,

@@ -1,22 +1,37 @@
+import { use, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "../providers/contexts";
 import Label from "../ui/Label";
 import Notice from "../ui/Notice";
+import { FieldListContext } from "./FieldList";
 
-/** A label above an input, and its error or warning below. */
+/** A label above an input, and its problem or warning below. */
 const Field = ({ label, problem, warning, children }) => {
   const { explain } = useLocale();
+  const { attempts, problemViews } = use(FieldListContext);
+  const box = useRef(null);
+  const hasProblem = Boolean(problem);
+
+  useEffect(() => {
+    if (!hasProblem) return undefined;
+    const view = box.current;
+    problemViews.add(view);
+    return () => problemViews.delete(view);
+  }, [hasProblem, problemViews]);
+
   return (
-    <View style={styles.field}>
+    <View ref={box} style={styles.field}>
       <Label kind="detailBold" tone="muted">
         {label}
       </Label>
       {children}
-      {problem ? (
-        <Notice isError>{explain(problem)}</Notice>
-      ) : (
-        warning && <Notice isWarning>{warning}</Notice>
+      {hasProblem && (
+        // The key makes a screen reader say the problem again at each refused Save.
+        <Notice key={attempts} isError>
+          {explain(problem)}
+        </Notice>
       )}
+      {!hasProblem && warning && <Notice isWarning>{warning}</Notice>}
     </View>
   );
 };

@@ -1,20 +1,14 @@
-import { useEffect } from "react";
-import { ScrollView, StyleSheet } from "react-native";
-import { useRevealInput } from "./useRevealInput";
+import { StyleSheet } from "react-native";
 import { useLocale } from "../providers/contexts";
 import IconButton from "../ui/IconButton";
 import { layout } from "../ui/layout";
 import PillButton from "../ui/PillButton";
 import Screen from "../ui/Screen";
+import FieldList from "./FieldList";
 
-/** `form` comes from `useForm`. Fields that can be wrong go first: a refused Save scrolls up to them. */
+/** A screen of fields, with Save pinned below them. `form` comes from `useForm`. */
 const FormScreen = ({ title, form, onDelete, children }) => {
   const { t } = useLocale();
-  const scroller = useRevealInput();
-
-  useEffect(() => {
-    if (form.attempts) scroller.current.scrollTo({ y: 0, animated: false });
-  }, [form.attempts, scroller]);
 
   return (
     <Screen
@@ -38,13 +32,12 @@ const FormScreen = ({ title, form, onDelete, children }) => {
         />
       }
     >
-      <ScrollView
-        ref={scroller}
-        keyboardShouldPersistTaps="handled"
+      <FieldList
+        attempts={form.attempts}
         contentContainerStyle={[layout.page, styles.fields]}
       >
         {children}
-      </ScrollView>
+      </FieldList>
     </Screen>
   );
 };

@@ -1,7 +1,8 @@
 import { StyleSheet, TextInput } from "react-native";
 import { useLocale, useTheme } from "../providers/contexts";
+import { recordInputPress } from "./useRevealInput";
 
-/** It has no `maxLength`, which would cut a paste without a word and count an emoji twice. */
+/** A text input. It sets no `maxLength`, which would cut a paste without a word and count an emoji twice. */
 const Input = ({ label, value, onChange, style, ...rest }) => {
   const colors = useTheme();
   const { rtl } = useLocale();
@@ -10,6 +11,7 @@ const Input = ({ label, value, onChange, style, ...rest }) => {
       aria-label={label}
       value={value}
       onChangeText={onChange}
+      onPressIn={recordInputPress}
       placeholderTextColor={colors.muted}
       style={[
         styles.input,

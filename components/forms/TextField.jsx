@@ -7,7 +7,10 @@ import { inputBox } from "./inputStyle";
 
 const heightOf = (lines) => 20 + 22 * lines;
 
-/** With several `lines` it grows with its text, up to any `maxLines`. `count` ({ done, total }) shows how much of a limit is used. */
+/**
+ * A labelled text input. With several `lines` it grows with its text, up to `maxLines` if given.
+ * `count` ({ done, total }) shows how much of a limit is used.
+ */
 const TextField = ({
   problem,
   lines = 1,

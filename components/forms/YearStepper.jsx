@@ -1,9 +1,12 @@
+import { useSpokenChange } from "../hooks/useSpokenChange";
 import { useLocale } from "../providers/contexts";
 import Label from "../ui/Label";
 import Stepper from "../ui/Stepper";
 
 const YearStepper = ({ value, min = 1, max = 9999, isSmall, onChange }) => {
   const { t, format } = useLocale();
+  const name = format.digits(value);
+  useSpokenChange(name);
   const arrow = (testID, label, year) => ({
     testID,
     label: t(label),
@@ -21,7 +24,7 @@ const YearStepper = ({ value, min = 1, max = 9999, isSmall, onChange }) => {
         kind={isSmall ? "strong" : "title"}
         aria-live="polite"
       >
-        {format.digits(value)}
+        {name}
       </Label>
     </Stepper>
   );

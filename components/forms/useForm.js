@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { changedFields } from "../../rules/validation";
-import { useDiscardQuestion } from "../dialogs/questions";
+import { KEEP_FOR_LATER, useDiscardQuestion } from "../dialogs/questions";
 import { useSubmit } from "../hooks/useAction";
 
 /** A field that is only unfinished is not called wrong before the first Save. */
@@ -26,8 +26,9 @@ export const useFields = (stored) => {
 };
 
 /**
- * Saving and leaving a form. While anything has `changed`, every way out asks "Discard
- * changes?" but `leave`, which goes by `exit` or else back.
+ * Saves and leaves a form. While any field has `changed`, going back asks "Discard changes?".
+ * A form with `onKeep` also offers to keep the changes for later.
+ * `leave` goes without asking, by calling `exit` or else by going back.
  */
 export const useForm = ({
   changed,
@@ -35,39 +36,48 @@ export const useForm = ({
   thunkOf,
   onFailed,
   onDiscard,
+  onKeep,
   exit,
 }) => {
   const navigation = useNavigation();
   const askToDiscard = useDiscardQuestion();
   const [attempts, setAttempts] = useState(0);
-  const isReleased = useRef(false);
+  const mayLeave = useRef(false);
 
   usePreventRemove(Object.keys(changed).length > 0, async ({ data }) => {
-    if (!isReleased.current) {
-      if (!(await askToDiscard())) return;
-      onDiscard?.();
+    if (!mayLeave.current) {
+      const answer = await askToDiscard({ canKeep: Boolean(onKeep) });
+      if (!answer) return;
+      if (answer === KEEP_FOR_LATER) onKeep();
+      else onDiscard?.();
     }
     navigation.dispatch(data.action);
   });
 
   const leave = () => {
-    isReleased.current = true;
-    if (navigation.isFocused()) (exit ?? navigation.goBack)();
+    mayLeave.current = true;
+    if (!navigation.isFocused()) return;
+    if (exit) exit();
+    else navigation.goBack();
   };
 
-  const submit = useSubmit(
-    () => {
-      if (!Object.keys(problems).length) return thunkOf();
-      setAttempts(attempts + 1);
-      return null;
-    },
-    { onDone: leave, onFailed },
-  );
+  /** Returns whether the form can be saved. If it cannot, its problems show and the first scrolls into view. */
+  const validate = () => {
+    const isValid = Object.keys(problems).length === 0;
+    if (!isValid) setAttempts(attempts + 1);
+    return isValid;
+  };
 
-  const problemOf = (name) =>
-    attempts || !UNFINISHED.includes(problems[name]?.reason)
-      ? problems[name]
-      : undefined;
+  const submit = useSubmit(() => (validate() ? thunkOf() : null), {
+    onDone: leave,
+    onFailed,
+  });
 
-  return { submit, leave, problemOf, attempts };
+  const problemOf = (name) => {
+    const problem = problems[name];
+    const isTooEarly = attempts === 0 && UNFINISHED.includes(problem?.reason);
+    return isTooEarly ? undefined : problem;
+  };
+
+  return { submit, validate, leave, problemOf, attempts };
 };

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useRecordsListener } from "../hooks/useRecordsListener";
 import { layout } from "../ui/layout";
 import { DialogContext } from "./contexts";
@@ -30,7 +30,10 @@ const createDialogs = (show) => {
   };
 };
 
-/** Shows one dialog at a time over the whole app. `Alert` does nothing in a browser. */
+/**
+ * Shows one dialog at a time over its children. (`Alert` does nothing in a browser.)
+ * The dialog gets a provider of its own, so a date field in it can open a picker on top.
+ */
 const DialogProvider = ({ children }) => {
   const [dialog, setDialog] = useState(null);
   const [dialogs] = useState(() => createDialogs(setDialog));
@@ -46,7 +49,11 @@ const DialogProvider = ({ children }) => {
       >
         {children}
       </View>
-      {dialog}
+      {isCovered && (
+        <View style={StyleSheet.absoluteFill}>
+          <DialogProvider>{dialog}</DialogProvider>
+        </View>
+      )}
     </DialogContext>
   );
 };

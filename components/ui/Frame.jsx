@@ -1,5 +1,5 @@
 import { hide as hideSplash } from "expo-splash-screen";
-import { useEffect } from "react";
+import { createContext, useEffect, useState } from "react";
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { useLocale, useTheme } from "../providers/contexts";
@@ -7,11 +7,15 @@ import { layout } from "./layout";
 import Loading from "./Loading";
 import { recordTouch } from "./taps";
 
+/** The height that the keyboard leaves to the app. */
+export const FrameHeightContext = createContext(0);
+
 /** The app's ground. It shrinks above the keyboard, so pinned buttons, dialogs and toasts stay in view. */
 const Frame = ({ children }) => {
   const colors = useTheme();
   const direction = useLocale().rtl ? "rtl" : "ltr";
   const isBusy = useSelector((state) => state.view.isBusy);
+  const [height, setHeight] = useState(0);
   const ground = { backgroundColor: colors.ground };
   useEffect(() => {
     hideSplash();
@@ -27,9 +31,10 @@ const Frame = ({ children }) => {
       <View
         testID="direction"
         dir={direction}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         style={[layout.fill, Platform.select({ native: { direction } })]}
       >
-        {children}
+        <FrameHeightContext value={height}>{children}</FrameHeightContext>
       </View>
       {isBusy && (
         <View

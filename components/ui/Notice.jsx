@@ -13,23 +13,25 @@ const Notice = ({
   ...rest
 }) => {
   const tone = isError ? "error" : "muted";
-  const alertIcon =
-    (isError && "alert-circle") || (isWarning && "warning-outline");
+  const isAlert = Boolean(isError || isWarning);
+  const alertIcon = isError ? "alert-circle" : "warning-outline";
 
-  // iOS has no live regions.
+  // iOS has no live regions, so an alert is announced there.
   useEffect(() => {
-    if (alertIcon && Platform.OS === "ios")
+    if (isAlert && Platform.OS === "ios")
       AccessibilityInfo.announceForAccessibility(children);
-  }, [alertIcon, children]);
+  }, [isAlert, children]);
 
   return (
     <View
       role={isError ? "alert" : undefined}
       aria-live="polite"
+      // React Native would otherwise flatten this view away, and its live region with it.
+      collapsable={false}
       style={[styles.notice, style]}
       {...rest}
     >
-      <Icon name={alertIcon || icon} size={16} tone={tone} />
+      <Icon name={isAlert ? alertIcon : icon} size={16} tone={tone} />
       <Label kind="detail" tone={tone} style={styles.text}>
         {children}
       </Label>

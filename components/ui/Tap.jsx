@@ -1,11 +1,21 @@
 import { useId } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { Platform, Pressable, StyleSheet } from "react-native";
 import { admitsTap } from "./taps";
 
+/** iOS has no trait for a tab, so VoiceOver would not say that one can be pressed. */
+const spokenRole = (role) =>
+  role === "tab" && Platform.OS === "ios" ? "button" : role;
+
+/** Phones ignore `aria-current`, so there the current item is called selected. */
+const currentProps = (isCurrent) =>
+  Platform.OS === "web"
+    ? { "aria-current": isCurrent }
+    : { "aria-selected": isCurrent };
+
 /**
- * Anything that can be tapped: it has a role, shows that it is pressed, and ignores the
- * second half of another control's double tap. One that takes another's place needs its own `key`.
- * One that `isOnce` ignores its own second tap too.
+ * Anything that can be tapped. It has a role, shows that it is pressed, and ignores the second
+ * half of a double tap that began on another control. With `isOnce` it ignores its own second
+ * tap too. A Tap that replaces another needs its own `key`, or the two count as one control.
  */
 const Tap = ({
   role = "button",
@@ -14,23 +24,27 @@ const Tap = ({
   disabled,
   isOnce,
   onPress,
+  "aria-current": isCurrent,
   ...rest
 }) => {
   const id = useId();
-  // In a browser the space bar works only on buttons.
+  // A browser lets the space bar press only buttons, so checkboxes, radios and tabs need this.
   const onKeyDown = (event) => {
     if (event.key !== " " || role === "button" || role === "link" || disabled)
       return;
     event.preventDefault();
     onPress();
   };
+  const press = (event) => {
+    const control = isOnce ? Symbol(id) : id;
+    if (admitsTap(control, event)) onPress?.();
+  };
   return (
     <Pressable
-      role={role}
+      role={spokenRole(role)}
+      {...currentProps(isCurrent)}
       disabled={disabled}
-      onPress={(event) =>
-        admitsTap(isOnce ? Symbol(id) : id, event) && onPress?.()
-      }
+      onPress={press}
       onKeyDown={onKeyDown}
       style={({ pressed }) => [
         style,

@@ -1,0 +1,23 @@
+/** The space to leave between what is shown and the edge of its scroll view. */
+const MARGIN = 12;
+
+const viewportOf = (scrollView) =>
+  scrollView.getNativeScrollRef().getBoundingClientRect();
+
+/** Whether `scrollView` is tall enough to show everything from `top` to `bottom` at once. */
+export const fitsInView = (scrollView, { top, bottom }) =>
+  bottom - top + 2 * MARGIN <= viewportOf(scrollView).height;
+
+/**
+ * Scrolls no further than it takes to show what now lies from `top` to `bottom` of the window.
+ * Of something too tall to fit, it shows the end.
+ */
+export const scrollIntoView = (scrollView, { top, bottom }) => {
+  const viewport = viewportOf(scrollView);
+  const content = scrollView.getInnerViewRef().getBoundingClientRect();
+  const offset = viewport.top - content.top;
+  const offsetForTop = top - content.top - MARGIN;
+  const offsetForBottom = bottom - content.top + MARGIN - viewport.height;
+  const y = Math.max(0, offsetForBottom, Math.min(offset, offsetForTop));
+  if (y !== offset) scrollView.scrollTo({ y, animated: false });
+};
