@@ -7,7 +7,7 @@ import { deleteEntry, keepDraft, moveEntry, saveEntry } from "./thunks/diary";
 import { openRecords } from "./thunks/lifecycle";
 
 const KINDS =
-  "open type type retype pause date date move kill discard save save delete elsewhere".split(
+  "open type type retype pause date date move kill later discard save save delete elsewhere".split(
     " ",
   );
 const step = fc.record({
@@ -18,8 +18,8 @@ const step = fc.record({
 
 const wordsOf = (text) => text.match(/\S+/g) ?? [];
 
-// Every word is typed once. `safe` has the day of each saved one, and `kept` each unsaved one that
-// a pause has kept. A word leaves them only when the user, with it in the box, takes it away.
+// Each word is typed only once. `safe` maps each saved word to its day, and `kept` holds the words
+// in drafts. A word may leave them only when the user has seen it in the editor and removed it.
 test("no saved or kept text is lost unless the user saw it and replaced it", () =>
   fc.assert(
     fc.asyncProperty(
@@ -28,6 +28,8 @@ test("no saved or kept text is lost unless the user saw it and replaced it", () 
         const disk = await storeWith({ diary: [entry(TODAY, "first")] });
         const safe = new Map([["first", TODAY]]);
         const kept = new Set();
+        // Saved words that the user has seen and taken out of a draft.
+        const replaced = new Set();
         let app, editor, seen, isSaved;
         const start = async (idPrefix) => {
           app = await openApp(disk, { idPrefix });
@@ -42,6 +44,8 @@ test("no saved or kept text is lost unless the user saw it and replaced it", () 
         const pause = async (dates) => {
           await app.run(keepDraft({ dates, editor }));
           forgetSeen();
+          for (const word of seen)
+            if (!wordsOf(editor.fields.text).includes(word)) replaced.add(word);
           for (const word of wordsOf(editor.fields.text))
             if (!wordsOf(editor.opened.text).includes(word)) kept.add(word);
         };
@@ -52,7 +56,8 @@ test("no saved or kept text is lost unless the user saw it and replaced it", () 
           forgetSeen();
           for (const [word, day] of safe) {
             if (day !== editor.fields.date) continue;
-            if (!savedOn || (isRetyped && seen.has(word))) safe.delete(word);
+            const wasSeen = seen.has(word) || replaced.has(word);
+            if (!savedOn || (isRetyped && wasSeen)) safe.delete(word);
             else safe.set(word, savedOn);
           }
           if (savedOn && isRetyped)
@@ -79,9 +84,14 @@ test("no saved or kept text is lost unless the user saw it and replaced it", () 
             show({ ...editor, fields: { ...fields, text: word } });
           if (kind === "pause") await pause([fields.date]);
           if (kind === "date" && day !== fields.date) {
-            const { next, drops } = withDate(records(), editor, day, TODAY);
-            if (drops && !agrees) continue;
-            if (drops) forgetSeen();
+            const { next, leavesChanges } = withDate(
+              records(),
+              editor,
+              day,
+              TODAY,
+            );
+            if (leavesChanges && !agrees) continue;
+            if (leavesChanges) forgetSeen();
             if (next.fields.text !== fields.text) seen = new Set();
             show(next);
             await pause([fields.date, day]);
@@ -94,6 +104,10 @@ test("no saved or kept text is lost unless the user saw it and replaced it", () 
           if (kind === "discard") {
             await app.run(keepDraft({ dates: [fields.date] }));
             forgetSeen();
+            editor = null;
+          }
+          if (kind === "later") {
+            await pause([fields.date]);
             editor = null;
           }
           if (kind === "kill") {

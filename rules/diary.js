@@ -7,7 +7,7 @@ import { activeGoals } from "./years";
 export const entryOn = (diary, date) =>
   diary.find((entry) => entry.date === date);
 
-/** Saves the editor (see drafts.js) to its own day. Text that it did not open, from another tab, is not written over. */
+/** Saves the editor (see drafts.js) to its own day. It refuses to write over text that another browser tab has saved meanwhile. */
 export const saveEntry = (records, { opened, fields }, { now, newId }) => {
   const stored = entryOn(records.diary, fields.date);
   const changed = stored ? changedFields(opened, fields) : fields;
@@ -26,16 +26,20 @@ export const saveEntry = (records, { opened, fields }, { now, newId }) => {
   return { put: { diary: [entry] } };
 };
 
-/** Why the entry of `from` cannot move to `to`, or undefined. */
-export const moveProblem = (diary, { from, to }) =>
-  fieldProblems("diary", { date: to }).date ??
-  (to !== from && entryOn(diary, to) ? { reason: "dateTaken" } : undefined);
+/** Why the entry of the day `from` cannot move to the day `to`, or undefined if it can. */
+export const moveProblem = ({ diary, drafts }, { from, to }) => {
+  if (to === from) return undefined;
+  if (entryOn(diary, to)) return { reason: "dateTaken" };
+  if (drafts.some(({ date }) => date === to)) return { reason: "dateHasDraft" };
+  return fieldProblems("diary", { date: to }).date;
+};
 
-export const moveEntry = (records, { from, to }, { now }) => {
-  const entry = entryOn(records.diary, from);
-  if (!entry) throw new Refusal("gone");
-  refuseAny([moveProblem(records.diary, { from, to })]);
-  return { put: { diary: [{ ...entry, date: to, updatedAt: now }] } };
+/** Moves the editor's entry to another day, and saves the editor's changes with it. */
+export const moveEntry = (records, { editor, to }, context) => {
+  const from = editor.fields.date;
+  refuseAny([moveProblem(records, { from, to })]);
+  const [saved] = saveEntry(records, editor, context).put.diary;
+  return { put: { diary: [{ ...saved, date: to }] } };
 };
 
 export const deleteEntry = (records, { date }) => ({
@@ -43,9 +47,9 @@ export const deleteEntry = (records, { date }) => ({
 });
 
 /**
- * The entries that link a deleted goal, without those links. A link counts only
- * while its goal exists, so a delete is whole without touching the diary. Rewriting
- * every linked entry in the same change would not fit in a nearly full store.
+ * Returns the entries that link a deleted goal, with those links taken out.
+ * This is a change apart from deleting the goal, because both together might not fit in a nearly
+ * full store. Until it is saved, the screens ignore a link to a goal that does not exist.
  */
 export const unlinkedEntries = (diary, goals) => {
   const known = indexById(goals);
@@ -57,7 +61,7 @@ export const unlinkedEntries = (diary, goals) => {
     }));
 };
 
-/** The goals of the entry's year, those on today's Active list, and any that it links already. */
+/** An entry can link the goals of its year, those on today's Active list, and those that it links already. */
 export const linkableGoals = (records, date, linkedIds, today) => {
   const offered = new Set([
     ...linkedIds,

@@ -22,6 +22,7 @@ const searchForm = (text) =>
     .replace(/[ıßςøłđœæ’]/g, (letter) => PLAIN_LETTERS[letter])
     .normalize("NFC");
 
+/** Each entry's text in its search form, worked out at the entry's first search. */
 const forms = new WeakMap();
 
 /** The entries that hold every word of `query`, in any order. */

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { View } from "react-native";
 import { useSelector } from "react-redux";
 import { MOOD_FACES } from "../../constants/choices";
 import { MAX_LENGTH } from "../../constants/limits";
@@ -14,11 +15,14 @@ import DateField from "../forms/DateField";
 import FormScreen from "../forms/FormScreen";
 import TextField from "../forms/TextField";
 import { useForm } from "../forms/useForm";
-import { useLocale } from "../providers/contexts";
+import { useAction } from "../hooks/useAction";
+import { useDialog, useLocale } from "../providers/contexts";
+import LinkRow from "../ui/LinkRow";
 import Notice from "../ui/Notice";
-import MoveEntry from "./MoveEntry";
+import MoveDialog from "./MoveDialog";
 import { useEditor } from "./useEditor";
 
+/** From this length on, the form shows how much of the limit is used. */
 const COUNTED_FROM = 0.9 * MAX_LENGTH.diary;
 
 const LinkedGoals = ({ date, openedIds, value, onChange }) => {
@@ -39,24 +43,44 @@ const LinkedGoals = ({ date, openedIds, value, onChange }) => {
 };
 
 const EntryForm = ({ date, goalId }) => {
+  const ask = useDialog();
   const { t, format } = useLocale();
   const today = useSelector(selectToday);
-  const { editor, isSafe, change, chooseDate, close, resume, discard } =
-    useEditor(date, goalId);
+  const {
+    editor,
+    isDraftUnstored,
+    change,
+    chooseDate,
+    keepForLater,
+    discard,
+    finishWith,
+    carryOn,
+  } = useEditor(date, goalId);
   const { opened, fields } = editor;
-  // A date that is not one yet stays in its field, and opens nothing.
+  const isSavedEntry = opened.text !== "";
+  // A half-typed date stays in its field, and opens no day.
   const [badDate, setBadDate] = useState(null);
   const length = codePoints(fields.text.trim());
 
   const form = useForm({
     changed: changesOf(editor),
     problems: fieldProblems("diary", { text: fields.text, ...badDate }),
-    thunkOf: () => close(saveEntry(editor)),
-    onFailed: resume,
+    thunkOf: () => finishWith(saveEntry(editor)),
+    onFailed: carryOn,
     onDiscard: discard,
+    onKeep: keepForLater,
   });
-  const outcomes = { onDone: form.leave, onFailed: resume };
-  const remove = useDelete(() => close(deleteEntry(fields)), outcomes);
+  const outcomes = { onDone: form.leave, onFailed: carryOn };
+
+  const move = useAction((to) => finishWith(moveEntry(editor, to)), outcomes);
+  const askToMove = async () => {
+    // A move saves the form too, so the form must be fit to save.
+    if (!form.validate()) return;
+    const to = await ask(MoveDialog, { from: fields.date });
+    if (to) move(to);
+  };
+
+  const remove = useDelete(() => finishWith(deleteEntry(fields)), outcomes);
   const askToDelete = () =>
     remove({
       title: t("diary.deleteTitle"),
@@ -74,19 +98,29 @@ const EntryForm = ({ date, goalId }) => {
     <FormScreen
       title={t("diary.entry")}
       form={form}
-      onDelete={opened.text ? askToDelete : undefined}
+      onDelete={isSavedEntry ? askToDelete : undefined}
     >
-      <DateField
-        testID="diary-date"
-        label={t("common.date")}
-        value={(badDate ?? fields).date}
-        onChange={changeDate}
-        problem={form.problemOf("date")}
-        warning={fields.date > today && t("diary.futureDate")}
-      />
-      {(editor.isMerged || editor.isRestored) && (
+      <View>
+        <DateField
+          testID="diary-date"
+          label={t("common.date")}
+          value={(badDate ?? fields).date}
+          onChange={changeDate}
+          problem={form.problemOf("date")}
+          warning={fields.date > today && t("diary.futureDate")}
+        />
+        {isSavedEntry && (
+          <LinkRow
+            testID="move-entry"
+            icon="calendar-outline"
+            title={t("diary.moveTo")}
+            onPress={askToMove}
+          />
+        )}
+      </View>
+      {(editor.isMerged || editor.isFromDraft) && (
         <Notice>
-          {t(editor.isMerged ? "diary.merged" : "diary.draftRestored")}
+          {t(editor.isMerged ? "diary.bothTexts" : "diary.draftRestored")}
         </Notice>
       )}
       <TextField
@@ -100,7 +134,7 @@ const EntryForm = ({ date, goalId }) => {
           length >= COUNTED_FROM && { done: length, total: MAX_LENGTH.diary }
         }
       />
-      {!isSafe && <Notice isError>{t("errors.draftFailed")}</Notice>}
+      {isDraftUnstored && <Notice isError>{t("errors.draftUnstored")}</Notice>}
       <Chips
         label={t("diary.mood")}
         options={MOOD_FACES.map((label, index) => ({
@@ -117,13 +151,6 @@ const EntryForm = ({ date, goalId }) => {
         value={fields.goalIds}
         onChange={change}
       />
-      {Boolean(opened.text) && (
-        <MoveEntry
-          from={fields.date}
-          thunkOf={(to) => close(moveEntry(editor, to))}
-          {...outcomes}
-        />
-      )}
     </FormScreen>
   );
 };

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from "react-redux";
 import { selectDiary } from "../../redux/selectors/diary";
 import { openRecords } from "../../redux/thunks/lifecycle";
 
-/** The diary, which is read when first needed and is null until then. */
+/** Returns the diary. It is read from storage when first needed, and is null until then. */
 export const useDiary = () => {
   const dispatch = useDispatch();
   const diary = useSelector(selectDiary);

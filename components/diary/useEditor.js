@@ -1,83 +1,82 @@
-import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { AppState } from "react-native";
+import { useState } from "react";
 import { useStore } from "react-redux";
+import { selectToday } from "../../redux/selectors/basics";
+import { selectEditorRecords } from "../../redux/selectors/diary";
 import { keepDraft } from "../../redux/thunks/diary";
-import { editorOn, rebased, withDate } from "../../rules/drafts";
-import { useDiscardQuestion } from "../dialogs/questions";
+import {
+  editorOn,
+  rebased,
+  withDate,
+  withLinkedGoal,
+} from "../../rules/drafts";
+import { KEEP_FOR_LATER, useDiscardQuestion } from "../dialogs/questions";
+import { useToasts } from "../providers/contexts";
+import { useDraftKeeper } from "./useDraftKeeper";
 
-const PAUSE_MS = 500;
+const openEditor = (state, date, goalId) => {
+  const today = selectToday(state);
+  const editor = editorOn(selectEditorRecords(state), date ?? today, today);
+  return goalId ? withLinkedGoal(editor, goalId) : editor;
+};
 
-/**
- * The editor of rules/drafts.js, opened on `date` and with `goalId` linked. Its draft is
- * kept after a pause in typing, on leaving the foreground, and when the date changes.
- */
+/** The editor of rules/drafts.js, opened on `date` or on today, and with `goalId` linked if there is one. */
 export const useEditor = (date, goalId) => {
   const store = useStore();
+  const toasts = useToasts();
   const askToDiscard = useDiscardQuestion();
-  const [isSafe, setIsSafe] = useState(true);
-  const keep = (input) => store.dispatch(keepDraft(input)).then(setIsSafe);
-  const [editor, setEditor] = useState(() => {
-    const { records, today } = store.getState();
-    const first = editorOn(records, date ?? today, today);
-    const goalIds = [...new Set(first.fields.goalIds.concat(goalId ?? []))];
-    const fields = { ...first.fields, goalIds };
-    return { ...first, fields, isUntouched: !first.isRestored };
-  });
-  const isUnkept = useRef(false);
+  const [editor, setEditor] = useState(() =>
+    openEditor(store.getState(), date, goalId),
+  );
+  const keeper = useDraftKeeper(editor);
   const day = editor.fields.date;
 
-  const flush = useEffectEvent(() => {
-    if (isUnkept.current) keep({ dates: [day], editor });
-    isUnkept.current = false;
-  });
-
-  useEffect(() => {
-    const timer = setTimeout(flush, PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [editor]);
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", flush);
-    return () => subscription.remove();
-  }, []);
-
-  const change = (changed) => {
-    isUnkept.current = true;
+  const change = (changed) =>
     setEditor((current) => ({
       ...current,
       isUntouched: false,
       fields: { ...current.fields, ...changed },
     }));
+
+  const keepForLater = async () => {
+    const isStored = await store.dispatch(keepDraft({ dates: [day], editor }));
+    if (!isStored) toasts.fail({ reason: "draftUnstored" });
   };
 
   const chooseDate = async (chosen) => {
     if (chosen === day) return;
-    const { records, today } = store.getState();
-    const { next, drops } = withDate(records, editor, chosen, today);
-    if (drops && !(await askToDiscard())) return;
-    isUnkept.current = false;
+    const records = selectEditorRecords(store.getState());
+    const today = selectToday(store.getState());
+    const { next, leavesChanges } = withDate(records, editor, chosen, today);
+    const answer = leavesChanges ? await askToDiscard({ canKeep: true }) : true;
+    if (!answer) return;
     setEditor(next);
-    keep({ dates: [day, chosen], editor: next });
+    if (answer === KEEP_FOR_LATER) {
+      keepForLater();
+    } else {
+      keeper.skip(editor);
+      store.dispatch(keepDraft({ dates: [day, chosen], editor: next }));
+    }
   };
 
   return {
     editor,
-    isSafe,
+    isDraftUnstored: keeper.isUnstored,
     change,
     chooseDate,
-    /** Call it with the change that closes the draft, so that no later pause brings it back. */
-    close: (thunk) => {
-      isUnkept.current = false;
+    keepForLater,
+    discard: () => {
+      keeper.stop();
+      store.dispatch(keepDraft({ dates: [day] }));
+    },
+    /** Save, Move and Delete pass their thunk through here, because each removes the draft. */
+    finishWith: (thunk) => {
+      keeper.stop();
       return thunk;
     },
-    /** After such a change failed, the draft is due again, over the entry as it is now. */
-    resume: () => {
-      isUnkept.current = true;
+    /** When that thunk has failed, editing goes on, over the entry as it is stored now. */
+    carryOn: () => {
+      keeper.restart();
       setEditor(rebased(store.getState().records.diary, editor));
-    },
-    discard: () => {
-      isUnkept.current = false;
-      keep({ dates: [day] });
     },
   };
 };

@@ -4,7 +4,7 @@ import { draftsOf } from "../../rules/drafts";
 import { newestFirst } from "../../rules/lists";
 import { selectArgument, selectGoalRecords, selectToday } from "./basics";
 
-/** Null until the diary has been read, and so are the two lists below. */
+/** The diary is null until it has been read, and so are its entries and drafts below. */
 export const selectDiary = (state) => state.records.diary;
 
 export const selectEntries = createSelector(
@@ -12,13 +12,30 @@ export const selectEntries = createSelector(
   (diary) => diary && newestFirst(diary),
 );
 
-export const selectDrafts = createSelector(
-  [(state) => state.records.local, selectDiary, selectToday],
-  (local, diary, today) =>
-    diary && newestFirst(draftsOf({ local, diary }, today)),
+export const selectUnstoredDrafts = (state) => state.unstoredDrafts;
+
+export const selectIsDraftUnstored = (state, date) =>
+  selectUnstoredDrafts(state).some(({ fields }) => fields.date === date);
+
+/** The records that the editor opens from. An unstored draft is newer than its day's stored one, so it comes first. */
+export const selectEditorRecords = createSelector(
+  [selectDiary, selectUnstoredDrafts, (state) => state.records.local],
+  (diary, unstored, local) => ({ diary, local: [...unstored, ...local] }),
 );
 
-/** Takes a day, then the ids linked when the editor opened and those linked now. */
+/** One draft for each day that has any, newest day first. */
+export const selectDrafts = createSelector(
+  [selectEditorRecords, selectToday],
+  (records, today) => {
+    if (!records.diary) return null;
+    const drafts = draftsOf(records, today);
+    const isFirstOfItsDay = (draft) =>
+      drafts.find(({ date }) => date === draft.date) === draft;
+    return newestFirst(drafts.filter(isFirstOfItsDay));
+  },
+);
+
+/** Its arguments are a day, the ids linked when the editor opened, and the ids linked now. */
 export const selectLinkableGoals = createSelector(
   [
     selectGoalRecords,

@@ -1,49 +1,68 @@
 import * as rules from "../../rules/diary";
-import { replaceDrafts } from "../../rules/drafts";
+import {
+  draftsFor,
+  draftsOf,
+  draftsOn,
+  replaceDrafts,
+} from "../../rules/drafts";
 import { searchEntries } from "../../rules/search";
+import { selectUnstoredDrafts } from "../selectors/diary";
+import { unstoredDraftsReplaced } from "../slices/unstoredDrafts";
 import { diarySearched } from "../slices/view";
 import { perform } from "./perform";
 
 const needs = ["diary"];
 
-/** A saved entry is never hidden by an old search. */
-const after = ({ put }, { dispatch, getState }) => {
-  if (put && !searchEntries(put.diary, getState().view.query).length)
+/** Clears a search that would hide the entry just saved. */
+const revealInList = (saved, { dispatch, getState }) => {
+  if (searchEntries(saved, getState().view.query).length === 0)
     dispatch(diarySearched(""));
 };
 
-/** The day's draft goes in the same change as its entry, so a kill cannot leave it behind. */
-const closingDraft = (rule, input, date) => {
-  const both = (records, _input, context) => {
+/** Changes the entry of `date` by `rule`. The day's draft goes in the same change, so a kill cannot leave it behind. */
+const changeEntry = (date, rule, input) => {
+  const ruleWithDraft = (records, _input, context) => {
     const { put, remove } = rule(records, input, context);
-    const drafts = replaceDrafts(records, { dates: [date] }, context);
-    return { put, remove: { ...remove, ...drafts.remove } };
+    const local = draftsOn(records, date, context.today);
+    return { put, remove: { ...remove, local } };
   };
-  return perform(both, input, { needs, after });
+  const after = ({ put }, tools) => {
+    tools.dispatch(unstoredDraftsReplaced({ dates: [date] }));
+    if (put) revealInList(put.diary, tools);
+  };
+  return perform(ruleWithDraft, input, { needs, after });
 };
 
 export const saveEntry = (editor) =>
-  closingDraft(rules.saveEntry, editor, editor.fields.date);
+  changeEntry(editor.fields.date, rules.saveEntry, editor);
 
 export const deleteEntry = ({ date }) =>
-  closingDraft(rules.deleteEntry, { date }, date);
+  changeEntry(date, rules.deleteEntry, { date });
 
-/** Moves a saved entry, and saves the editor's changes with it. */
-export const moveEntry = (editor, to) => {
-  const from = editor.fields.date;
-  const saveAndMove = (records, _input, context) => {
-    const [saved] = rules.saveEntry(records, editor, context).put.diary;
-    const diary = [saved, ...records.diary];
-    return rules.moveEntry({ diary }, { from, to }, context);
+export const moveEntry = (editor, to) => (dispatch, getState) => {
+  const move = (records, input, context) => {
+    const local = [...selectUnstoredDrafts(getState()), ...records.local];
+    const drafts = draftsOf({ ...records, local }, context.today);
+    return rules.moveEntry({ ...records, drafts }, input, context);
   };
-  return closingDraft(saveAndMove, editor, from);
+  return dispatch(changeEntry(editor.fields.date, move, { editor, to }));
 };
 
-/** Drops the drafts of `dates`, and keeps `editor` as one if it has changes. Resolves with whether it could. */
+/**
+ * Removes the drafts of `dates`, and keeps a draft of `editor` if it has changes.
+ * Resolves with whether storage took the change. If it did not, the draft is kept in memory.
+ */
 export const keepDraft =
-  (input) =>
-  (dispatch, _getState, { log }) =>
-    dispatch(perform(replaceDrafts, input, { needs })).then(
-      () => true,
-      (error) => (log(error.cause ?? error), false),
-    );
+  ({ dates, editor }) =>
+  async (dispatch, _getState, { log, newId }) => {
+    try {
+      await dispatch(perform(replaceDrafts, { dates, editor }, { needs }));
+      dispatch(unstoredDraftsReplaced({ dates }));
+      return true;
+    } catch (error) {
+      log(error.cause ?? error);
+      const drafts = draftsFor(editor, newId);
+      dispatch(unstoredDraftsReplaced({ dates, drafts }));
+      return false;
+    }
+  };

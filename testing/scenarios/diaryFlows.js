@@ -5,7 +5,7 @@ const diary = [
   entry("2027-06-05", "Rainy run"),
 ];
 
-const writeToday = async (user, text) => {
+export const writeToday = async (user, text) => {
   await user.tap("tab-diary");
   await user.tap("add-entry");
   await user.type("diary-text", text);
@@ -78,9 +78,27 @@ export const diaryFlows = (user) => {
     await user.pickDate("move-date", "2027-06-01");
     await user.tap("move");
     await user.sees("This date already has an entry. Choose another date.");
+    await user.pickDate("move-date", "2027-06-11");
+    await user.reads("dialog", /This day is still to come/);
     await user.pickDate("move-date", "2027-05-20");
     await user.tap("move");
     await user.reads("diary-row", /Jun 1.*Café/s, /May 20.*Rainy/s);
+  });
+
+  test("Move waits for a text that can be saved, and Cancel keeps what was typed", async () => {
+    await user.start({ data: { diary } });
+    await user.tap("tab-diary");
+    await user.tap("diary-row");
+    await user.type("diary-text", "");
+    await user.tap("move-entry");
+    await user.sees("This can't be empty.");
+    await user.counts("dialog", 0);
+    await user.type("diary-text", "Sunny run");
+    await user.tap("move-entry");
+    await user.pickDate("move-date", "2027-05-20");
+    await user.tapText("Cancel");
+    await user.reads("diary-text", "Sunny run");
+    expect((await user.stored()).diary).toEqual(diary);
   });
 
   test("a past day's draft waits in the list through a kill, + and a double tap on another row", async () => {
