@@ -35,6 +35,16 @@ module.exports = defineConfig([
         { argsIgnorePattern: "^_", ignoreRestSiblings: true },
       ],
       "max-lines": ["error", 240],
+      "no-nested-ternary": "error",
+      "no-sequences": ["error", { allowInParentheses: false }],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            ":not(ExpressionStatement, ForStatement) > AssignmentExpression",
+          message: "Give an assignment a statement of its own.",
+        },
+      ],
     },
   },
   {

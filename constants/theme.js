@@ -88,7 +88,3 @@ export const TARGET = 44;
 export const MAX_WIDTH = 680;
 
 export const TAB_BAR_HEIGHT = 62;
-export const ADD_BUTTON_SIZE = 56;
-
-/** The room that the floating add button takes at the end of a list. */
-export const ADD_BUTTON_ROOM = ADD_BUTTON_SIZE + 2 * GUTTER;

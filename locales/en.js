@@ -197,6 +197,7 @@ export default {
       body: "What you changed has not been saved.",
       confirm: "Discard",
       keep: "Keep editing",
+      later: "Keep for later",
     },
     reorder: { handle: "Reorder: {{title}}", up: "Move up", down: "Move down" },
     goals: {
@@ -365,8 +366,8 @@ export default {
       deleteBody: "This cannot be undone.",
       draftRestored: "Your unsaved text is back.",
       draft: "Unsaved text for {{date}}",
-      merged:
-        "This entry was changed in another tab. Its text now stands above yours.",
+      bothTexts:
+        "This entry has changed since you began typing. Its saved text now stands above yours.",
       futureDate: "This day is still to come.",
       moveTo: "Move to another day",
       move: "Move",
@@ -518,6 +519,8 @@ export default {
       entryChanged:
         "This entry was changed in another tab. Check both texts, then save again.",
       dateTaken: "This date already has an entry. Choose another date.",
+      dateHasDraft:
+        "This date has unsaved text. Save or discard that first, or choose another date.",
       futureDay: "You can't check in on a future day.",
       outsideWindow:
         "Check-ins can only be added or removed for today and the 7 days before.",
@@ -529,8 +532,8 @@ export default {
         "Couldn't save. The change may or may not be there after a restart.",
       storeFull:
         "Couldn't save: storage is full. Delete old entries or goals, or free some space, and try again.",
-      draftFailed:
-        "Couldn't keep a copy of your unsaved text. Save before you leave the app.",
+      draftUnstored:
+        "Couldn't store your unsaved text. It is kept only until you close the app.",
       recordTooLarge: "Couldn't save: one record is too large to store.",
       unknownField: "Couldn't save: a backup would lose the field {{where}}.",
       storeUnreadable:

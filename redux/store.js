@@ -4,6 +4,7 @@ import { localeSlice } from "./slices/locale";
 import { reminderSlice } from "./slices/reminder";
 import { restoresSlice } from "./slices/restores";
 import { todaySlice } from "./slices/today";
+import { unstoredDraftsSlice } from "./slices/unstoredDrafts";
 import { viewSlice } from "./slices/view";
 
 /** The repository's latest snapshot, or null until the store is open. Only saved data gets here. */
@@ -21,6 +22,7 @@ export const createStore = (services) => {
       recordsSlice,
       todaySlice,
       localeSlice,
+      unstoredDraftsSlice,
       viewSlice,
       calendarSlice,
       reminderSlice,

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLocale, useTheme } from "../../components/providers/contexts";
+import { useReminderTap } from "../../components/reminder/useReminderTap";
 import Icon from "../../components/ui/Icon";
 import Tap from "../../components/ui/Tap";
 import { TAB_BAR_HEIGHT } from "../../constants/theme";
@@ -36,6 +37,7 @@ const TabNavigator = () => {
   const colors = useTheme();
   const { t } = useLocale();
   const { bottom } = useSafeAreaInsets();
+  useReminderTap();
 
   return (
     <Tabs.Navigator

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { ADD_BUTTON_ROOM, GUTTER } from "../../constants/theme";
+import { GUTTER } from "../../constants/theme";
 
 /** Layout that several screens share. */
 export const layout = StyleSheet.create({
@@ -8,9 +8,5 @@ export const layout = StyleSheet.create({
   aside: { maxWidth: "50%", paddingHorizontal: 6 },
   gutter: { paddingHorizontal: GUTTER },
   page: { paddingHorizontal: GUTTER, paddingBottom: 24 },
-  pageWithAddButton: {
-    paddingHorizontal: GUTTER,
-    paddingBottom: ADD_BUTTON_ROOM,
-  },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

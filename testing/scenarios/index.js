@@ -1,25 +1,31 @@
 import { acceptanceChecks } from "./acceptance";
 import { calendarFlows } from "./calendarFlows";
+import { countFlows } from "./countFlows";
 import { diaryCases } from "./diaryCases";
 import { diaryFlows } from "./diaryFlows";
+import { draftFlows } from "./draftFlows";
 import { effortFlows } from "./effortFlows";
 import { fieldCases } from "./fieldCases";
 import { finishFlows } from "./finishFlows";
 import { goalFlows } from "./goalFlows";
 import { newYear } from "./newYear";
 import { remedies } from "./remedies";
+import { resolutions } from "./resolutions";
+import { rhythmFlows } from "./rhythmFlows";
 import { slips } from "./slips";
+import { staleFlows } from "./staleFlows";
 import { yearFlows } from "./yearFlows";
 
 const suiteOf = (groups) => (user) =>
   describe.each(Object.keys(groups))("%s", (name) => groups[name](user));
 
-// Two suites, so that they can run side by side.
+// The scenarios are split into suites that can run side by side.
 export const basics = suiteOf({
   acceptanceChecks,
   fieldCases,
   diaryCases,
   diaryFlows,
+  draftFlows,
   slips,
 });
 export const depths = suiteOf({
@@ -30,4 +36,10 @@ export const depths = suiteOf({
   yearFlows,
   newYear,
   remedies,
+});
+export const additions = suiteOf({
+  rhythmFlows,
+  countFlows,
+  staleFlows,
+  resolutions,
 });

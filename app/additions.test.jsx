@@ -1,0 +1,4 @@
+import { phoneUser } from "../testing/phoneUser";
+import { additions } from "../testing/scenarios";
+
+additions(phoneUser());

@@ -1,0 +1,4 @@
+import { additions } from "../testing/scenarios";
+import { browserUser } from "./browserUser";
+
+additions(browserUser());
