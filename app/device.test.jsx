@@ -90,7 +90,9 @@ describe("backup", () => {
   test("shows a busy indicator until it is done", async () => {
     let finish;
     await openSettings({
-      canShare: new Promise((resolve) => (finish = resolve)),
+      canShare: new Promise((resolve) => {
+        finish = resolve;
+      }),
     });
     await user.tap("backup");
     await user.counts("busy", 1);

@@ -57,7 +57,9 @@ test("a tap that is under way when dragging arrives still checks in", async () =
   await user.start({ data: { goals: goalsNamed(2) } });
   const page = user.page();
   let deliver;
-  const held = new Promise((resolve) => (deliver = resolve));
+  const held = new Promise((resolve) => {
+    deliver = resolve;
+  });
   await page.route("**/gestures-*", (route) =>
     held.then(() => route.continue()),
   );
@@ -100,9 +102,10 @@ test("a double tap saves one goal, and completes without reopening", async () =>
   await user.start();
   await user.tap("add-goal");
   await user.type("goal-title-input", "Run");
-  await user
-    .locate({ id: "save" })
-    .evaluate((button) => (button.click(), button.click()));
+  await user.locate({ id: "save" }).evaluate((button) => {
+    button.click();
+    button.click();
+  });
   await user.reads("goal-card", /Run/);
   await user.openGoal("Run");
   await user.locate({ id: "mark-complete" }).dblclick({ delay: 60 });

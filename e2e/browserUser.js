@@ -42,11 +42,13 @@ const hexOf = (rgb) =>
 export const browserUser = () => {
   let browser, site, context, page, problems;
 
-  beforeAll(
-    async () =>
-      ([browser, site] = await Promise.all([launchChromium(), serve("dist")])),
-  );
-  afterAll(() => (site.close(), browser.close()));
+  beforeAll(async () => {
+    [browser, site] = await Promise.all([launchChromium(), serve("dist")]);
+  });
+  afterAll(async () => {
+    site.close();
+    await browser.close();
+  });
   afterEach(async () => {
     await context.close();
     expect(problems).toEqual([]);
@@ -54,11 +56,10 @@ export const browserUser = () => {
 
   const locate = ({ id, text, label, within, index }) => {
     const scope = within ? page.getByTestId(within) : page;
-    const all = id
-      ? scope.getByTestId(id)
-      : text
-        ? scope.getByText(text, { exact: true })
-        : scope.getByLabel(label, { exact: true });
+    let all;
+    if (id) all = scope.getByTestId(id);
+    else if (text) all = scope.getByText(text, { exact: true });
+    else all = scope.getByLabel(label, { exact: true });
     const shown = all
       .filter({ visible: true })
       .and(page.locator(`:not(${COVERED})`));

@@ -41,17 +41,26 @@ const ACTIONS = {
   ],
   tick: ({ id, it, state }) => [
     toggleSubGoal(selectSubGoals(state, id)[0]),
-    () => (it.isTicked = !it.isTicked),
+    () => {
+      it.isTicked = !it.isTicked;
+    },
   ],
   complete: ({ id, it, today }) => [
     completeGoal({ id }),
     () => Object.assign(it, { doneOn: it.doneOn ?? today, asideOn: null }),
   ],
-  reopen: ({ id, it }) => [reopenGoal({ id }), () => (it.doneOn = null)],
+  reopen: ({ id, it }) => [
+    reopenGoal({ id }),
+    () => {
+      it.doneOn = null;
+    },
+  ],
   move: ({ id, it, date, state }) =>
     it.doneOn && [
       saveAchievement({ id: selectCompletion(state, id).id, fields: { date } }),
-      () => (it.doneOn = date),
+      () => {
+        it.doneOn = date;
+      },
     ],
   milestone: ({ id, it, date }) => [
     saveAchievement({ fields: { goalId: id, date } }),
@@ -59,9 +68,16 @@ const ACTIONS = {
   ],
   aside: ({ id, it, today }) => [
     setAside({ id }),
-    () => (it.asideOn ??= today),
+    () => {
+      it.asideOn ??= today;
+    },
   ],
-  resume: ({ id, it }) => [resumeGoal({ id }), () => (it.asideOn = null)],
+  resume: ({ id, it }) => [
+    resumeGoal({ id }),
+    () => {
+      it.asideOn = null;
+    },
+  ],
   again: ({ id, it, today, model }) => [
     startAgain({ id }),
     ({ records }) => {

@@ -55,7 +55,8 @@ export const fillStore = async (page, origin, store) => {
 
 /** Runs in the page. Playwright's own clock would also replace each event's time, by which the app knows a double tap. */
 export const shiftClock = (shift) => {
-  const Real = (window.RealDate ??= Date);
+  window.RealDate ??= Date;
+  const Real = window.RealDate;
   window.Date = class extends Real {
     constructor(...args) {
       super(...(args.length ? args : [Real.now() + shift]));

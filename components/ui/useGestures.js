@@ -12,13 +12,15 @@ const FIRST_FRAME_MS = 50;
 const TAP_MS = 600;
 
 let loaded = null;
-const load = async () => (loaded = (await import("./gestures")).default);
+const load = async () => {
+  loaded = (await import("./gestures")).default;
+};
 
 const partsOf = (isReady) => (isReady ? loaded : PLAIN);
 
 /**
- * The parts of gestures.jsx. Their libraries cost a fifth of start-up, so the first list
- * is drawn with plain parts and they load next. Its rows then mount again, which would
+ * The parts of gestures.jsx. On a phone their libraries cost more than the whole start, so the
+ * first list is drawn with plain parts and they load next. Its rows then mount again, which would
  * drop a tap under way: `postponeGestures` puts that off, as React.lazy could not.
  *
  * `Root` goes outside any list. Inside one, Android's scrolling takes a curved swipe.
@@ -33,7 +35,10 @@ export const useGestures = () => {
     if (isReady) return undefined;
     const timer = setTimeout(
       () =>
-        load().then(() => setReadyAt((at) => Math.max(at, touches)), logFault),
+        load().then(
+          () => setReadyAt((at) => Math.max(at ?? 0, touches)),
+          logFault,
+        ),
       touches ? TAP_MS : FIRST_FRAME_MS,
     );
     return () => clearTimeout(timer);
