@@ -38,7 +38,11 @@ export const plannedWeekly = ({ target, before }, { first, last }) =>
  * How a measure stands this morning, or null outside the line's days. `lead` is in whole units,
  * rounded towards 0, and is negative when behind. `weekly` is what would do the amount `left`.
  */
-export const paceOf = ({ total, target, before }, { first, last }, today) => {
+export const paceOf = (
+  { total, target, before, unit },
+  { first, last },
+  today,
+) => {
   if (today < first || today > last) return null;
   const length = daysBetween(first, last) + 1;
   const elapsed = daysBetween(first, today);
@@ -47,10 +51,13 @@ export const paceOf = ({ total, target, before }, { first, last }, today) => {
   const planned = Math.round((target - before) * 100);
   const lead = Math.trunc((done * length - planned * elapsed) / (100 * length));
   const left = Math.max(0, addAmounts(target, -total));
+  const weekly = weeklyAmount(left, length - elapsed, Math.ceil);
+  // Half a check-in or half a sub-goal a week would be no advice.
+  const isFraction = !unit && weekly !== null && weekly < 1;
   return {
     lead: lead === 0 ? 0 : lead, // Math.trunc can give -0.
     left,
-    weekly: weeklyAmount(left, length - elapsed, Math.ceil),
+    weekly: isFraction ? null : weekly,
   };
 };
 

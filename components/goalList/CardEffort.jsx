@@ -5,8 +5,8 @@ import { useLocale } from "../providers/contexts";
 import FigureText from "../ui/FigureText";
 import Icon from "../ui/Icon";
 import Label from "../ui/Label";
+import FactPair from "./FactPair";
 import RecentDays from "./RecentDays";
-import { steadyLine } from "./steadyLine";
 
 /** A flame and "55 days". */
 const DayStreak = ({ count }) => {
@@ -38,22 +38,18 @@ const DayStreak = ({ count }) => {
 /** "1 of 3 this week, 14 in a row". */
 const PeriodStreak = ({ effort: { rhythm, thisPeriod, streak } }) => {
   const { t } = useLocale();
-  const { fontScale } = useWindowDimensions();
-  const message = `thisPeriod.${rhythm.per}`;
-  const figure = t("common.outOf", thisPeriod);
-  const usualText = t(message, { figure }) + t("streak.short", { total: 10 });
   return (
-    <Label kind="fact" tone="muted" {...steadyLine(usualText, fontScale)}>
-      <FigureText testID="goal-period" message={message} figure={figure} />
-      {Boolean(streak) && (
-        <>
-          {t("counts.separator")}
-          <Label testID="goal-period-streak" kind="fact" tone="muted">
-            {t("streak.short", { total: streak })}
-          </Label>
-        </>
-      )}
-    </Label>
+    <FactPair
+      testID="goal-period-streak"
+      remark={streak ? t("streak.short", { total: streak }) : null}
+      longRemark={t("streak.short", { total: 10 })}
+    >
+      <FigureText
+        testID="goal-period"
+        message={`thisPeriod.${rhythm.per}`}
+        figure={t("common.outOf", thisPeriod)}
+      />
+    </FactPair>
   );
 };
 
@@ -69,7 +65,7 @@ const CardEffort = ({ goal, effort }) => {
           testID="goal-time-off"
           kind="fact"
           tone="muted"
-          style={styles.shrinking}
+          style={styles.timeOff}
         >
           {t("timeOff.until", { date: format.nearDay(pausedUntil, today) })}
         </Label>
@@ -92,7 +88,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    columnGap: 8,
+    columnGap: 3,
     rowGap: 4,
   },
   streak: {
@@ -102,5 +98,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 3,
   },
+  timeOff: { flexShrink: 1, marginEnd: 5 },
   shrinking: { flexShrink: 1 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { washOf } from "../../constants/theme";
 import { selectToday } from "../../redux/selectors/basics";
@@ -13,40 +13,33 @@ import { usePaceText } from "../goals/usePaceText";
 import { useLocale, useTheme } from "../providers/contexts";
 import FigureText from "../ui/FigureText";
 import Label from "../ui/Label";
-import { steadyLine } from "./steadyLine";
+import FactPair from "./FactPair";
 
 /** "350 of 1,000 km, 32 ahead", or "6 of 24" for sub-goals. Being behind is never red. */
 const Total = ({ goal, measure }) => {
   const { t, format } = useLocale();
-  const { fontScale } = useWindowDimensions();
   const amountText = useAmountText();
   const paceText = usePaceText();
   const pace = useSelector((state) => selectPaceLine(state, goal)?.pace);
-  const amount = amountText(measure.target, measure.unit);
-  const usualText = pace
-    ? t("count.outOf", { figure: amount, amount }) + paceText(10)
-    : amount + amount;
+  const total = (
+    <FigureText
+      testID={goal.count ? "goal-total" : "goal-steps"}
+      message="count.outOf"
+      values={{ amount: amountText(measure.target, measure.unit) }}
+      figure={format.number(measure.total)}
+    />
+  );
+  if (!pace) return total;
+  const praise = pace.lead >= 0 && { kind: "factBold", tone: "primary" };
   return (
-    <Label kind="fact" tone="muted" {...steadyLine(usualText, fontScale)}>
-      <FigureText
-        testID={goal.count ? "goal-total" : "goal-steps"}
-        message="count.outOf"
-        values={{ amount }}
-        figure={format.number(measure.total)}
-      />
-      {pace && (
-        <>
-          {t("counts.separator")}
-          <Label
-            testID="goal-pace"
-            kind={pace.lead < 0 ? "fact" : "factBold"}
-            tone={pace.lead < 0 ? "muted" : "primary"}
-          >
-            {paceText(pace.lead)}
-          </Label>
-        </>
-      )}
-    </Label>
+    <FactPair
+      testID="goal-pace"
+      remark={paceText(pace.lead)}
+      longRemark={paceText(-100)}
+      {...praise}
+    >
+      {total}
+    </FactPair>
   );
 };
 
@@ -92,7 +85,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    columnGap: 6,
+    justifyContent: "space-between",
+    columnGap: 3,
     rowGap: 4,
   },
   badge: {

@@ -91,7 +91,12 @@ const styles = StyleSheet.create({
     paddingVertical: 13,
   },
   texts: { flex: 1, gap: 5 },
-  heading: { flexDirection: "row", alignItems: "center", gap: 8 },
-  title: { flex: 1 },
+  heading: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
+  // The title leaves room for a longer percent, so that a check does not make it wrap.
+  title: { flex: 1, maxWidth: "80%" },
   check: { marginStart: 8 },
 });

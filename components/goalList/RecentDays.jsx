@@ -38,7 +38,13 @@ const dot = { width: 2, height: 2, marginHorizontal: 2, borderRadius: 1 };
 
 // Each state has its own shape, so that none is told by colour alone.
 const styles = StyleSheet.create({
-  days: { height: 14, flexDirection: "row", alignItems: "center", gap: 2 },
+  days: {
+    height: 14,
+    marginEnd: 5,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 2,
+  },
   kept: { width: 6, height: 14, borderRadius: 2 },
   missed: { width: 6, height: 10, borderRadius: 2 },
   paused: { width: 8, height: 2, marginHorizontal: -1 },

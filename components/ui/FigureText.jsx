@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { useLocale } from "../providers/contexts";
 import Label from "./Label";
 
@@ -11,7 +12,7 @@ const FigureText = ({ message, values, figure, testID }) => {
     PLACE,
   );
   return (
-    <Label testID={testID} kind="fact" tone="muted">
+    <Label testID={testID} kind="fact" tone="muted" style={styles.text}>
       {before}
       <Label kind="factBold">{figure}</Label>
       {after.join("")}
@@ -20,3 +21,5 @@ const FigureText = ({ message, values, figure, testID }) => {
 };
 
 export default FigureText;
+
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });

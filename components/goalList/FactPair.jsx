@@ -1,0 +1,42 @@
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { useLocale } from "../providers/contexts";
+import Label from "../ui/Label";
+
+/** About how wide one character of a card's small text is. */
+const CHARACTER_WIDTH = 5.8;
+const NO_BREAK_SPACE = "\u00A0";
+
+/**
+ * A fact (`children`) and a `remark` on it, for a row that wraps: "1 of 3 this week, 14 in a row".
+ * A check-in can add or reword the remark. It always gets the room of `longRemark`, so that the
+ * row wraps the same way before and after the check. The other props are the remark's Label's.
+ */
+const FactPair = ({ children, remark, longRemark, ...label }) => {
+  const { t } = useLocale();
+  const { fontScale } = useWindowDimensions();
+  const minWidth =
+    longRemark.length * CHARACTER_WIDTH * Math.min(fontScale, 1.5);
+  return (
+    <>
+      <Label kind="fact" tone="muted" style={styles.fact}>
+        {children}
+        {remark && t("counts.separator").trim()}
+      </Label>
+      <Label
+        kind="fact"
+        tone="muted"
+        style={[styles.remark, { minWidth }]}
+        {...(remark && label)}
+      >
+        {remark ?? NO_BREAK_SPACE}
+      </Label>
+    </>
+  );
+};
+
+export default FactPair;
+
+const styles = StyleSheet.create({
+  fact: { flexShrink: 1 },
+  remark: { flexGrow: 1, flexShrink: 1 },
+});
