@@ -14,12 +14,7 @@ const LAYERS = [
   "constants",
 ];
 
-const TESTS = [
-  "**/*.test.{js,jsx}",
-  "testing/**",
-  "e2e/**",
-  "bench/counts.jsx",
-];
+const TESTS = ["**/*.test.{js,jsx}", "testing/**", "e2e/**"];
 
 const NOT_IN_HERMES = "Hermes, the phone's engine, does not have this.";
 

@@ -26,7 +26,7 @@ const sandboxInjectedGlobals = [
   "Symbol",
 ];
 
-const phone = (platform, isEager = !process.env.LAZY_IMPORTS) => ({
+const phone = (platform, isEager = true) => ({
   sandboxInjectedGlobals,
   displayName: platform,
   preset: `jest-expo/${platform}`,

@@ -1,6 +1,6 @@
 // Seeded histories of realistic size, for the benchmark and the screenshots.
 import { CATEGORIES, GOAL_COLORS } from "../constants/choices";
-import { addDays, yearOf } from "../rules/days";
+import { addDays, noonOf, yearOf } from "../rules/days";
 import {
   asideSince,
   checkIn,
@@ -56,6 +56,7 @@ export const history = ({
   share,
   renewed,
   mixed,
+  pauses = 0,
   subGoals = 4,
   entryEvery,
   entryChars,
@@ -80,9 +81,14 @@ export const history = ({
         category: CATEGORIES[(index + 1) % CATEGORIES.length],
         color: colors[index % colors.length],
         order: data.goals.length,
+        pauses: Array.from({ length: pauses }, (_, nth) => {
+          const from = addDays(today, Math.floor((nth * days) / pauses) - days);
+          return { from, to: addDays(from, 4) };
+        }),
         ...(mixed && {
+          createdAt: noonOf(addDays(today, -days)),
           ...MIXED_KINDS[index % MIXED_KINDS.length],
-          targetDate: addDays(today, 20 * index - 30),
+          targetDate: addDays(today, 200 - 20 * index),
           ...(index % 7 === 6 && asideSince(addDays(today, -9))),
         }),
       });
@@ -166,6 +172,22 @@ export const SIZES = {
     share: 0.55,
     entryEvery: 1,
     subGoals: 24,
+    mixed: true,
+  },
+  amounts: {
+    goals: 4,
+    days: 365,
+    share: 0.7,
+    subGoals: 0,
+    pauses: 10,
+    mixed: true,
+  },
+  longAmounts: {
+    goals: 4,
+    days: 3650,
+    share: 0.7,
+    subGoals: 0,
+    pauses: 100,
     mixed: true,
   },
   longStreak: { goals: 4, days: 3650, share: 1, entryEvery: 3 },

@@ -17,7 +17,7 @@ import FactPair from "./FactPair";
 
 /** "350 of 1,000 km, 32 ahead", or "6 of 24" for sub-goals. Being behind is never red. */
 const Total = ({ goal, measure }) => {
-  const { t, format } = useLocale();
+  const { format } = useLocale();
   const amountText = useAmountText();
   const paceText = usePaceText();
   const pace = useSelector((state) => selectPaceLine(state, goal)?.pace);

@@ -204,7 +204,7 @@ export const effortFlows = (user) => {
     await user.tap("set-aside");
     await user.tap("back");
     await user.reads("today-banner", "Thursday, 0 of 1 checked in");
-    await user.openDay(YESTERDAY);
+    await user.openDay(addDays(TODAY, 1));
     await user.counts("day-check", 1);
     await user.tap("back");
     await user.tap("tab-goals");
