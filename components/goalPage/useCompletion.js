@@ -1,6 +1,8 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import { completionAgreed } from "../../redux/slices/view";
 import { completeGoal } from "../../redux/thunks/achievements";
 import { isCompleted } from "../../rules/progress";
 import { useAction } from "../hooks/useAction";
@@ -13,10 +15,12 @@ const isScreenReaderOn = () =>
   Platform.OS !== "web" && AccessibilityInfo.isScreenReaderEnabled();
 
 /**
- * The one path to completion, by `complete` or by the route's `shouldComplete` (see
- * useFinishOffer.js). The app returns when the celebration ends, unless the page has heard a touch (`stay`).
+ * The one path to completion, by `complete` or by a yes to "Mark goal complete?" (see
+ * useFinishOffer.js).
+ * The app returns when the celebration ends, unless the page has heard a touch (`stay`).
  */
 export const useCompletion = (goal, scroller) => {
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const [isCelebrating, setIsCelebrating] = useState(false);
   const isStaying = useRef(false);
@@ -43,9 +47,13 @@ export const useCompletion = (goal, scroller) => {
     },
   });
 
-  const { shouldComplete } = useRoute().params;
+  // Of two pages of one goal in the stack, the one on top celebrates.
+  const isFocused = useIsFocused();
+  const shouldComplete = useSelector(
+    (state) => isFocused && state.view.completingId === goal.id,
+  );
   const completeAsAsked = useEffectEvent(() => {
-    navigation.setParams({ shouldComplete: false });
+    dispatch(completionAgreed(null));
     complete();
   });
   useEffect(() => {

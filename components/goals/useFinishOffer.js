@@ -1,5 +1,6 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useStore } from "react-redux";
+import { completionAgreed } from "../../redux/slices/view";
 import { FINISH_TESTS } from "../../rules/finish";
 import ConfirmDialog from "../dialogs/ConfirmDialog";
 import { useDialog, useLocale } from "../providers/contexts";
@@ -15,7 +16,6 @@ const BODIES = {
  */
 export const useFinishOffer = (goal) => {
   const navigation = useNavigation();
-  const isOnGoalPage = useRoute().name === "GoalDetail";
   const store = useStore();
   const ask = useDialog();
   const { t } = useLocale();
@@ -25,7 +25,7 @@ export const useFinishOffer = (goal) => {
     if (!reason) return;
     const isWanted = await ask(ConfirmDialog, {
       title: t("completion.offerTitle"),
-      subject: isOnGoalPage ? undefined : goal.title,
+      subject: goal.title,
       body: t(BODIES[reason]),
       cancel: t("completion.notYet"),
       confirm: t("completion.mark"),
@@ -33,8 +33,7 @@ export const useFinishOffer = (goal) => {
         FINISH_TESTS[reason](records, goal.id, store.getState().today),
     });
     if (!isWanted) return;
-    if (isOnGoalPage) navigation.setParams({ shouldComplete: true });
-    else
-      navigation.navigate("GoalDetail", { id: goal.id, shouldComplete: true });
+    store.dispatch(completionAgreed(goal.id));
+    navigation.navigate("GoalDetail", { id: goal.id });
   };
 };

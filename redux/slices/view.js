@@ -9,6 +9,8 @@ const initialState = {
   status: "active",
   /** The id of the goal that the list has yet to scroll to. */
   revealedId: null,
+  /** The id of the goal that the user has agreed to complete, until its page does that. */
+  completingId: null,
   /**
    * The check-ins that were unchecked today and the sub-goals that were unticked, as they were
    * before, newest first. They keep their rows on screen, and a second tap brings them back.
@@ -33,6 +35,9 @@ export const viewSlice = createSlice({
     },
     goalRevealed(view, { payload: id }) {
       view.revealedId = id;
+    },
+    completionAgreed(view, { payload: id }) {
+      view.completingId = id;
     },
     diarySearched(view, { payload }) {
       view.query = payload;
@@ -67,6 +72,7 @@ export const {
   yearFiltered,
   statusFiltered,
   goalRevealed,
+  completionAgreed,
   diarySearched,
   busyChanged,
   viewReset,
