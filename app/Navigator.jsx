@@ -10,6 +10,7 @@ const Stack = createNativeStackNavigator();
 const SCREENS = {
   GoalDetail: () => require("./GoalDetail").default,
   GoalForm: () => require("./GoalForm").default,
+  TimeOffForm: () => require("./TimeOffForm").default,
   AddSubGoals: () => require("./AddSubGoals").default,
   CheckInHistory: () => require("./CheckInHistory").default,
   CompletedGoals: () => require("./CompletedGoals").default,

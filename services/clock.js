@@ -1,11 +1,15 @@
 import { AppState } from "react-native";
-import { dayOnDevice } from "./deviceLocale";
+import { instantOf } from "../rules/times";
+import { dayOnDevice, deviceTimeZone } from "./deviceLocale";
 
 const MINUTE = 60_000;
 
 export const clock = {
   now: () => new Date().toISOString(),
   today: () => dayOnDevice(new Date()),
+
+  isSmallHours: () =>
+    Date.now() < instantOf(clock.today(), "04:00", deviceTimeZone()),
 
   /**
    * Calls `listener` whenever the day may have changed: on return to the foreground
@@ -14,8 +18,9 @@ export const clock = {
    */
   watch(listener) {
     let timer;
-    const wait = () =>
-      (timer = setTimeout(tick, MINUTE - (Date.now() % MINUTE)));
+    const wait = () => {
+      timer = setTimeout(tick, MINUTE - (Date.now() % MINUTE));
+    };
     const tick = () => {
       clearTimeout(timer);
       listener();
