@@ -130,7 +130,9 @@ test("a change of month or year is spoken, and opening the calendar is not", asy
 test("tabs, toggles and the year list say what is selected, by a role that the phone knows", async () => {
   await user.start({ data: { goals: [goal("Run")] } });
   const selected = (role) =>
-    screen.getAllByRole(role, { selected: true }).map(textOf);
+    screen
+      .getAllByRole(role, { selected: true, includeHiddenElements: true })
+      .map(textOf);
   expect(selected(Platform.OS === "ios" ? "button" : "tab")).toEqual([
     "Active",
     "Goals",

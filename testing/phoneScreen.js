@@ -24,10 +24,11 @@ export const isCovered = (node) =>
   );
 
 /** A node's text. Icons are glyphs from a font's private range, and are left out. */
-export const textOf = (node) =>
-  typeof node === "string"
-    ? node.replace(/[\uE000-\uF8FF]/g, "")
-    : (node.props.value ?? node.children.map(textOf).join(""));
+export const textOf = (node) => {
+  if (typeof node === "string") return node.replace(/[\uE000-\uF8FF]/g, "");
+  if (node.type === "TextInput") return node.props.value;
+  return node.children.map(textOf).join("");
+};
 
 const HIDDEN_TOO = { includeHiddenElements: true };
 
