@@ -71,6 +71,7 @@ export default {
       inARow: "In a row",
       short: "{{total, number}} in a row",
       ofDays: "Day streak {{total, number}}",
+      bestOfDays: "Best streak {{total, number}}",
     },
     rescue: {
       offer_one: "Did it yesterday? Makes {{count, number}} day",
@@ -107,6 +108,14 @@ export default {
     },
     periodName: { week: "This week", month: "This month" },
     kept: { day: "Days kept", week: "Weeks kept", month: "Months kept" },
+    periodsMet: {
+      day_one: "{{done, number}} of {{count, number}} day",
+      day_other: "{{done, number}} of {{count, number}} days",
+      week_one: "{{done, number}} of {{count, number}} week",
+      week_other: "{{done, number}} of {{count, number}} weeks",
+      month_one: "{{done, number}} of {{count, number}} month",
+      month_other: "{{done, number}} of {{count, number}} months",
+    },
     shareKept: {
       day: "{{percent}} of days kept",
       week: "{{percent}} of weeks kept",
@@ -188,6 +197,7 @@ export default {
       body: "What you changed has not been saved.",
       confirm: "Discard",
       keep: "Keep editing",
+      later: "Keep for later",
     },
     reorder: { handle: "Reorder: {{title}}", up: "Move up", down: "Move down" },
     goals: {
@@ -326,7 +336,10 @@ export default {
       jump: "Go to a month",
       empty: "Check in on a goal to see it here",
       achievements: "Achievements this month",
-      yearAchievements: "Achievements this year",
+      achievementsIn: "Achievements in {{year}}",
+      toCome: "These days are still to come",
+      moreGoals_one: "{{count, number}} more goal",
+      moreGoals_other: "{{count, number}} more goals",
       month: "Month",
       goalsCompleted: "Goals completed",
       showAll: "Show all goals",
@@ -353,8 +366,8 @@ export default {
       deleteBody: "This cannot be undone.",
       draftRestored: "Your unsaved text is back.",
       draft: "Unsaved text for {{date}}",
-      merged:
-        "This entry was changed in another tab. Its text now stands above yours.",
+      bothTexts:
+        "This entry has changed since you began typing. Its saved text now stands above yours.",
       futureDate: "This day is still to come.",
       moveTo: "Move to another day",
       move: "Move",
@@ -506,6 +519,8 @@ export default {
       entryChanged:
         "This entry was changed in another tab. Check both texts, then save again.",
       dateTaken: "This date already has an entry. Choose another date.",
+      dateHasDraft:
+        "This date has unsaved text. Save or discard that first, or choose another date.",
       futureDay: "You can't check in on a future day.",
       outsideWindow:
         "Check-ins can only be added or removed for today and the 7 days before.",
@@ -517,8 +532,8 @@ export default {
         "Couldn't save. The change may or may not be there after a restart.",
       storeFull:
         "Couldn't save: storage is full. Delete old entries or goals, or free some space, and try again.",
-      draftFailed:
-        "Couldn't keep a copy of your unsaved text. Save before you leave the app.",
+      draftUnstored:
+        "Couldn't store your unsaved text. It is kept only until you close the app.",
       recordTooLarge: "Couldn't save: one record is too large to store.",
       unknownField: "Couldn't save: a backup would lose the field {{where}}.",
       storeUnreadable:

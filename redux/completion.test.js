@@ -1,9 +1,8 @@
 import * as fc from "fast-check";
 import { addDays, monthOf } from "../rules/days";
-import { recount } from "../testing/plainYear";
+import { recount, shownOn } from "../testing/plainYear";
 import { goal, readBack, storeWith, subGoal } from "../testing/records";
 import { openApp } from "../testing/storeHarness";
-import { selectPeriod, selectYearTotals } from "./selectors/calendar";
 import { selectCompletion, selectSubGoals } from "./selectors/goals";
 import { goalChosen } from "./slices/calendar";
 import {
@@ -42,17 +41,26 @@ const ACTIONS = {
   ],
   tick: ({ id, it, state }) => [
     toggleSubGoal(selectSubGoals(state, id)[0]),
-    () => (it.isTicked = !it.isTicked),
+    () => {
+      it.isTicked = !it.isTicked;
+    },
   ],
   complete: ({ id, it, today }) => [
     completeGoal({ id }),
     () => Object.assign(it, { doneOn: it.doneOn ?? today, asideOn: null }),
   ],
-  reopen: ({ id, it }) => [reopenGoal({ id }), () => (it.doneOn = null)],
+  reopen: ({ id, it }) => [
+    reopenGoal({ id }),
+    () => {
+      it.doneOn = null;
+    },
+  ],
   move: ({ id, it, date, state }) =>
     it.doneOn && [
       saveAchievement({ id: selectCompletion(state, id).id, fields: { date } }),
-      () => (it.doneOn = date),
+      () => {
+        it.doneOn = date;
+      },
     ],
   milestone: ({ id, it, date }) => [
     saveAchievement({ fields: { goalId: id, date } }),
@@ -60,9 +68,16 @@ const ACTIONS = {
   ],
   aside: ({ id, it, today }) => [
     setAside({ id }),
-    () => (it.asideOn ??= today),
+    () => {
+      it.asideOn ??= today;
+    },
   ],
-  resume: ({ id, it }) => [resumeGoal({ id }), () => (it.asideOn = null)],
+  resume: ({ id, it }) => [
+    resumeGoal({ id }),
+    () => {
+      it.asideOn = null;
+    },
+  ],
   again: ({ id, it, today, model }) => [
     startAgain({ id }),
     ({ records }) => {
@@ -132,20 +147,9 @@ const expectAgreement = async (app, disk, model, picked) => {
       "2027",
       "2028",
     ])) {
-      const { markers, legend } = selectPeriod(app.getState(), period);
-      const plain = recount(
-        model,
-        period,
-        model.has(chosenId) ? chosenId : null,
+      expect(shownOn(app.getState(), period)).toEqual(
+        recount(model, period, model.has(chosenId) ? chosenId : null),
       );
-      expect({
-        markers,
-        legend: legend.map((row) => [row.goal.id, row.dates.length]),
-        totals:
-          period.length === 4
-            ? selectYearTotals(app.getState(), period)
-            : plain.totals,
-      }).toEqual(plain);
     }
   }
 };
