@@ -89,11 +89,10 @@ describe("backup", () => {
 
   test("shows a busy indicator until it is done", async () => {
     let finish;
-    await openSettings({
-      canShare: new Promise((resolve) => {
-        finish = resolve;
-      }),
+    const canShare = new Promise((resolve) => {
+      finish = resolve;
     });
+    await openSettings({ canShare });
     await user.tap("backup");
     await user.counts("busy", 1);
     finish(true);

@@ -127,6 +127,12 @@ test("a change of month or year is spoken, and opening the calendar is not", asy
   expect(device.spoken).toEqual(["May 2027", "2026"]);
 });
 
+test("a step in a rhythm's number is spoken", async () => {
+  await user.start();
+  for (const id of ["add-goal", "per-week", "times-more"]) await user.tap(id);
+  expect(device.spoken).toEqual(["4 days a week"]);
+});
+
 test("tabs, toggles and the year list say what is selected, by a role that the phone knows", async () => {
   await user.start({ data: { goals: [goal("Run")] } });
   const selected = (role) =>

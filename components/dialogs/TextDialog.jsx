@@ -2,6 +2,7 @@ import { useState } from "react";
 import { fieldProblems } from "../../rules/validation";
 import FieldList from "../forms/FieldList";
 import TextField from "../forms/TextField";
+import { useAttempts } from "../forms/useAttempts";
 import { useSubmit } from "../hooks/useAction";
 import { useLocale } from "../providers/contexts";
 import PillButton from "../ui/PillButton";
@@ -21,13 +22,10 @@ const TextDialog = ({
   const { t } = useLocale();
   const [typed, setTyped] = useState(text);
   const problem = fieldProblems(collection, { [field]: typed })[field];
-  const [attempts, setAttempts] = useState(0);
-  const thunkIfValid = () => {
-    if (!problem) return thunkOf(typed);
-    setAttempts(attempts + 1);
-    return null;
-  };
-  const submit = useSubmit(thunkIfValid, { onDone: () => onClose() });
+  const { attempts, validate } = useAttempts(!problem);
+  const submit = useSubmit(() => validate() && thunkOf(typed), {
+    onDone: () => onClose(),
+  });
 
   return (
     <Dialog

@@ -6,6 +6,7 @@ import { moveProblem } from "../../rules/diary";
 import Dialog from "../dialogs/Dialog";
 import DateField from "../forms/DateField";
 import FieldList from "../forms/FieldList";
+import { useAttempts } from "../forms/useAttempts";
 import { useLocale } from "../providers/contexts";
 import PillButton from "../ui/PillButton";
 
@@ -16,12 +17,11 @@ const MoveDialog = ({ from, onClose }) => {
   const diary = useSelector(selectDiary);
   const drafts = useSelector(selectDrafts);
   const [to, setTo] = useState(from);
-  const [attempts, setAttempts] = useState(0);
   const problem = moveProblem({ diary, drafts }, { from, to });
+  const { attempts, validate } = useAttempts(!problem);
 
   const move = () => {
-    if (problem) setAttempts(attempts + 1);
-    else onClose(to);
+    if (validate()) onClose(to);
   };
 
   return (

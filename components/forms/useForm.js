@@ -3,6 +3,7 @@ import { useRef, useState } from "react";
 import { changedFields } from "../../rules/validation";
 import { KEEP_FOR_LATER, useDiscardQuestion } from "../dialogs/questions";
 import { useSubmit } from "../hooks/useAction";
+import { useAttempts } from "./useAttempts";
 
 /** A field that is only unfinished is not called wrong before the first Save. */
 const UNFINISHED = ["required", "chooseGoal", "invalidDate"];
@@ -41,7 +42,8 @@ export const useForm = ({
 }) => {
   const navigation = useNavigation();
   const askToDiscard = useDiscardQuestion();
-  const [attempts, setAttempts] = useState(0);
+  const isValid = Object.keys(problems).length === 0;
+  const { attempts, validate } = useAttempts(isValid);
   const mayLeave = useRef(false);
 
   usePreventRemove(Object.keys(changed).length > 0, async ({ data }) => {
@@ -61,14 +63,7 @@ export const useForm = ({
     else navigation.goBack();
   };
 
-  /** Returns whether the form can be saved. If it cannot, its problems show and the first scrolls into view. */
-  const validate = () => {
-    const isValid = Object.keys(problems).length === 0;
-    if (!isValid) setAttempts(attempts + 1);
-    return isValid;
-  };
-
-  const submit = useSubmit(() => (validate() ? thunkOf() : null), {
+  const submit = useSubmit(() => validate() && thunkOf(), {
     onDone: leave,
     onFailed,
   });
