@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    columnGap: 3,
+    columnGap: 1,
     rowGap: 4,
   },
   streak: {

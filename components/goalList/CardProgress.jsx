@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
-    columnGap: 3,
+    columnGap: 1,
     rowGap: 4,
   },
   badge: {

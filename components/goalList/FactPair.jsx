@@ -20,7 +20,7 @@ const FactPair = ({ children, remark, longRemark, ...label }) => {
     <>
       <Label kind="fact" tone="muted" style={styles.fact}>
         {children}
-        {remark && t("counts.separator").trim()}
+        {remark && t("counts.separator")}
       </Label>
       <Label
         kind="fact"
