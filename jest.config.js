@@ -26,7 +26,7 @@ const sandboxInjectedGlobals = [
   "Symbol",
 ];
 
-const phone = (platform, isEager = true) => ({
+const phone = (platform, { isEager = true } = {}) => ({
   sandboxInjectedGlobals,
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -79,7 +79,7 @@ module.exports = {
     phone("ios"),
     phone("android"),
     {
-      ...phone("android", false),
+      ...phone("android", { isEager: false }),
       displayName: "start-up",
       testMatch: ["<rootDir>/app/startUp.test.js"],
     },

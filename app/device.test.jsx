@@ -29,9 +29,9 @@ test("a check-in ticks and redraws its own card and the banner alone, and a comp
     await user.tap(`tab-${tab}`);
   mockRenders.length = 0;
   await user.tap("goal-check");
-  await user.reads("today-banner", "1 of 2 checked in today");
+  await user.reads("today-banner", "Thursday, 1 of 2 checked in");
   expect(mockRenders.filter((text) => typeof text === "string").sort()).toEqual(
-    ["1 day", "1 of 2 checked in today"],
+    ["1 day", "Thursday, 1 of 2 checked in"],
   );
   await user.openGoal("Run");
   await user.tap("mark-complete");

@@ -6,12 +6,6 @@ import { admitsTap } from "./taps";
 const spokenRole = (role) =>
   role === "tab" && Platform.OS === "ios" ? "button" : role;
 
-/** Phones ignore `aria-current`, so there the current item is called selected. */
-const currentProps = (isCurrent) =>
-  Platform.OS === "web"
-    ? { "aria-current": isCurrent }
-    : { "aria-selected": isCurrent };
-
 /**
  * Anything that can be tapped. It has a role, shows that it is pressed, and ignores the second
  * half of a double tap that began on another control. With `isOnce` it ignores its own second
@@ -24,7 +18,6 @@ const Tap = ({
   disabled,
   isOnce,
   onPress,
-  "aria-current": isCurrent,
   ...rest
 }) => {
   const id = useId();
@@ -42,7 +35,6 @@ const Tap = ({
   return (
     <Pressable
       role={spokenRole(role)}
-      {...currentProps(isCurrent)}
       disabled={disabled}
       onPress={press}
       onKeyDown={onKeyDown}

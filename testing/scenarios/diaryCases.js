@@ -1,4 +1,4 @@
-import { entry, storeWith, TODAY } from "../records";
+import { entry, goal, TODAY } from "../records";
 
 /** The cases from the field that are about the diary. */
 export const diaryCases = (user) => {
@@ -18,8 +18,9 @@ export const diaryCases = (user) => {
     const diary = ["01", "02", "03"].map((day) =>
       entry(`2027-06-${day}`, `Entry ${day}`),
     );
-    await user.start({ store: await storeWith({ diary }, user.platform) });
-    await user.sees("Add your first resolution");
+    // With a goal on the list, nothing reads the diary before its tab opens.
+    await user.start({ data: { diary, goals: [goal("Run")] } });
+    await user.counts("goal-card", 1);
     await user.breakStore("reads");
     await user.tap("tab-diary");
     await user.reads("toast", /Couldn't read your data/);
