@@ -14,12 +14,7 @@ const LAYERS = [
   "constants",
 ];
 
-const TESTS = [
-  "**/*.test.{js,jsx}",
-  "testing/**",
-  "e2e/**",
-  "bench/counts.jsx",
-];
+const TESTS = ["**/*.test.{js,jsx}", "testing/**", "e2e/**"];
 
 const NOT_IN_HERMES = "Hermes, the phone's engine, does not have this.";
 
@@ -35,6 +30,16 @@ module.exports = defineConfig([
         { argsIgnorePattern: "^_", ignoreRestSiblings: true },
       ],
       "max-lines": ["error", 240],
+      "no-nested-ternary": "error",
+      "no-sequences": ["error", { allowInParentheses: false }],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            ":not(ExpressionStatement, ForStatement) > AssignmentExpression",
+          message: "Give an assignment a statement of its own.",
+        },
+      ],
     },
   },
   {

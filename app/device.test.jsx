@@ -89,9 +89,10 @@ describe("backup", () => {
 
   test("shows a busy indicator until it is done", async () => {
     let finish;
-    await openSettings({
-      canShare: new Promise((resolve) => (finish = resolve)),
+    const canShare = new Promise((resolve) => {
+      finish = resolve;
     });
+    await openSettings({ canShare });
     await user.tap("backup");
     await user.counts("busy", 1);
     finish(true);
@@ -160,7 +161,7 @@ describe("support", () => {
     await openSettings();
     await user.tapText("Contact support");
     const body = new RegExp(
-      `^App version: 1.1.0\nOS: ${Platform.OS} \\S+\nLanguage: en$`,
+      `^App version: 1.2.0\nOS: ${Platform.OS} \\S+\nLanguage: en$`,
       "i",
     );
     expect(device.mails).toEqual([
