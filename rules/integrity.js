@@ -8,7 +8,7 @@ import { isCompleted } from "./progress";
 import { Refusal } from "./refusal";
 import { faultyField, knownFields, RECORD_LISTS, SHAPES } from "./shapes";
 
-const QUOTED_LENGTH = 100;
+const QUOTED_LENGTH = 60;
 
 /** What no two records of a list may share, apart from their id. It is null if there is no such thing. */
 const uniqueKeyOf = (list, record) => {

@@ -143,6 +143,15 @@ test.each([
     { reason: "backupRecord" },
   ],
   [
+    "a pause that ends before it starts",
+    edited((file) =>
+      Object.assign(file.goals[0], {
+        pauses: [{ from: TODAY, to: "2027-01-01" }],
+      }),
+    ),
+    { reason: "backupOrder", title: "Café ☕", field: "pauses" },
+  ],
+  [
     "an orphan",
     edited((file) => Object.assign(file.subGoals[0], { goalId: "x" })),
     { reason: "backupReference", list: "subGoals", title: "one" },

@@ -161,7 +161,7 @@ export const remedies = (user) => {
   test("a render error is quoted, and offers a backup and a restart", async () => {
     const checkIns = [checkIn("Run", TODAY, { note: { not: "text" } })];
     await user.start({ expectsErrors: true, data: { ...DATA, checkIns } });
-    await user.openDay(TODAY);
+    await user.openGoal("Run");
     await user.sees("Something went wrong");
     await user.sees(/^Error: /);
     const { text } = await user.takeBackup(() => user.tap("confirm"));
