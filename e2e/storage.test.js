@@ -60,15 +60,15 @@ test("a tab that gets the lock before the other's writes reach it waits for them
   await user.start({ data: { goals } });
   const lagging = await openSecondTab();
   await lagging.evaluate((rootKey) => {
-    const [stale, { getItem }] = [
-      localStorage.getItem(rootKey),
-      Storage.prototype,
-    ];
-    let reads = 0;
-    Storage.prototype.getItem = (key) =>
-      key === rootKey && (reads += 1) < 30
-        ? stale
-        : getItem.call(localStorage, key);
+    const stale = localStorage.getItem(rootKey);
+    const { getItem } = Storage.prototype;
+    let staleReads = 29;
+    Storage.prototype.getItem = (key) => {
+      if (key !== rootKey || staleReads === 0)
+        return getItem.call(localStorage, key);
+      staleReads -= 1;
+      return stale;
+    };
   }, ROOT_KEY);
   await user.tap("goal-check");
   await user.findsChecked("goal-check", true, false);
