@@ -9,11 +9,18 @@ const MS_PER_DAY = 86_400_000;
 const parse = (day) => moment.utc(day, DAY, "en", true);
 
 // Years of records repeat the same few thousand days many times over.
-const knownDays = new Map();
+const dayNumbers = new Map();
+const validDays = new Set();
 
 /** Days since 1970. Loops over history use these: a moment per date is 30 times slower. */
-export const dayNumber = (day) =>
-  knownDays.get(day) ?? Date.parse(day) / MS_PER_DAY;
+export const dayNumber = (day) => {
+  let number = dayNumbers.get(day);
+  if (number === undefined) {
+    number = Date.parse(day) / MS_PER_DAY;
+    dayNumbers.set(day, number);
+  }
+  return number;
+};
 export const dayFromNumber = (number) =>
   new Date(number * MS_PER_DAY).toISOString().slice(0, 10);
 
@@ -66,14 +73,20 @@ export const sampleWeek = (weekStart) =>
     addDays("2023-01-01", weekStart + index),
   );
 
+const DAY_OF_EVERY_MONTH = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
+
+/** An engine may read 30 February as a day in March. */
+const survivesParsing = (text) =>
+  /^\d{4}-\d\d-\d\d$/.test(text) &&
+  new Date(text).getUTCDate() === Number(text.slice(8));
+
+/** A start tests the date of every check-in, so only the last days of a month are parsed. */
 export const isDay = (value) => {
-  if (knownDays.has(value)) return true;
-  if (typeof value !== "string" || !/^\d{4}-\d\d-\d\d$/.test(value))
-    return false;
-  // An engine may read 30 February as a day in March.
-  if (new Date(value).getUTCDate() !== Number(value.slice(8))) return false;
-  knownDays.set(value, dayNumber(value));
-  return true;
+  if (validDays.has(value)) return true;
+  if (typeof value !== "string") return false;
+  const isValid = DAY_OF_EVERY_MONTH.test(value) || survivesParsing(value);
+  if (isValid) validDays.add(value);
+  return isValid;
 };
 
 const TIME =
