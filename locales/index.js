@@ -12,6 +12,12 @@ export const i18n = createInstance({
   // Texts are never markup, and nothing inside a value is read as a placeholder.
   interpolation: { escapeValue: false, skipOnVariables: true },
   initAsync: false,
+  // Strings belong to a language, not a region, and every key is a plain path.
+  // Saying so spares i18next several fruitless searches for each text.
+  load: "languageOnly",
+  keySeparator: ".",
+  nsSeparator: false,
+  ignoreJSONStructure: false,
 });
 
 // The texts' only format is "number". i18next's own formatter would make an Intl.NumberFormat for each text.

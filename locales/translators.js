@@ -1,21 +1,20 @@
 import { weakMapMemoize } from "@reduxjs/toolkit";
 import { UNKNOWN } from "./formats";
 
-/**
- * `t` is i18next's. `say` is for messages from outside the screens, whose years, days and lists
- * of parts are still raw. `explain` words a problem, and `listOf` joins texts.
- */
+/** The functions that word things for the screens. `translate` is i18next's `t`. */
 export const translators = (translate, format) => {
-  // A month's grid asks for the same few texts a hundred times, across cells, where the compiler cannot help.
+  // Each text is made once. A month's days ask for the same few texts, and i18next is slow to make one.
   const lookUp = weakMapMemoize((key, json) =>
     translate(key, json && JSON.parse(json)),
   );
+
   // An unknown count has no plural form, so the dash stands for the whole text.
   const t = (key, values) =>
     values?.count === null ? UNKNOWN : lookUp(key, JSON.stringify(values));
 
   const listOf = (texts) => texts.join(t("counts.separator"));
 
+  /** Words a message from outside the screens, whose year, day and parts are not formatted yet. */
   const say = (message, { parts, year, day, ...values } = {}) =>
     t(message, {
       ...values,
@@ -24,6 +23,7 @@ export const translators = (translate, format) => {
       parts: parts && listOf(parts.map((part) => t(`parts.${part}`))),
     });
 
+  /** Words a problem, such as a refusal or a field's error. */
   const explain = ({ reason, values }) => say(`errors.${reason}`, values);
 
   return { t, say, explain, listOf };

@@ -1,5 +1,5 @@
-// What the calendar shows of a range of days. A range is named by the start of its
-// days' names: a year ("2027"), a month ("2027-06") or one day ("2027-06-10").
+// What the calendar shows of a range of days. A range is the text that its days
+// begin with: a year ("2027"), a month ("2027-06") or one day ("2027-06-10").
 import { isCompletion } from "./achievements";
 import { checkInsOf } from "./goals";
 import { groupBy, inOrder, newestFirst } from "./lists";

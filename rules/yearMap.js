@@ -2,14 +2,15 @@
 import { isCompletion } from "./achievements";
 import { dayNumber, dayNumbersOf, monthOf, monthsOf } from "./days";
 
-/** The months of `year` that have begun, and the places of their days up to today and of their achievements. */
+/** The months of `year` that have begun, and the places of their days up to today. A star takes its day's place. */
 export const mapOf = (year, today, achievements) => {
   const months = monthsOf(year).filter((month) => month <= monthOf(today));
   const todayNumber = dayNumber(today);
+  const starred = new Set(achievements.map(({ date }) => dayNumber(date)));
   const days = months.flatMap((month, row) =>
     dayNumbersOf(month)
-      .filter((number) => number <= todayNumber)
-      .map((number, column) => ({ number, row, column })),
+      .map((number, column) => ({ number, row, column }))
+      .filter(({ number }) => number <= todayNumber && !starred.has(number)),
   );
   const starredDays = achievements
     .filter(({ date }) => months.includes(monthOf(date)))

@@ -14,12 +14,13 @@ test.each([
   },
 );
 
-test("an achievement stands on its day, unless its month has no row yet", () => {
-  const { starredDays } = mapOf(2027, "2027-06-10", [
+test("an achievement takes its day's place, unless its month has no row yet", () => {
+  const { days, starredDays } = mapOf(2027, "2027-06-10", [
     star("Run", "2027-01-01"),
     star("Run", "2027-05-31", { type: "goal_completed" }),
     star("Run", "2027-07-01"),
   ]);
+  expect(days[0]).toMatchObject({ row: 0, column: 1 });
   expect(starredDays).toEqual([
     { isFinish: false, row: 0, column: 0 },
     { isFinish: true, row: 4, column: 30 },

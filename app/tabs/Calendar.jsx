@@ -55,7 +55,7 @@ const Calendar = ({ route }) => {
           )}
           <PillButton
             testID="month-today"
-            look="soft"
+            look="quiet"
             label={t("common.today")}
             onPress={() => show(monthChosen(null))}
             style={styles.today}
@@ -80,5 +80,5 @@ const Calendar = ({ route }) => {
 export default Calendar;
 
 const styles = StyleSheet.create({
-  today: { minHeight: TARGET, borderRadius: 10 },
+  today: { minHeight: TARGET, paddingHorizontal: 10, marginEnd: -10 },
 });

@@ -1,5 +1,6 @@
 import Feather from "@expo/vector-icons/Feather";
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import { StyleSheet, Text } from "react-native";
 import { fitMarkers } from "../../rules/markers";
 import { useLocale, useTheme } from "../providers/contexts";
@@ -23,6 +24,13 @@ const MIRRORED_GLYPHS = {
   star: fromTheRight(GLYPHS.star),
   pen: fromTheRight(GLYPHS.pen),
 };
+
+// Equal dots share one element, so React skips each dot that the next month has in the same place.
+const dotOf = weakMapMemoize((place, color, text) => (
+  <Text key={place} testID="marker-dot" style={{ color }}>
+    {text}
+  </Text>
+));
 
 /**
  * A day's number, up to two rows of dots, and a row for its stars and pen. They fit the
@@ -63,11 +71,13 @@ const DayText = ({ number, marker, isToday, isFuture }) => {
       >
         {dots.length > 0 ? `${digits}\n` : digits}
       </Text>
-      {dots.map((color, index) => (
-        <Text key={index} testID="marker-dot" style={{ color }}>
-          {endsFirstRow(index) ? `${glyphs.dot}\n` : glyphs.dot}
-        </Text>
-      ))}
+      {dots.map((color, index) =>
+        dotOf(
+          index,
+          color,
+          endsFirstRow(index) ? `${glyphs.dot}\n` : glyphs.dot,
+        ),
+      )}
       {moreDots > 0 && drawMore(moreDots)}
       {(stars > 0 || marker.pen) && "\n"}
       {Array.from({ length: stars }, (_, index) => (

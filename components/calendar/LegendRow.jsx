@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
   dot: { width: 12, height: 12, borderRadius: 6 },
   mark: { marginHorizontal: -3 },
   name: { flexShrink: 1 },
-  figure: { marginStart: "auto", maxWidth: "40%" },
+  figure: { flexShrink: 0, marginStart: "auto", maxWidth: "40%" },
 });

@@ -6,7 +6,7 @@ import YearStepper from "../forms/YearStepper";
 import { useLocale } from "../providers/contexts";
 import PillButton from "../ui/PillButton";
 
-/** Answers with a month. */
+/** Lets the user pick any month, which it passes to `onClose`. */
 const MonthDialog = ({ month: shown, onClose }) => {
   const { t, format } = useLocale();
   const [year, setYear] = useState(yearOf(shown));

@@ -10,7 +10,7 @@ const initialState = {
   chosenId: null,
 };
 
-/** What the Calendar tab remembers, and never stores. */
+/** What the Calendar tab shows. None of it is stored. */
 export const calendarSlice = createSlice({
   name: "calendar",
   initialState,
