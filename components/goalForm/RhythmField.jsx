@@ -8,6 +8,7 @@ import { sampleWeek, weekdayOf } from "../../rules/days";
 import { hasNumber, usualRhythm, withWeekdays } from "../../rules/rhythms";
 import ChipRow from "../forms/ChipRow";
 import Chips from "../forms/Chips";
+import { useSpokenChange } from "../hooks/useSpokenChange";
 import { useLocale, useTheme } from "../providers/contexts";
 import IconButton from "../ui/IconButton";
 import Label from "../ui/Label";
@@ -19,11 +20,13 @@ const HINTS = { week: "rhythm.weekdays", any: "rhythm.anyHint" };
 const Times = ({ rhythm: { per, times }, onChange }) => {
   const colors = useTheme();
   const { t } = useLocale();
+  const text = t(`timesPer.${per}`, { count: times });
+  useSpokenChange(text);
   const button = [styles.step, { backgroundColor: colors.tint }];
   return (
     <View style={styles.times}>
       <Label testID="times" aria-live="polite" style={layout.fill}>
-        {t(`timesPer.${per}`, { count: times })}
+        {text}
       </Label>
       <IconButton
         testID="times-fewer"

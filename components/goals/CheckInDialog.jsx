@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { saveCheckIn } from "../../redux/thunks/checkIns";
 import { selectCountMeasure } from "../../redux/selectors/progress";
@@ -7,7 +7,9 @@ import { lastAmount, takesAmounts, totalWith } from "../../rules/count";
 import { decimalMarkOf, readNumber } from "../../rules/numbers";
 import { fieldProblems } from "../../rules/validation";
 import Dialog from "../dialogs/Dialog";
+import FieldList from "../forms/FieldList";
 import TextField from "../forms/TextField";
+import { useAttempts } from "../forms/useAttempts";
 import { useFields } from "../forms/useForm";
 import { useSubmit } from "../hooks/useAction";
 import { useLocale } from "../providers/contexts";
@@ -48,11 +50,9 @@ const CheckInDialog = ({ goal, input, onClose }) => {
   if ("note" in changed) saved.note = fields.note;
   if (hasAmount && (!stored || "amount" in changed))
     saved.amount = amount.value;
+  const { attempts, validate } = useAttempts(!amount.problem && !noteProblem);
   const submit = useSubmit(
-    () =>
-      !amount.problem &&
-      !noteProblem &&
-      saveCheckIn({ ...input, fields: saved }),
+    () => validate() && saveCheckIn({ ...input, fields: saved }),
     { onDone: onClose },
   );
 
@@ -69,8 +69,8 @@ const CheckInDialog = ({ goal, input, onClose }) => {
         />
       }
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FieldList
+        attempts={attempts}
         style={styles.body}
         contentContainerStyle={styles.fields}
       >
@@ -100,7 +100,7 @@ const CheckInDialog = ({ goal, input, onClose }) => {
           lines={hasAmount ? 2 : 3}
           {...field("note")}
         />
-      </ScrollView>
+      </FieldList>
     </Dialog>
   );
 };

@@ -4,7 +4,6 @@ import ConfirmDialog from "../dialogs/ConfirmDialog";
 import { useAction } from "../hooks/useAction";
 import { useRecoveryWords } from "../hooks/useRecoveryWords";
 import { useDialog, useLocale } from "../providers/contexts";
-import EraseDialog from "./EraseDialog";
 
 // Goals and entries come first, as in "12 goals, 40 entries…".
 const COUNTED_LISTS = [...new Set(["goals", "diary", ...RECORD_LISTS])];
@@ -46,18 +45,25 @@ export const useBackup = (onMade) => {
 };
 
 /**
- * Returns a function that asks a question in an EraseDialog, and resolves with whether the user
+ * Returns a function that asks before erasing data, and resolves with whether the user
  * confirmed. After "Back up first" it asks again.
  */
 export const useEraseQuestion = () => {
   const ask = useDialog();
+  const { t } = useLocale();
   const makeBackup = useBackup();
+  const thirdChoice = {
+    testID: "back-up-first",
+    label: t("restore.backUpFirst"),
+    answer: "backUp",
+  };
   return async (question) => {
-    let answer = await ask(EraseDialog, question);
+    const dialog = { ...question, isDestructive: true, thirdChoice };
+    let answer = await ask(ConfirmDialog, dialog);
     while (answer === "backUp") {
       await makeBackup();
-      answer = await ask(EraseDialog, question);
+      answer = await ask(ConfirmDialog, dialog);
     }
-    return answer === "erase";
+    return answer === true;
   };
 };
