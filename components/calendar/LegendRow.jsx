@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
   },
   dot: { width: 12, height: 12, borderRadius: 6 },
   mark: { marginHorizontal: -3 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   figure: { flexShrink: 0, marginStart: "auto", maxWidth: "40%" },
 });
