@@ -1,7 +1,7 @@
 import { FlatList } from "react-native";
 import { useSelector } from "react-redux";
 import { useRouteGoal } from "../components/goalPage/useRouteGoal";
-import { useCheckInDetail } from "../components/goals/useAmountText";
+import { useCheckInDetail } from "../components/goals/useCheckInDetail";
 import { useCheckIn } from "../components/goals/useCheckIn";
 import { useLocale } from "../components/providers/contexts";
 import Icon from "../components/ui/Icon";

@@ -16,7 +16,7 @@ import { selectToday } from "../redux/selectors/basics";
 import {
   selectAchievementsOn,
   selectChosenGoal,
-  selectStepsOn,
+  selectSubGoalsFinishedOn,
 } from "../redux/selectors/calendar";
 import { selectCheckInRows } from "../redux/selectors/checkIns";
 import { isCompletion } from "../rules/achievements";
@@ -31,7 +31,9 @@ const DayDetail = ({ navigation, route }) => {
   const achievements = useSelector((state) =>
     selectAchievementsOn(state, date),
   );
-  const steps = useSelector((state) => selectStepsOn(state, date));
+  const finished = useSelector((state) =>
+    selectSubGoalsFinishedOn(state, date),
+  );
   const goalId = useSelector((state) => selectChosenGoal(state)?.id);
   const entry = entryOn(useDiary() ?? [], date);
   const problem = dayProblem(date, today);
@@ -101,10 +103,10 @@ const DayDetail = ({ navigation, route }) => {
         ListFooterComponent={
           <>
             {entry && <DayEntry entry={entry} />}
-            {steps.length > 0 && (
+            {finished.length > 0 && (
               <SectionTitle>{t("subGoals.title")}</SectionTitle>
             )}
-            {steps.map(({ id, goalId, title }) => (
+            {finished.map(({ id, goalId, title }) => (
               <EventRow
                 key={id}
                 kind="subGoal"

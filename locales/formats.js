@@ -22,6 +22,10 @@ export const formatNumber = (value, tag) => {
 export const createFormats = (tag, { momentLocale, patterns }) => {
   const number = (value) => formatNumber(value, tag);
 
+  /** "8.5 km", or the number alone with no unit. */
+  const amount = (value, unit) =>
+    unit ? `${number(value)} ${unit}` : number(value);
+
   const percents = new Intl.NumberFormat(tag, { style: "percent" });
   const percent = (value) =>
     value === null ? UNKNOWN : percents.format(value / 100);
@@ -46,5 +50,5 @@ export const createFormats = (tag, { momentLocale, patterns }) => {
   const nearDay = (date, today) =>
     day(date, yearOf(date) === yearOf(today) ? "dayMonth" : "medium");
 
-  return { number, percent, digits, day, nearDay };
+  return { number, amount, percent, digits, day, nearDay };
 };

@@ -14,12 +14,14 @@ export const translators = (translate, format) => {
 
   const listOf = (texts) => texts.join(t("counts.separator"));
 
-  /** Words a message from outside the screens, whose year, day and parts are not formatted yet. */
-  const say = (message, { parts, year, day, ...values } = {}) =>
+  /** Words a message from outside the screens, whose year, day, quantity and parts are not formatted yet. */
+  const say = (message, { parts, year, day, quantity, ...values } = {}) =>
     t(message, {
       ...values,
       year: year && format.digits(year),
       date: day && format.day(day, "medium"),
+      weekday: day && format.day(day, "weekday"),
+      amount: quantity && format.amount(quantity.amount, quantity.unit),
       parts: parts && listOf(parts.map((part) => t(`parts.${part}`))),
     });
 

@@ -4,7 +4,7 @@
 // A measure is how far a count, or a list of sub-goals, has come: { total, target, unit, before,
 // gains }. `gains` are the dated records that add to the total.
 import { descending } from "./lists";
-import { countDone, finishedSteps } from "./progress";
+import { countDone, finishedSubGoals } from "./progress";
 
 // Sums are made in whole hundredths, so that 0.1 and 0.2 make exactly 0.3.
 const hundredths = (number) => Math.round(number * 100);
@@ -31,7 +31,7 @@ export const countMeasure = (count, checkIns, lastDay) => {
 
 export const subGoalMeasure = (subGoals) => {
   const total = countDone(subGoals);
-  const gains = finishedSteps(subGoals);
+  const gains = finishedSubGoals(subGoals);
   const before = total - gains.length;
   return { total, target: subGoals.length, unit: null, before, gains };
 };

@@ -6,7 +6,7 @@ export const countDone = (subGoals) =>
   subGoals.filter((subGoal) => subGoal.done).length;
 
 /** The sub-goals that are done, each with the `date` on which it was ticked. */
-export const finishedSteps = (subGoals) =>
+export const finishedSubGoals = (subGoals) =>
   subGoals
     .filter(({ done, doneAt }) => done && doneAt)
     .map((subGoal) => ({ ...subGoal, date: localDayOf(subGoal.doneAt) }));

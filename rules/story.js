@@ -4,7 +4,7 @@ import { firstLine } from "./diary";
 import { ownedBy } from "./goals";
 import { newestFirst } from "./lists";
 import { pausesOf } from "./pauses";
-import { finishedSteps, isCompleted } from "./progress";
+import { finishedSubGoals, isCompleted } from "./progress";
 import { rhythmsOf } from "./rhythms";
 
 const eventsOf = (kind, records, textOf) =>
@@ -35,7 +35,7 @@ export const storyOf = (goal, { achievements, subGoals, checkIns, diary }) => {
     ),
     ...eventsOf(
       "subGoal",
-      finishedSteps(subGoals).reverse(),
+      finishedSubGoals(subGoals).reverse(),
       ({ title }) => title,
     ),
     ...eventsOf("note", checkIns.filter(noteOf), noteOf),

@@ -3,12 +3,12 @@ import { countMeasure, subGoalMeasure } from "./count";
 import { dayNumber, earliest, yearName, yearOf } from "./days";
 import { hasActivity } from "./markers";
 import { tallyBetween } from "./periods";
-import { finishedSteps } from "./progress";
+import { finishedSubGoals } from "./progress";
 
 /** A year lists its own goals, those with a check-in, an achievement or a tick in it, and the chosen one. */
 export const yearLegend = (activity, subGoals, year, chosenId) => {
   const tickedIds = new Set(
-    finishedSteps(subGoals)
+    finishedSubGoals(subGoals)
       .filter(({ date }) => yearOf(date) === year)
       .map(({ goalId }) => goalId),
   );

@@ -3,7 +3,7 @@ import { addYears, yearName, yearOf } from "./days";
 import { checkInsOf, freshGoalFields, ownedBy, requireGoal } from "./goals";
 import { inOrder } from "./lists";
 import { isSetAside, setAside } from "./pauses";
-import { finishedSteps, isCompleted } from "./progress";
+import { finishedSubGoals, isCompleted } from "./progress";
 import { fromTheStart, rhythmOn } from "./rhythms";
 
 export const NOTHING_TAKEN_BACK = { checkIns: [], subGoals: [] };
@@ -21,7 +21,7 @@ const carriesInto = (year, records, today, takenBack) => {
     (Boolean(goal.targetDate) && goal.targetDate >= since) ||
     checkInsOf(records, goal.id).some(isRecent) ||
     ownedBy(takenBack.checkIns, goal.id).some(isRecent) ||
-    finishedSteps(ownedBy(subGoals, goal.id)).some(isRecent);
+    finishedSubGoals(ownedBy(subGoals, goal.id)).some(isRecent);
 };
 
 /**

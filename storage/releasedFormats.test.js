@@ -9,7 +9,7 @@ import { createRepository } from "./repository";
 const fixture = (name) =>
   readFileSync(require.resolve(`./fixtures/${name}.json`));
 
-describe.each([1, 2])("version %i", (version) => {
+describe.each([1, 2, 3])("version %i", (version) => {
   const file = fixture(`backup-v${version}`);
   const { format, schemaVersion, exportedAt, ...stored } = JSON.parse(file);
   const goals = stored.goals.map(({ daysPerWeek, setAsideOn, ...rest }) => ({

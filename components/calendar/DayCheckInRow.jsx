@@ -5,7 +5,7 @@ import { checkInProblem, removalProblem } from "../../rules/checkIns";
 import { takesAmounts } from "../../rules/count";
 import { isCompleted } from "../../rules/progress";
 import GoalTile from "../goals/GoalTile";
-import { useCheckInDetail } from "../goals/useAmountText";
+import { useCheckInDetail } from "../goals/useCheckInDetail";
 import { useCheckIn } from "../goals/useCheckIn";
 import { useGoalName } from "../goals/useGoalName";
 import { useLocale } from "../providers/contexts";

@@ -2,7 +2,6 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import { GUTTER, MAX_WIDTH } from "../../constants/theme";
 import { chartPoints } from "../../rules/pace";
-import { useAmountText } from "../goals/useAmountText";
 import { usePaceText } from "../goals/usePaceText";
 import { useLocale, useTheme } from "../providers/contexts";
 import Label from "../ui/Label";
@@ -14,7 +13,6 @@ const DOT_RADIUS = 4;
 const PaceChart = ({ line: { measure, days, pace }, today, color }) => {
   const colors = useTheme();
   const { t, format, listOf, rtl } = useLocale();
-  const amountText = useAmountText();
   const paceText = usePaceText();
   const width = Math.min(useWindowDimensions().width, MAX_WIDTH) - 2 * GUTTER;
   const { total, target, unit, before } = measure;
@@ -31,7 +29,7 @@ const PaceChart = ({ line: { measure, days, pace }, today, color }) => {
   const points = chartPoints(measure, days, today);
   const now = points[points.length - 1].share;
   const curve = `M${points.map((point) => at(point.share, point.total)).join("L")}`;
-  const amount = amountText(target, unit);
+  const amount = format.amount(target, unit);
   const summary = listOf([
     t("pace.chart"),
     t("count.outOf", { figure: format.number(total), amount }),

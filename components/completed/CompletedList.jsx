@@ -10,7 +10,6 @@ import { finishOf } from "../../rules/achievements";
 import { yearOf } from "../../rules/days";
 import { countDone } from "../../rules/progress";
 import GoalTile from "../goals/GoalTile";
-import { useAmountText } from "../goals/useAmountText";
 import { useEffort, useLifetime } from "../goals/useEffort";
 import { useGoalName } from "../goals/useGoalName";
 import { useLocale } from "../providers/contexts";
@@ -24,19 +23,18 @@ import SectionTitle from "../ui/SectionTitle";
 /** A row has only the figures that say something about its goal. */
 const CompletedRow = ({ goal, date }) => {
   const navigation = useNavigation();
-  const { t, say, listOf } = useLocale();
+  const { t, say, listOf, format } = useLocale();
   const effort = useEffort(goal);
-  const steps = useSelector((state) =>
+  const finished = useSelector((state) =>
     countDone(selectSubGoals(state, goal.id)),
   );
   const { bestStreak } = useLifetime(goal);
   const counted = useSelector((state) => selectCountMeasure(state, goal));
-  const amountText = useAmountText();
   const name = useGoalName(goal);
   const early = date ? finishOf(goal, date).early : 0;
   const figures = [
-    counted?.unit && amountText(counted.total, counted.unit),
-    steps > 0 && t("counts.subGoals", { count: steps }),
+    counted?.unit && format.amount(counted.total, counted.unit),
+    finished > 0 && t("counts.subGoals", { count: finished }),
     effort.checkIns && t("counts.checkIns", { count: effort.checkIns }),
     (bestStreak ?? 0) > 2 && t(`inARow.${effort.unit}`, { count: bestStreak }),
     early > 0 && t("completion.early", { count: early }),

@@ -4,16 +4,14 @@ import Field from "../forms/Field";
 import Input from "../forms/Input";
 import { inputBox } from "../forms/inputStyle";
 import TextField from "../forms/TextField";
-import { useAmountText } from "../goals/useAmountText";
 import { useLocale, useTheme } from "../providers/contexts";
 import Label from "../ui/Label";
 
 /** Says what was read from the typed numbers, and what that comes to a week. */
 const Reading = ({ count, days }) => {
-  const { t } = useLocale();
-  const amountText = useAmountText();
+  const { t, format } = useLocale();
   const sentence = (message, number) =>
-    number && t(message, { amount: amountText(number, count.unit) });
+    number && t(message, { amount: format.amount(number, count.unit) });
   const sentences = [
     sentence("count.readTarget", count.target),
     sentence("count.readBefore", count.before),

@@ -8,7 +8,6 @@ import {
   selectSubGoalMeasure,
 } from "../../redux/selectors/progress";
 import { isOverdue } from "../../rules/progress";
-import { useAmountText } from "../goals/useAmountText";
 import { usePaceText } from "../goals/usePaceText";
 import { useLocale, useTheme } from "../providers/contexts";
 import FigureText from "../ui/FigureText";
@@ -18,14 +17,13 @@ import FactPair from "./FactPair";
 /** "350 of 1,000 km, 32 ahead", or "6 of 24" for sub-goals. Being behind is never red. */
 const Total = ({ goal, measure }) => {
   const { format } = useLocale();
-  const amountText = useAmountText();
   const paceText = usePaceText();
   const pace = useSelector((state) => selectPaceLine(state, goal)?.pace);
   const total = (
     <FigureText
       testID={goal.count ? "goal-total" : "goal-steps"}
       message="count.outOf"
-      values={{ amount: amountText(measure.target, measure.unit) }}
+      values={{ amount: format.amount(measure.target, measure.unit) }}
       figure={format.number(measure.total)}
     />
   );

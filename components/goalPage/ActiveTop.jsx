@@ -12,7 +12,7 @@ import { daysBetween } from "../../rules/days";
 import { isSetAside, pauseOn } from "../../rules/pauses";
 import PaceChart from "../charts/PaceChart";
 import ProgressRing from "../charts/ProgressRing";
-import { useCheckInDetail } from "../goals/useAmountText";
+import { useCheckInDetail } from "../goals/useCheckInDetail";
 import { useCheckIn } from "../goals/useCheckIn";
 import { useLocale } from "../providers/contexts";
 import Figure, { Figures } from "../ui/Figure";

@@ -5,7 +5,6 @@ import { selectToday } from "../../redux/selectors/basics";
 import { selectRecentAmounts } from "../../redux/selectors/checkIns";
 import { windowDays } from "../../rules/checkIns";
 import { dayNumber } from "../../rules/days";
-import { useAmountText } from "../goals/useAmountText";
 import { useCheckIn } from "../goals/useCheckIn";
 import { useEffort } from "../goals/useEffort";
 import { useLocale, useTheme } from "../providers/contexts";
@@ -25,7 +24,6 @@ const StripDay = ({
   onPress,
 }) => {
   const { t, format, listOf } = useLocale();
-  const amountText = useAmountText();
   const hasAmount = typeof amount === "number";
   const name = format.day(date, "full");
   const today = t("common.today");
@@ -34,7 +32,9 @@ const StripDay = ({
       testID={`strip-${date}`}
       role="checkbox"
       aria-checked={isChecked}
-      aria-label={hasAmount ? listOf([name, amountText(amount, unit)]) : name}
+      aria-label={
+        hasAmount ? listOf([name, format.amount(amount, unit)]) : name
+      }
       onPress={() => onPress(date)}
       style={styles.day}
     >

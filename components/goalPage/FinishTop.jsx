@@ -9,7 +9,6 @@ import { finishOf } from "../../rules/achievements";
 import { dayFromNumber } from "../../rules/days";
 import { countDone } from "../../rules/progress";
 import ProgressRing from "../charts/ProgressRing";
-import { useAmountText } from "../goals/useAmountText";
 import { useEffort, useLifetime } from "../goals/useEffort";
 import { useAction } from "../hooks/useAction";
 import { useLocale } from "../providers/contexts";
@@ -32,12 +31,11 @@ const FinishTop = ({ goal, name }) => {
   const { took = null, early } = star
     ? finishOf(goal, star.date, dayFromNumber(effort.first))
     : {};
-  const steps = useSelector((state) =>
+  const finished = useSelector((state) =>
     countDone(selectSubGoals(state, goal.id)),
   );
   const { bestStreak } = useLifetime(goal);
   const counted = useSelector((state) => selectCountMeasure(state, goal));
-  const amountText = useAmountText();
 
   return (
     <View style={styles.top}>
@@ -74,14 +72,14 @@ const FinishTop = ({ goal, name }) => {
           <Figure
             testID="page-total"
             isWide
-            value={amountText(counted.total, counted.unit)}
+            value={format.amount(counted.total, counted.unit)}
             label={t("count.total")}
             color={color}
           />
         )}
-        {effort.checkIns === 0 && steps > 0 && (
+        {effort.checkIns === 0 && finished > 0 && (
           <Figure
-            value={format.number(steps)}
+            value={format.number(finished)}
             label={t("subGoals.title")}
             color={color}
           />

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import EventRow from "../goals/EventRow";
-import { useAmountText } from "../goals/useAmountText";
 import { useRhythmText } from "../goals/useRhythmText";
 import { useLocale } from "../providers/contexts";
 
@@ -18,8 +17,7 @@ const RecordRow = ({
   ...row
 }) => {
   const navigation = useNavigation();
-  const { t } = useLocale();
-  const amountText = useAmountText();
+  const { t, format } = useLocale();
   const { name, screen } = KINDS[kind];
   const params = screen === "AchievementForm" ? { id } : { date };
   const hasAmount = typeof record.amount === "number";
@@ -29,7 +27,7 @@ const RecordRow = ({
       titleLines={kind === "entry" ? 1 : 0}
       detail={
         hasAmount
-          ? amountText(record.amount, goal.count?.unit)
+          ? format.amount(record.amount, goal.count?.unit)
           : text && t(name)
       }
       onPress={() => navigation.navigate(screen, params)}

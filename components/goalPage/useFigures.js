@@ -6,7 +6,6 @@ import {
   selectCountMeasure,
   selectPaceLine,
 } from "../../redux/selectors/progress";
-import { useAmountText } from "../goals/useAmountText";
 import { useEffort, useLifetime } from "../goals/useEffort";
 import { usePaceText } from "../goals/usePaceText";
 import { useRhythmText } from "../goals/useRhythmText";
@@ -14,8 +13,7 @@ import { useLocale } from "../providers/contexts";
 
 /** The pace, and the total of a count where the ring shows sub-goals instead. */
 const useProgressFigures = (goal, hasSubGoals) => {
-  const { t } = useLocale();
-  const amountText = useAmountText();
+  const { t, format } = useLocale();
   const paceText = usePaceText();
   const counted = useSelector((state) => selectCountMeasure(state, goal));
   const line = useSelector((state) => selectPaceLine(state, goal));
@@ -24,7 +22,7 @@ const useProgressFigures = (goal, hasSubGoals) => {
   if (counted && hasSubGoals) {
     figures.push({
       testID: "page-total",
-      value: amountText(counted.total, counted.unit),
+      value: format.amount(counted.total, counted.unit),
       label: t("count.total"),
     });
   }
@@ -32,8 +30,10 @@ const useProgressFigures = (goal, hasSubGoals) => {
     const { lead, left, weekly } = line.pace;
     const { unit } = line.measure;
     let label = t("pace.reached");
-    if (weekly) label = t("pace.weekly", { amount: amountText(weekly, unit) });
-    else if (left) label = t("pace.left", { amount: amountText(left, unit) });
+    if (weekly)
+      label = t("pace.weekly", { amount: format.amount(weekly, unit) });
+    else if (left)
+      label = t("pace.left", { amount: format.amount(left, unit) });
     figures.push({ testID: "page-pace", value: paceText(lead, unit), label });
   }
   return figures;

@@ -16,7 +16,6 @@ import { useLocale } from "../providers/contexts";
 import Label from "../ui/Label";
 import PillButton from "../ui/PillButton";
 import AmountField from "./AmountField";
-import { useAmountText } from "./useAmountText";
 
 /**
  * A check-in's note and, for a count with a unit, its amount. `input` goes to `saveCheckIn`.
@@ -24,7 +23,6 @@ import { useAmountText } from "./useAmountText";
  */
 const CheckInDialog = ({ goal, input, onClose }) => {
   const { t, format } = useLocale();
-  const amountText = useAmountText();
   const { date } = input;
   const stored = useSelector(({ records }) =>
     findCheckIn(records, goal.id, date),
@@ -85,7 +83,7 @@ const CheckInDialog = ({ goal, input, onClose }) => {
               !amount.problem &&
               t("count.makes", {
                 figure: format.number(totalWith(measure, date, amount.value)),
-                amount: amountText(measure.target, measure.unit),
+                amount: format.amount(measure.target, measure.unit),
               })
             }
             onSubmitEditing={submit}

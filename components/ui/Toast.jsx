@@ -1,7 +1,6 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { TARGET } from "../../constants/theme";
-import { useAmountText } from "../goals/useAmountText";
 import { useLocale, useTheme } from "../providers/contexts";
 import Icon from "./Icon";
 import Label from "./Label";
@@ -14,16 +13,9 @@ const LONG_MS = 9000;
 /** A toast takes every tap that lands on it: its button acts, and the rest dismisses it. */
 const Toast = ({ toast, onAct, onEnd }) => {
   const colors = useTheme();
-  const { t, say, format, listOf } = useLocale();
-  const amountText = useAmountText();
+  const { t, say, listOf } = useLocale();
   const { about, isError, undo, offer, retry } = toast;
-  const word = (message, { amount, unit, ...values } = {}) =>
-    say(message, {
-      ...values,
-      amount: amount && amountText(amount, unit),
-      weekday: values.day && format.day(values.day, "weekday"),
-    });
-  const text = word(toast.message, toast.values);
+  const text = say(toast.message, toast.values);
   // A star that the goal already has is not offered again. Only its wording can tell, and that is known here.
   const isNeedless = Boolean(offer?.textsTaken?.includes(text));
   const spoken = listOf(about ? [about, text] : [text]);
@@ -70,7 +62,7 @@ const Toast = ({ toast, onAct, onEnd }) => {
           style={styles.action}
         >
           <Label kind="strong" tone="banner">
-            {word(action, offer?.values)}
+            {say(action, offer?.values)}
           </Label>
         </Tap>
       )}

@@ -9,7 +9,7 @@ import {
   countDots,
   monthLegend,
 } from "../../rules/markers";
-import { finishedSteps } from "../../rules/progress";
+import { finishedSubGoals } from "../../rules/progress";
 import { yearLegend, yearResult } from "../../rules/yearResults";
 import {
   selectAchievements,
@@ -117,7 +117,8 @@ export const selectAchievementsOn = createSelector(
   achievementsIn,
 );
 
-export const selectStepsOn = createSelector(
+export const selectSubGoalsFinishedOn = createSelector(
   [selectAllSubGoals, selectArgument],
-  (subGoals, day) => finishedSteps(subGoals).filter(({ date }) => date === day),
+  (subGoals, day) =>
+    finishedSubGoals(subGoals).filter(({ date }) => date === day),
 );

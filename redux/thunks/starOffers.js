@@ -41,7 +41,7 @@ const quarterReached = (stateBefore, state, goal) => {
   const { quarters, amount, date } = landmark;
   return {
     message: `quarters.${quarters}`,
-    values: { amount, unit: measure.unit },
+    values: { quantity: { amount, unit: measure.unit } },
     date,
     stands(later, laterGoal) {
       const laterMeasure = selectCountMeasure(later, laterGoal);
