@@ -166,7 +166,7 @@ export const fieldCases = (user) => {
     });
     await user.openGoal("Run");
     await user.reads("best-streak", "1 day");
-    await user.reads("total-check-ins", "1");
+    await user.reads("total-check-ins", "1 check-in");
     await user.tap("back");
     await user.tap("tab-calendar");
     await user.counts("marker-dot", 1);
