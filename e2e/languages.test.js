@@ -15,6 +15,7 @@ const STEPS = [
     "days-taken",
     "back",
   ],
+  ...[{ text: "Draw" }, "today-note", "save", "time-off", "back", "back"],
   ...["filter-completed", "tab-calendar", "view-year"],
 ];
 
