@@ -155,6 +155,7 @@ export default {
       3: "{{amount}}, drei Viertel geschafft",
     },
     aside: {
+      replacesTimeOff: "Ziel pausiert. Das ersetzt die geplante Auszeit.",
       action: "Pausieren",
       hint: "Behält seinen Verlauf und zählt nicht zur Tagesbilanz.",
       done: "Ziel pausiert",

@@ -164,6 +164,7 @@ export default {
       3: "{{amount}}, three quarters of the way",
     },
     aside: {
+      replacesTimeOff: "Goal set aside. This replaces its planned time off.",
       action: "Set aside",
       hint: "Keeps its history, and leaves it out of the daily count.",
       done: "Goal set aside",

@@ -185,6 +185,7 @@ export default {
       3: "{{amount}}, tres cuartos del camino",
     },
     aside: {
+      replacesTimeOff: "Meta en pausa. Esto sustituye al descanso previsto.",
       action: "Pausar",
       hint: "Conserva su historial y queda fuera del recuento diario.",
       done: "Meta en pausa",

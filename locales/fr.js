@@ -166,6 +166,7 @@ export default {
       3: "{{amount}}, les trois quarts du chemin",
     },
     aside: {
+      replacesTimeOff: "Objectif mis en pause. Cela remplace le repos prévu.",
       action: "Mettre en pause",
       hint: "Garde son historique et sort du décompte du jour.",
       done: "Objectif mis en pause",

@@ -162,6 +162,8 @@ export default {
       3: "{{amount}}, tre quarti del percorso",
     },
     aside: {
+      replacesTimeOff:
+        "Obiettivo in pausa. Questo sostituisce il riposo previsto.",
       action: "Metti in pausa",
       hint: "Conserva la cronologia ed esce dal conteggio giornaliero.",
       done: "Obiettivo in pausa",

@@ -131,6 +131,7 @@ export default {
       3: "{{amount}}, 4분의 3 도달",
     },
     aside: {
+      replacesTimeOff: "목표를 잠시 쉽니다. 예정된 휴가는 이것으로 대체됩니다.",
       action: "잠시 쉬기",
       hint: "기록은 그대로 두고 하루 집계에서만 빼요.",
       done: "목표를 잠시 쉬어요",

@@ -167,6 +167,7 @@ export default {
       3: "{{amount}}, três quartos do caminho",
     },
     aside: {
+      replacesTimeOff: "Meta pausada. Isso substitui a folga planejada.",
       action: "Pausar",
       hint: "Mantém o histórico e fica fora da contagem diária.",
       done: "Meta pausada",

@@ -145,6 +145,7 @@ export default {
       3: "{{amount}}, yolun dörtte üçü",
     },
     aside: {
+      replacesTimeOff: "Hedefe ara verildi. Bu, planlanan iznin yerini alır.",
       action: "Ara ver",
       hint: "Geçmişi korunur, günlük sayıma katılmaz.",
       done: "Hedefe ara verildi",

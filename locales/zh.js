@@ -126,6 +126,7 @@ export default {
       3: "{{amount}}，已完成四分之三",
     },
     aside: {
+      replacesTimeOff: "目标已暂停，原定的请假将被取代。",
       action: "暂停",
       hint: "保留历史记录，不计入每日统计。",
       done: "目标已暂停",

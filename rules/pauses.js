@@ -1,6 +1,6 @@
 // A pause is { from, to }, both days included. Time off has both. A goal is set aside while its
 // last pause has no `to`. A goal's pauses are kept oldest first, and never overlap.
-import { addDays, latest } from "./days";
+import { addDays, daysBetween, earliest, latest } from "./days";
 import { descending } from "./lists";
 import { isCompleted } from "./progress";
 import { requireActiveGoal, requireGoal } from "./goals";
@@ -16,15 +16,22 @@ export const pauseOn = (goal, date) =>
 export const setAsideSince = (goal) =>
   isCompleted(goal) ? undefined : pausesOf(goal).find(({ to }) => !to)?.from;
 
+export const hasTimeOffAhead = (goal, today) =>
+  pausesOf(goal).some(({ to }) => Boolean(to) && to > today);
+
 export const isSetAside = (goal) => Boolean(setAsideSince(goal));
 
-/** Adds a pause to a list of them, and merges those that then overlap. */
+/** Time off also joins time off that ended the day before. Being set aside does not, so that it keeps its own first day. */
+const runsInto = (earlier, { from, to }) =>
+  !earlier.to || daysBetween(earlier.to, from) <= (to ? 1 : 0);
+
+/** Adds a pause to a list of them, and merges those that then run together. */
 export const withPause = (pauses, added) => {
   const merged = [];
   const sorted = [...pauses, added].sort((a, b) => descending(b.from, a.from));
   for (const { from, to = null } of sorted) {
     const previous = merged[merged.length - 1];
-    if (!previous || (previous.to && previous.to < from))
+    if (!previous || !runsInto(previous, { from, to }))
       merged.push({ from, to });
     else previous.to = previous.to && to ? latest(previous.to, to) : null;
   }
@@ -37,10 +44,15 @@ export const resumedPauses = (goal, today) =>
     .map(({ from, to }) => ({ from, to: to ?? addDays(today, -1) }))
     .filter(({ from, to }) => from <= to);
 
+/** The goal is set aside from today. That pause takes the place of any time off from today on. */
 export const setAside = (records, { id }, { today, now }) => {
   const goal = requireActiveGoal(records, id);
   if (isSetAside(goal)) return {};
-  const pauses = withPause(pausesOf(goal), { from: today, to: null });
+  const yesterday = addDays(today, -1);
+  const past = pausesOf(goal)
+    .filter(({ from }) => from < today)
+    .map(({ from, to }) => ({ from, to: earliest(to, yesterday) }));
+  const pauses = [...past, { from: today, to: null }];
   return { put: { goals: [{ ...goal, pauses, updatedAt: now }] } };
 };
 

@@ -25,10 +25,11 @@ const pausesAfter = (rule, fields, input, achievements = []) =>
 test.each([
   [
     "apart, out of order",
-    [june("05", "06")],
+    [june("06", "07")],
     june("01", "04"),
-    [june("01", "04"), june("05", "06")],
+    [june("01", "04"), june("06", "07")],
   ],
+  ["end to end", [june("01", "04")], june("05", "06"), [june("01", "06")]],
   ["sharing a day", [june("01", "04")], june("04", "06"), [june("01", "06")]],
   ["inside another", [june("01", "09")], june("04", "06"), [june("01", "09")]],
   [
@@ -51,6 +52,14 @@ test("setting aside begins today, and resuming or completing ends it yesterday",
     june("01", "09"),
   ]);
   expect(pausesAfter(resumeGoal, asideSince(TODAY))).toEqual([]);
+});
+
+test("setting aside during time off still begins today", () => {
+  const pauses = [june("08", "14"), june("20", "25")];
+  expect(pausesAfter(setAside, { pauses })).toEqual([
+    june("08", "09"),
+    june("10"),
+  ]);
 });
 
 test("reopening records the days that the goal stood completed, and keeps time off that is to come", () => {

@@ -87,12 +87,13 @@ const GoalMenu = ({ goal }) => {
       title: t("milestone.mark"),
       onPress: () => navigation.navigate("AchievementForm", { goalId: id }),
     },
-    !isCompleted(goal) && {
-      testID: "time-off",
-      icon: "pause-outline",
-      title: t("timeOff.title"),
-      onPress: () => navigation.navigate("TimeOffForm", { id }),
-    },
+    !isCompleted(goal) &&
+      !isSetAside(goal) && {
+        testID: "time-off",
+        icon: "pause-outline",
+        title: t("timeOff.title"),
+        onPress: () => navigation.navigate("TimeOffForm", { id }),
+      },
     !isCompleted(goal) && { ...aside, isAction: true },
   ];
   return rows.map((row) => row && <LinkRow key={row.testID} {...row} />);

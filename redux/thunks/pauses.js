@@ -1,4 +1,5 @@
 import * as rules from "../../rules/pauses";
+import { selectGoal } from "../selectors/goals";
 import { perform } from "./perform";
 
 /** Every change of a goal's pauses says what it did in a toast, and offers Undo. */
@@ -13,7 +14,16 @@ const changingPauses = (rule, message) => (input) => {
   return perform(rule, input, { after });
 };
 
-export const setAside = changingPauses(rules.setAside, "aside.done");
+export const setAside =
+  ({ id }) =>
+  (dispatch, getState) => {
+    const goal = selectGoal(getState(), id);
+    const replacesTimeOff =
+      goal && rules.hasTimeOffAhead(goal, getState().today);
+    const message = replacesTimeOff ? "aside.replacesTimeOff" : "aside.done";
+    return dispatch(changingPauses(rules.setAside, message)({ id }));
+  };
+
 export const resumeGoal = changingPauses(rules.resumeGoal, "aside.resumed");
 export const addTimeOff = changingPauses(rules.addTimeOff, "timeOff.saved");
 export const editPause = changingPauses(rules.editPause, "timeOff.saved");
