@@ -10,7 +10,7 @@ import {
   TODAY,
 } from "../testing/records";
 import { openApp } from "../testing/storeHarness";
-import { completeGoal } from "./thunks/achievements";
+import { completeGoal, reopenGoal } from "./thunks/achievements";
 import { saveCheckIn, toggleCheckIn } from "./thunks/checkIns";
 import { startAgain } from "./thunks/goals";
 import { toggleSubGoal } from "./thunks/subGoals";
@@ -39,6 +39,14 @@ test("Undo of a completion leaves a set-aside goal set aside", async () => {
   const before = await app.stored();
   await app.run((await app.run(completeGoal({ id: "a" }))).toast.undo);
   expect(await app.stored()).toEqual(before);
+});
+
+test("Undo of Reopen is refused once the goal has a new check-in", async () => {
+  const app = await appWith();
+  await app.run(completeGoal({ id: "a" }));
+  const { toast } = await app.run(reopenGoal({ id: "a" }));
+  await app.run(check(TODAY));
+  expect((await app.run(toast.undo)).error.reason).toBe("changedSince");
 });
 
 test("three quick taps on Mark complete make one star and one celebration", async () => {

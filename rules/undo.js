@@ -3,6 +3,7 @@
 // refuses to act on it from then on.
 import { checkInsOf, ownedBy } from "./goals";
 import { indexById } from "./lists";
+import { isCompleted } from "./progress";
 
 // A record that another browser tab rewrote is read again as a new object with the same content.
 const isSame = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
@@ -55,7 +56,8 @@ export const inverseOf = ({ put = {}, remove = {} }, before) => {
 
 /**
  * Everything that `change` would overwrite, orphan or rely on: the records in the places that it
- * touches, the status of their goals, and all that belongs to or links a goal that it removes.
+ * touches, the status of their goals, the history of a goal that it completes or removes, and
+ * the entries that link a goal that it removes.
  */
 export const affectedBy = ({ put, remove }, records) => {
   const touched = [...Object.entries(put), ...Object.entries(remove)];
@@ -67,6 +69,9 @@ export const affectedBy = ({ put, remove }, records) => {
       storedVersions(records, collection, changed),
     ),
     ...[...ownerIds].map((id) => findById(records.goals, id)?.status),
+    ...(put.goals ?? [])
+      .filter(isCompleted)
+      .flatMap(({ id }) => goalWithHistory(records, id)),
     ...(remove.goals ?? []).flatMap(({ id }) => [
       ...goalWithHistory(records, id),
       ...(records.diary ?? []).filter(({ goalIds }) => goalIds.includes(id)),

@@ -65,7 +65,7 @@ const afterSaving = ({ put }, services, { isRescue }) => {
   const toasts = [];
   if (!rules.findCheckIn(before, goalId, date)) {
     haptics.tick();
-    if (put.goals) toasts.push(withUndo({ message: "aside.resumed" }));
+    if (put.goals) toasts.push({ message: "aside.resumed" });
     if (isRescue)
       toasts.push(
         withUndo({ message: "checkIn.madeFor", values: { day: date } }),

@@ -1,4 +1,11 @@
-import { checkIn, checkInRun, goal, subGoal, TODAY } from "../records";
+import {
+  asideSince,
+  checkIn,
+  checkInRun,
+  goal,
+  subGoal,
+  TODAY,
+} from "../records";
 
 const SHOES = subGoal("Run", "Shoes", {
   done: true,
@@ -31,6 +38,17 @@ export const staleFlows = (user) => {
     await user.tapText("Undo");
     await user.counts("dialog", 0);
     await user.reads("ring-percent", "50%");
+  });
+
+  test("a double tap that resumes a goal still says so", async () => {
+    await user.start({
+      data: { goals: [goal("Run", asideSince("2027-05-01"))] },
+    });
+    await user.tap("set-aside-row");
+    await user.tap("aside-goal");
+    await user.doubleTap("check-in-today", "check-in-today");
+    await user.reads("today-note", "Check in with a note");
+    await user.sees("Goal resumed");
   });
 
   test("an Undo waits under a plain toast", async () => {
