@@ -57,3 +57,23 @@ test("Keep editing and Discard share one row and keep their sides when a third c
   await user.tap("back");
   expect(await places()).toEqual({ ...inGoalForm, rise: 0 });
 });
+
+test("the amount dialog saves what it shows, and warns before it replaces another tab's note", async () => {
+  await user.start({
+    data: { goals: [goal("Run", { count: { target: 900, unit: "km" } })] },
+  });
+  await user.tap("goal-check");
+  await user.type("amount-input", "5");
+  await user.type("dialog-input", "Mine");
+  const other = await user.page().context().newPage();
+  await other.goto(user.page().url());
+  await other.getByTestId("goal-check").click();
+  await other.getByTestId("dialog-input").fill("Theirs");
+  await other.getByTestId("amount-input").press("Enter");
+  await user.sees("Your note will replace this one from another tab: Theirs");
+  await user.type("dialog-input", "");
+  await user.tap("save");
+  await user.hasStored(({ checkIns }) =>
+    expect(checkIns).toMatchObject([{ amount: 5, note: "Theirs" }]),
+  );
+});

@@ -339,6 +339,7 @@ export default {
       deleted: "تم حذف الهدف الفرعي: {{title}}",
     },
     checkIn: {
+      otherNote: "ستحل ملاحظتك محل هذه الملاحظة من علامة تبويب أخرى: {{title}}",
       today: "سجّل اليوم",
       doneToday: "تم اليوم",
       undoHint: "اضغط مرة أخرى للتراجع",

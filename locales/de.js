@@ -269,6 +269,7 @@ export default {
       deleted: "Teilziel gelöscht: {{title}}",
     },
     checkIn: {
+      otherNote: "Deine Notiz ersetzt diese aus einem anderen Tab: {{title}}",
       today: "Heute abhaken",
       doneToday: "Heute erledigt",
       undoHint: "Zum Zurücknehmen erneut tippen",

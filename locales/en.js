@@ -274,6 +274,7 @@ export default {
       deleted: "Sub-goal deleted: {{title}}",
     },
     checkIn: {
+      otherNote: "Your note will replace this one from another tab: {{title}}",
       today: "Check in today",
       doneToday: "Done today",
       undoHint: "Tap again to undo",

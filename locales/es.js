@@ -297,6 +297,7 @@ export default {
       deleted: "Submeta eliminada: {{title}}",
     },
     checkIn: {
+      otherNote: "Tu nota sustituirá a esta de otra pestaña: {{title}}",
       today: "Registrar hoy",
       doneToday: "Hecho hoy",
       undoHint: "Toca de nuevo para deshacer",

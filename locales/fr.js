@@ -285,6 +285,7 @@ export default {
       deleted: "Sous-objectif supprimé\u00a0: {{title}}",
     },
     checkIn: {
+      otherNote: "Cette note d’un autre onglet sera remplacée : {{title}}",
       today: "Valider ce jour",
       doneToday: "Jour validé",
       undoHint: "Touchez à nouveau pour annuler",

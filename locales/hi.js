@@ -253,6 +253,7 @@ export default {
       deleted: "उप-लक्ष्य मिटाया गया: {{title}}",
     },
     checkIn: {
+      otherNote: "आपका नोट दूसरे टैब के इस नोट की जगह लेगा: {{title}}",
       today: "आज टिक करें",
       doneToday: "आज हो गया",
       undoHint: "टिक हटाने के लिए फिर टैप करें",

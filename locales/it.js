@@ -280,6 +280,7 @@ export default {
       deleted: "Sotto-obiettivo eliminato: {{title}}",
     },
     checkIn: {
+      otherNote: "La tua nota sostituirà questa di un’altra scheda: {{title}}",
       today: "Spunta oggi",
       doneToday: "Fatto oggi",
       undoHint: "Tocca di nuovo per annullare",

@@ -245,6 +245,7 @@ export default {
       deleted: "サブ目標を削除しました：{{title}}",
     },
     checkIn: {
+      otherNote: "別のタブで保存された次のメモを上書きします：{{title}}",
       today: "今日を記録",
       doneToday: "記録済み",
       undoHint: "もう一度タップで取り消し",

@@ -131,7 +131,7 @@ export default {
       3: "{{amount}}, 4분의 3 도달",
     },
     aside: {
-      replacesTimeOff: "목표를 잠시 쉽니다. 예정된 휴가는 이것으로 대체됩니다.",
+      replacesTimeOff: "목표를 잠시 쉬어요. 예정된 휴가는 이것으로 대체돼요.",
       action: "잠시 쉬기",
       hint: "기록은 그대로 두고 하루 집계에서만 빼요.",
       done: "목표를 잠시 쉬어요",
@@ -243,6 +243,7 @@ export default {
       deleted: "세부 목표를 삭제했어요: {{title}}",
     },
     checkIn: {
+      otherNote: "다른 탭에서 저장한 다음 메모를 덮어써요: {{title}}",
       today: "오늘 체크",
       doneToday: "오늘 완료",
       undoHint: "다시 누르면 취소돼요",

@@ -283,6 +283,7 @@ export default {
       deleted: "Submeta excluída: {{title}}",
     },
     checkIn: {
+      otherNote: "Sua nota substituirá esta de outra aba: {{title}}",
       today: "Fazer check-in",
       doneToday: "Feito hoje",
       undoHint: "Toque de novo para desfazer",

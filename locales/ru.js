@@ -293,6 +293,7 @@ export default {
       deleted: "Подцель удалена: {{title}}",
     },
     checkIn: {
+      otherNote: "Ваша заметка заменит эту из другой вкладки: {{title}}",
       today: "Отметить",
       doneToday: "Отмечено",
       undoHint: "Нажмите ещё раз, чтобы отменить",

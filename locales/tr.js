@@ -259,6 +259,7 @@ export default {
       deleted: "Alt hedef silindi: {{title}}",
     },
     checkIn: {
+      otherNote: "Başka bir sekmedeki şu notun üzerine yazılacak: {{title}}",
       today: "Bugünü işaretle",
       doneToday: "Bugün yapıldı",
       undoHint: "Geri almak için tekrar dokun",

@@ -233,6 +233,7 @@ export default {
       deleted: "子目标已删除：{{title}}",
     },
     checkIn: {
+      otherNote: "你的备注将替换另一个标签页中的这条备注：{{title}}",
       today: "今日打卡",
       doneToday: "今日已打卡",
       undoHint: "再点一次可撤销",

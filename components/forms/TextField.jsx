@@ -13,6 +13,7 @@ const heightOf = (lines) => 20 + 22 * lines;
  */
 const TextField = ({
   problem,
+  warning,
   lines = 1,
   maxLines,
   count,
@@ -26,7 +27,7 @@ const TextField = ({
     { minHeight: heightOf(lines), maxHeight: maxLines && heightOf(maxLines) },
   ];
   return (
-    <Field label={input.label} problem={problem}>
+    <Field label={input.label} problem={problem} warning={warning}>
       <Input
         aria-invalid={Boolean(problem)}
         style={[inputBox(colors, problem), lines > 1 && tall]}

@@ -72,7 +72,7 @@ const GoalCard = ({ goal }) => {
         />
         <DragHandle title={title} />
       </View>
-      <Rescue goal={goal} effort={effort} />
+      <Rescue goal={goal} effort={effort} toggle={toggle} />
       {Boolean(percent) && <CardBar percent={percent} color={color} />}
     </View>
   );

@@ -2,21 +2,15 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { TARGET, washOf } from "../../constants/theme";
 import { dayFromNumber } from "../../rules/days";
-import { useCheckIn } from "../goals/useCheckIn";
 import { useLocale, useTheme } from "../providers/contexts";
 import Icon from "../ui/Icon";
 import Label from "../ui/Label";
 import Tap from "../ui/Tap";
 
-const Offer = ({ goal, effort, onTaken }) => {
+const Offer = ({ goal, effort, onTake }) => {
   const colors = useTheme();
   const { t } = useLocale();
-  const { toggle } = useCheckIn(goal, { isRescue: true });
   const [height, setHeight] = useState(0);
-  const take = () => {
-    onTaken();
-    toggle(dayFromNumber(effort.end - 1));
-  };
 
   return (
     <View
@@ -27,7 +21,7 @@ const Offer = ({ goal, effort, onTaken }) => {
         <Tap
           testID="goal-rescue"
           isOnce
-          onPress={take}
+          onPress={onTake}
           style={[styles.chip, { backgroundColor: washOf(goal.color, colors) }]}
         >
           <Icon name="arrow-undo-outline" size={16} />
@@ -48,14 +42,16 @@ const Offer = ({ goal, effort, onTaken }) => {
 };
 
 /** "Did it yesterday?". Once taken, the offer keeps its room while yesterday stays checked, so the cards below stay put. */
-const Rescue = ({ goal, effort }) => {
+const Rescue = ({ goal, effort, toggle }) => {
   const [takenOn, setTakenOn] = useState(null);
   const { days, end: today, rescue } = effort;
   const isRescued = takenOn === today && days.has(today - 1);
+  const take = () => {
+    setTakenOn(today);
+    toggle(dayFromNumber(today - 1), { isRescue: true });
+  };
   if (!rescue && !isRescued) return null;
-  return (
-    <Offer goal={goal} effort={effort} onTaken={() => setTakenOn(today)} />
-  );
+  return <Offer goal={goal} effort={effort} onTake={take} />;
 };
 
 export default Rescue;

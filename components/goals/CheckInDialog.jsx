@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { saveCheckIn } from "../../redux/thunks/checkIns";
@@ -33,8 +34,10 @@ const CheckInDialog = ({ goal, input, onClose }) => {
   const measure = useSelector((state) => selectCountMeasure(state, goal));
   const hasAmount = takesAmounts(goal);
 
-  const opened = stored ??
-    takenBack ?? { amount: hasAmount ? lastAmount(measure) : null };
+  const [opened] = useState(
+    () =>
+      stored ?? takenBack ?? { amount: hasAmount ? lastAmount(measure) : null },
+  );
   const { fields, field, changed } = useFields({
     amount:
       typeof opened.amount === "number" ? format.number(opened.amount) : "",
@@ -43,11 +46,13 @@ const CheckInDialog = ({ goal, input, onClose }) => {
   const amount = readNumber(fields.amount, decimalMarkOf(format.number));
   const noteProblem = fieldProblems("checkIns", { note: fields.note }).note;
 
-  // An edit saves only what changed, so it keeps what another browser tab did to the other field.
+  // Another browser tab may have saved a note meanwhile. It is kept unless a note was typed here.
+  const otherNote = stored?.note !== opened.note && stored?.note;
   const saved = {};
-  if ("note" in changed) saved.note = fields.note;
-  if (hasAmount && (!stored || "amount" in changed))
-    saved.amount = amount.value;
+  if (!otherNote || "note" in changed) saved.note = fields.note;
+  if (hasAmount) saved.amount = amount.value;
+  const replacesNote =
+    Boolean(otherNote) && "note" in changed && otherNote !== fields.note.trim();
   const { attempts, validate } = useAttempts(!amount.problem && !noteProblem);
   const submit = useSubmit(
     () => validate() && saveCheckIn({ ...input, fields: saved }),
@@ -95,6 +100,7 @@ const CheckInDialog = ({ goal, input, onClose }) => {
           testID="dialog-input"
           label={t("common.noteOptional")}
           problem={noteProblem}
+          warning={replacesNote && t("checkIn.otherNote", { title: otherNote })}
           lines={hasAmount ? 2 : 3}
           {...field("note")}
         />

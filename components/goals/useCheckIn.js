@@ -10,16 +10,17 @@ import { useFinishOffer } from "./useFinishOffer";
 /**
  * The one way to check `goal` in. `toggle(date)` checks or unchecks a day, and `edit(date)` opens
  * its note and amount. The day is today by default, and is fixed at the tap, so that Retry after
- * midnight keeps it. `origin` says where the tap came from (see redux/thunks/checkIns.js).
+ * midnight keeps it. "Did it yesterday?" also gives `toggle` the origin { isRescue: true }.
  */
-export const useCheckIn = (goal, origin) => {
+export const useCheckIn = (goal, { isOnGoalPage } = {}) => {
   const dispatch = useDispatch();
   const store = useStore();
   const ask = useDialog();
   const offerFinish = useFinishOffer(goal);
-  const inputFor = (date) => ({
+  const inputFor = (date, origin) => ({
     goalId: goal.id,
     date: date ?? dispatch(readToday()),
+    isOnGoalPage,
     ...origin,
   });
   const run = useAction(toggleCheckIn, {
@@ -27,14 +28,15 @@ export const useCheckIn = (goal, origin) => {
     onDone: offerFinish,
   });
 
-  const edit = async (date) =>
-    offerFinish(await ask(CheckInDialog, { goal, input: inputFor(date) }));
+  const openDialog = async (input) =>
+    offerFinish(await ask(CheckInDialog, { goal, input }));
+  const edit = (date) => openDialog(inputFor(date));
 
-  const toggle = (date) => {
-    const input = inputFor(date);
+  const toggle = (date, origin) => {
+    const input = inputFor(date, origin);
     const { records, today, view } = store.getState();
     return asksForAmount(records, goal, input.date, today, view.takenBack)
-      ? edit(input.date)
+      ? openDialog(input)
       : run(input);
   };
 

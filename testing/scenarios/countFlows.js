@@ -88,6 +88,21 @@ export const countFlows = (user) => {
     await user.counts({ text: "Yesterday is checked in" }, 0);
   });
 
+  test("an amount that is typed across midnight keeps its day", async () => {
+    await user.start({
+      data: counting(900, checkInRun("Run", "2027-06-08", 3)),
+    });
+    await user.tap("goal-rescue");
+    await user.type("amount-input", "4");
+    await user.returnAt("2027-06-11T00:01:00Z");
+    await user.tap("save");
+    await user.hasStored(({ checkIns }) =>
+      expect(checkIns).toContainEqual(
+        expect.objectContaining({ date: "2027-06-09", amount: 4 }),
+      ),
+    );
+  });
+
   test("an old amount can be corrected, and stays when the count is taken off", async () => {
     await user.start({
       data: counting(900, [checkIn("Run", "2027-01-09", { amount: 70 })]),
