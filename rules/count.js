@@ -26,7 +26,14 @@ export const countMeasure = (count, checkIns, lastDay) => {
   const gains = checkIns.filter(({ date }) => date <= lastDay);
   const gained = gains.reduce((sum, gain) => sum + gainOf(gain, unit), 0);
   const total = (hundredths(before) + gained) / 100;
-  return { total, target: count.target, unit, before, gains };
+  return {
+    total,
+    target: count.target,
+    unit,
+    before,
+    gains,
+    countsCheckIns: !unit,
+  };
 };
 
 export const subGoalMeasure = (subGoals) => {

@@ -72,9 +72,29 @@ test.each([
 
 test("350 of 1,000 km on 27 April is 32 ahead, and 19 a week gets there", () => {
   expect(
-    paceOf({ total: 350, target: 1000, before: 0 }, YEAR, "2027-04-27"),
+    paceOf(
+      { total: 350, target: 1000, before: 0, unit: "km" },
+      YEAR,
+      "2027-04-27",
+    ),
   ).toEqual({ lead: 32, left: 650, weekly: 19 });
 });
+
+test.each([
+  ["every day so far", 10, 30, 7],
+  ["one day missed", 9, 30, null],
+  ["well ahead", 10, 14, 2],
+  ["one to go", 10, 11, null],
+])(
+  "the weekly need of a June count with no unit: %s",
+  (_name, done, target, weekly) => {
+    const measure = measureOf({ target }, ...Array(done).fill(null));
+    expect(
+      paceOf(measure, { first: "2027-06-01", last: "2027-06-30" }, TODAY)
+        .weekly,
+    ).toBe(weekly);
+  },
+);
 
 test("6 of 24 sub-goals on 27 April is 1 behind", () => {
   const books = Array.from({ length: 24 }, (_, index) =>

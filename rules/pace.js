@@ -34,15 +34,27 @@ const weeklyAmount = (amount, days, round) =>
 export const plannedWeekly = ({ target, before }, { first, last }) =>
   weeklyAmount(target - before, daysBetween(first, last) + 1, Math.round);
 
+/** What is needed each week to do the amount `left` in `daysLeft`, which include today. It is null where no weekly figure would help. */
+const weeklyNeed = ({ unit, gains, countsCheckIns }, left, daysLeft, today) => {
+  const isTodaySpent =
+    countsCheckIns && gains.some(({ date }) => date === today);
+  const weekly = weeklyAmount(
+    left,
+    isTodaySpent ? daysLeft - 1 : daysLeft,
+    Math.ceil,
+  );
+  if (unit || weekly === null) return weekly;
+  // Check-ins and sub-goals come whole, and a week has room for only seven check-ins.
+  const isImpossible = countsCheckIns && weekly > 7;
+  return weekly < 1 || isImpossible ? null : Math.ceil(weekly);
+};
+
 /**
  * How a measure stands this morning, or null outside the line's days. `lead` is in whole units,
  * rounded towards 0, and is negative when behind. `weekly` is what would do the amount `left`.
  */
-export const paceOf = (
-  { total, target, before, unit },
-  { first, last },
-  today,
-) => {
+export const paceOf = (measure, { first, last }, today) => {
+  const { total, target, before } = measure;
   if (today < first || today > last) return null;
   const length = daysBetween(first, last) + 1;
   const elapsed = daysBetween(first, today);
@@ -51,13 +63,10 @@ export const paceOf = (
   const planned = Math.round((target - before) * 100);
   const lead = Math.trunc((done * length - planned * elapsed) / (100 * length));
   const left = Math.max(0, addAmounts(target, -total));
-  const weekly = weeklyAmount(left, length - elapsed, Math.ceil);
-  // Half a check-in or half a sub-goal a week would be no advice.
-  const isFraction = !unit && weekly !== null && weekly < 1;
   return {
     lead: lead === 0 ? 0 : lead, // Math.trunc can give -0.
     left,
-    weekly: isFraction ? null : weekly,
+    weekly: weeklyNeed(measure, left, length - elapsed, today),
   };
 };
 
