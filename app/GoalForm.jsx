@@ -27,6 +27,7 @@ import { noonOf } from "../rules/days";
 import { readGoalForm } from "../rules/goalForm";
 import { decimalMarkOf } from "../rules/numbers";
 import { paceDays } from "../rules/pace";
+import { rhythmsOf } from "../rules/rhythms";
 import { isTargetOutsideYear } from "../rules/years";
 
 const GoalForm = ({ navigation, route }) => {
@@ -51,7 +52,11 @@ const GoalForm = ({ navigation, route }) => {
   );
 
   const [keepsPast, setKeepsPast] = useState(true);
-  const asksAboutPast = Boolean(rhythm && firstCheckIn) && firstCheckIn < today;
+  // A change that was saved earlier today can still be given the other answer.
+  const isChanging =
+    Boolean(rhythm) || rhythmsOf(goal ?? {}).some(({ from }) => from === today);
+  const asksAboutPast =
+    isChanging && Boolean(firstCheckIn) && firstCheckIn < today;
 
   const form = useForm({
     changed,
@@ -60,7 +65,7 @@ const GoalForm = ({ navigation, route }) => {
       saveGoal({
         id,
         fields: saved,
-        rhythm,
+        rhythm: asksAboutPast ? fields.rhythm : rhythm,
         keepsPast: asksAboutPast && keepsPast,
         planned: opened.planned,
       }),

@@ -42,7 +42,7 @@ const storedOrder = (list, ids) =>
 
 test("a finger drags one of 500 goals by its handle, and scrolls the list elsewhere", async () => {
   await startWithDragging({ data: { goals: goalsNamed(500) } });
-  await slideFinger(await centreOf({ id: "drag-handle" }), 180);
+  await slideFinger(await centreOf({ id: "drag-handle" }), 140);
   await storedOrder("goals", ["Goal 1.", "Goal 2.", "Goal 0.", "Goal 3."]);
   await slideFinger({ x: 150, y: 650 }, -400);
   expect((await centreOf({ text: "Goal 5." })).y).toBeLessThan(400);

@@ -19,7 +19,7 @@ export const TOUR_DATA = {
       createdAt: "2027-01-01T12:00:00Z",
       ...(id === "Read" && { ...weekly(3), targetDate: "2027-03-01" }),
       ...(id === "Draw" && { count: { target: 900, unit: "min" } }),
-      ...(id === "Sing" && { year: 2026 }),
+      ...(id === "Sing" && { year: 2026, count: { target: 500 } }),
     }),
   ),
   subGoals: ["a", "b", "c"].map((title, order) =>

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { RHYTHM_KINDS } from "../../constants/choices";
@@ -51,6 +52,12 @@ const Times = ({ rhythm: { per, times }, onChange }) => {
 const Weekdays = ({ rhythm, onChange }) => {
   const { t, format } = useLocale();
   const weekStart = useSelector(selectWeekStart);
+  // Unchoosing every weekday brings back the number from before the first was chosen.
+  const [openTimes, setOpenTimes] = useState(rhythm.times);
+  const choose = (weekdays) => {
+    if (!rhythm.weekdays) setOpenTimes(rhythm.times);
+    onChange(withWeekdays({ ...rhythm, times: openTimes }, weekdays));
+  };
   return (
     <ChipRow
       isSpread
@@ -62,7 +69,7 @@ const Weekdays = ({ rhythm, onChange }) => {
         spoken: format.day(day, "weekday"),
       }))}
       value={rhythm.weekdays ?? []}
-      onChange={(weekdays) => onChange(withWeekdays(rhythm, weekdays))}
+      onChange={choose}
     />
   );
 };

@@ -42,7 +42,7 @@ const PeriodStreak = ({ effort: { rhythm, thisPeriod, streak } }) => {
     <FactPair
       testID="goal-period-streak"
       remark={streak ? t("streak.short", { total: streak }) : null}
-      longRemark={t("streak.short", { total: 10 })}
+      room={t("streak.short", { total: 10 }).length}
     >
       <FigureText
         testID="goal-period"

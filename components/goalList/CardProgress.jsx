@@ -28,12 +28,17 @@ const Total = ({ goal, measure }) => {
     />
   );
   if (!pace) return total;
+  // The total may grow as long as the target, and gain a decimal.
+  const spare =
+    format.number(measure.target).length +
+    1 -
+    format.number(measure.total).length;
   const praise = pace.lead >= 0 && { kind: "factBold", tone: "primary" };
   return (
     <FactPair
       testID="goal-pace"
       remark={paceText(pace.lead)}
-      longRemark={paceText(-100)}
+      room={paceText(-100).length + spare}
       {...praise}
     >
       {total}

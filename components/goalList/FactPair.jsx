@@ -8,14 +8,13 @@ const NO_BREAK_SPACE = "\u00A0";
 
 /**
  * A fact (`children`) and a `remark` on it, for a row that wraps: "1 of 3 this week, 14 in a row".
- * A check-in can add or reword the remark. It always gets the room of `longRemark`, so that the
+ * A check-in can add or reword the remark. It always gets `room` for that many characters, so that the
  * row wraps the same way before and after the check. The other props are the remark's Label's.
  */
-const FactPair = ({ children, remark, longRemark, ...label }) => {
+const FactPair = ({ children, remark, room, ...label }) => {
   const { t } = useLocale();
   const { fontScale } = useWindowDimensions();
-  const minWidth =
-    longRemark.length * CHARACTER_WIDTH * Math.min(fontScale, 1.5);
+  const minWidth = room * CHARACTER_WIDTH * Math.min(fontScale, 1.5);
   return (
     <>
       <Label kind="fact" tone="muted" style={styles.fact}>

@@ -16,15 +16,14 @@ import { layout } from "../ui/layout";
 import SectionTitle from "../ui/SectionTitle";
 import { useFigures } from "./useFigures";
 
-const WIDE_SPACE = "\u2003";
-
-const Phrases = ({ figures, separator }) => {
+const Phrases = ({ figures }) => {
+  const { t } = useLocale();
   if (!figures.length) return null;
   return (
     <Label kind="detail" tone="muted">
       {figures.map(({ testID, phrase }, index) => (
         <Fragment key={testID}>
-          {index > 0 && separator}
+          {index > 0 && t("counts.separator")}
           <Text testID={testID}>{phrase}</Text>
         </Fragment>
       ))}
@@ -34,18 +33,11 @@ const Phrases = ({ figures, separator }) => {
 
 /** The figures that have no room at the top of the page. The day streak has a line of its own. */
 const SmallPrint = ({ goal }) => {
-  const { t } = useLocale();
   const { rest } = useFigures(goal);
   return (
     <View style={styles.smallPrint}>
-      <Phrases
-        figures={rest.filter(({ isDayStreak }) => !isDayStreak)}
-        separator={t("counts.separator")}
-      />
-      <Phrases
-        figures={rest.filter(({ isDayStreak }) => isDayStreak)}
-        separator={WIDE_SPACE}
-      />
+      <Phrases figures={rest.filter(({ isDayStreak }) => !isDayStreak)} />
+      <Phrases figures={rest.filter(({ isDayStreak }) => isDayStreak)} />
     </View>
   );
 };

@@ -1,5 +1,5 @@
 // A goal's figures, most telling first. The first few stand at the top of its page, each as a
-// `value` over a `label`. The rest follow in small print above its map, each as a `phrase`.
+// `value` over a `label`. The rest follow in small print above its map, each as a `phrase` if it has one.
 import { useSelector } from "react-redux";
 import { selectSubGoals } from "../../redux/selectors/goals";
 import {
@@ -40,7 +40,7 @@ const useProgressFigures = (goal, hasSubGoals) => {
 };
 
 const useEffortFigures = (goal) => {
-  const { t, format, listOf } = useLocale();
+  const { t, format } = useLocale();
   const rhythmText = useRhythmText();
   const { rhythm, unit, streak, dayStreak, thisPeriod, checkIns, hasPeriods } =
     useEffort(goal);
@@ -61,7 +61,9 @@ const useEffortFigures = (goal) => {
       isDayStreak: true,
       value: t("common.days", { count: bestDayStreak }),
       label: t(isNewBest ? "streak.newBest" : "goal.bestStreak"),
-      phrase: t("streak.bestOfDays", { total: bestDayStreak }),
+      phrase: t(thisPeriod ? "streak.best" : "streak.bestOfDays", {
+        total: bestDayStreak,
+      }),
     },
   ];
   const total = {
@@ -77,20 +79,16 @@ const useEffortFigures = (goal) => {
     testID: "kept-percent",
     value: percent,
     label: t(`kept.${per}`),
-    phrase: t(`shareKept.${per}`, { percent }),
+    phrase: keptPercent !== null && t(`shareKept.${per}`, { percent }),
   };
   if (!thisPeriod) return [...dayFigures, kept, total];
 
-  const remarks = [t("streak.inARow")];
-  if (isNewBest) remarks.push(t("streak.newBest"));
-  if (bestStreak !== streak)
-    remarks.push(t("streak.best", { total: bestStreak }));
   const figure = t("common.outOf", thisPeriod);
   return [
     {
       testID: "period-streak",
       value: t(`common.${unit}`, { count: streak }),
-      label: listOf(remarks),
+      label: t(isNewBest ? "streak.newBest" : "streak.inARow"),
       phrase: t(`inARow.${unit}`, { count: streak }),
     },
     {
@@ -101,6 +99,12 @@ const useEffortFigures = (goal) => {
     },
     kept,
     total,
+    {
+      testID: "best-period-streak",
+      phrase:
+        bestStreak !== streak &&
+        `${t("goal.bestStreak")}: ${t(`common.${unit}`, { count: bestStreak })}`,
+    },
     ...dayFigures,
   ];
 };
@@ -118,6 +122,6 @@ export const useFigures = (goal) => {
   return {
     hasRing,
     leading: figures.slice(0, room),
-    rest: figures.slice(room),
+    rest: figures.slice(room).filter(({ phrase }) => phrase),
   };
 };

@@ -26,6 +26,7 @@ export const rhythmFlows = (user) => {
       await user.openGoal("Gym");
       await user.tap("edit-goal");
       await user.doubleTap("per-week", "per-week");
+      await user.doubleTap("weekday-1", "weekday-1");
       await user.counts("from-start", 0);
       await user.tap("times-more");
       await user.findsChecked("from-now", true);
