@@ -5,13 +5,14 @@ import {
   selectYearResult,
 } from "../../redux/selectors/calendar";
 import ProgressBar from "../charts/ProgressBar";
-import { useLocale } from "../providers/contexts";
+import { useLocale, useTheme } from "../providers/contexts";
 import Icon from "../ui/Icon";
 import LegendRow from "./LegendRow";
 import { useResultText } from "./useResultText";
 
 /** A goal's year in its own terms. A goal on that year's Completed list has a star. */
 const YearLegendRow = ({ goal, year, ...row }) => {
+  const colors = useTheme();
   const { t } = useLocale();
   const resultText = useResultText();
   const result = useSelector((state) => selectYearResult(state, goal, year));
@@ -41,6 +42,7 @@ const YearLegendRow = ({ goal, year, ...row }) => {
             <ProgressBar
               percent={Math.min(100, (100 * result.done) / result.total)}
               color={goal.color}
+              style={{ backgroundColor: colors.hairline }}
             />
           )}
         </View>

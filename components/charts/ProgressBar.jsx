@@ -1,32 +1,23 @@
 import { View } from "react-native";
 import Svg, { Rect } from "react-native-svg";
-import { useLocale, useTheme } from "../providers/contexts";
+import { useLocale } from "../providers/contexts";
 
-const HEIGHT = 6;
-
-/** Decoration: the percent stands beside it as text. */
-const ProgressBar = ({ percent, color, style }) => {
-  const colors = useTheme();
+/** Screen readers skip the bar, since its figure stands beside it as text. A background in `style` is its track. */
+const ProgressBar = ({ percent, color, height = 6, style }) => {
   const { rtl } = useLocale();
   return (
-    <View style={style}>
-      <Svg aria-hidden width="100%" height={HEIGHT}>
-        <Rect
-          width="100%"
-          height={HEIGHT}
-          rx={HEIGHT / 2}
-          fill={colors.hairline}
-        />
-        {percent > 0 && (
+    <View style={[{ height, borderRadius: height / 2 }, style]}>
+      {Boolean(percent) && (
+        <Svg aria-hidden width="100%" height={height}>
           <Rect
             x={`${rtl ? 100 - percent : 0}%`}
             width={`${percent}%`}
-            height={HEIGHT}
-            rx={HEIGHT / 2}
+            height={height}
+            rx={height / 2}
             fill={color}
           />
-        )}
-      </Svg>
+        </Svg>
+      )}
     </View>
   );
 };

@@ -3,6 +3,7 @@ import { use } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { selectPercent } from "../../redux/selectors/progress";
+import ProgressBar from "../charts/ProgressBar";
 import GoalTile from "../goals/GoalTile";
 import { useCheckIn } from "../goals/useCheckIn";
 import { useEffort } from "../goals/useEffort";
@@ -12,7 +13,6 @@ import CheckCircle from "../ui/CheckCircle";
 import Label from "../ui/Label";
 import { DragHandle, SortContext } from "../ui/SortableList";
 import Tap from "../ui/Tap";
-import CardBar from "./CardBar";
 import CardEffort from "./CardEffort";
 import CardProgress from "./CardProgress";
 import Rescue from "./Rescue";
@@ -73,7 +73,14 @@ const GoalCard = ({ goal }) => {
         <DragHandle title={title} />
       </View>
       <Rescue goal={goal} effort={effort} toggle={toggle} />
-      {Boolean(percent) && <CardBar percent={percent} color={color} />}
+      {Boolean(percent) && (
+        <ProgressBar
+          percent={percent}
+          color={color}
+          height={4}
+          style={styles.bar}
+        />
+      )}
     </View>
   );
 };
@@ -98,5 +105,6 @@ const styles = StyleSheet.create({
   },
   // The title leaves room for a longer percent, so that a check does not make it wrap.
   title: { flex: 1, maxWidth: "80%" },
+  bar: { position: "absolute", start: 0, end: 0, bottom: -1 },
   check: { marginStart: 8 },
 });

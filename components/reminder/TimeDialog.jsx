@@ -1,38 +1,27 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Dialog from "../dialogs/Dialog";
+import PickerDialog from "../forms/PickerDialog";
 import { useLocale, useTheme } from "../providers/contexts";
-import PillButton from "../ui/PillButton";
 import { timePickerProps } from "./timePicker";
 
-/** iOS has a time picker but no dialog of its own. This one answers with a time of day. */
+/** iOS's time picker. It answers with a time of day. */
 const TimeDialog = ({ title, time, onClose }) => {
   const colors = useTheme();
-  const { t, tag } = useLocale();
-  const [picked, setPicked] = useState(time);
+  const { tag } = useLocale();
   return (
-    <Dialog
-      title={title}
-      onClose={onClose}
-      buttons={
-        <PillButton
-          testID="confirm"
-          label={t("common.save")}
-          onPress={() => onClose(picked)}
-        />
-      }
-    >
-      <View style={styles.wheels}>
-        <DateTimePicker
-          testID="time-picker"
-          display="spinner"
-          locale={tag}
-          themeVariant={colors.scheme}
-          {...timePickerProps(picked, setPicked)}
-        />
-      </View>
-    </Dialog>
+    <PickerDialog title={title} value={time} onClose={onClose}>
+      {(picked, setPicked) => (
+        <View style={styles.wheels}>
+          <DateTimePicker
+            testID="time-picker"
+            display="spinner"
+            locale={tag}
+            themeVariant={colors.scheme}
+            {...timePickerProps(picked, setPicked)}
+          />
+        </View>
+      )}
+    </PickerDialog>
   );
 };
 

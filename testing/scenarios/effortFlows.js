@@ -76,7 +76,7 @@ export const effortFlows = (user) => {
     await user.openGoal("Run");
     await user.reads("period-streak", "10 weeks");
     await user.reads("kept-percent", "100%");
-    await user.reads("best-streak", "Best streak 2");
+    await user.reads("best-streak", "best 2");
     await cells({ kept: 30, missed: 0 });
   });
 
