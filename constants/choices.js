@@ -7,7 +7,7 @@ export const CATEGORY_ICONS = {
 };
 export const CATEGORIES = Object.keys(CATEGORY_ICONS);
 
-/** Each has a contrast of 3 or more on both grounds. */
+/** Each colour has a contrast of 3 or more on both the light and the dark background. */
 export const GOAL_COLORS = {
   green: "#1BA26E",
   purple: "#8B5CF6",

@@ -10,7 +10,7 @@ export const MAX_LENGTH = {
 /** How many days before today a check-in can still be added or removed. */
 export const WINDOW_DAYS = 7;
 
-/** A run this long, broken by yesterday alone, gets the offer to mend it. */
+/** A card asks "Did it yesterday?" if yesterday alone broke a streak of at least this many days. */
 export const RESCUE_DAYS = 3;
 
 /** The streaks that the app offers to star. */
@@ -32,13 +32,13 @@ export const MIN_SUB_GOALS_FOR_PACE = 10;
 /** Sub-goals in one "Add several". A goal may have any number. */
 export const MAX_AT_ONCE = 1000;
 
-/** Restore takes as much as Android's database may hold. */
+/** The largest file that Restore takes on a phone. Android's database has the same limit. */
 export const MAX_BACKUP_MB = 256;
 
 /** The list mentions Backup after this many days without one. */
 export const BACKUP_DUE_DAYS = 30;
 
-/** The list offers to look back on a year in which the app was in use for this many days. */
+/** The list offers to look back on a year in which the user had a goal for this many days. */
 export const LOOK_BACK_DAYS = 14;
 
 /** The list offers the reminder after check-ins on this many days. */

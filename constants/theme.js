@@ -40,7 +40,7 @@ export const PALETTES = {
   },
 };
 
-/** Red, green and blue of #rgb or #rrggbb. A restored colour's alpha is passed over. */
+/** Red, green and blue of #rgb or #rrggbb. A restored colour's alpha is ignored. */
 const channelsOf = (hex) =>
   hex
     .match(hex.length < 6 ? /\w/g : /\w\w/g)
@@ -57,6 +57,7 @@ const mix = (color, other, share) => {
   return `#${digits.join("")}`;
 };
 
+/** WCAG's relative luminance. 3294.6 is its 12.92, times 255. */
 const luminanceOf = (color) => {
   const [red, green, blue] = channelsOf(color).map((channel) =>
     channel <= 10 ? channel / 3294.6 : ((channel / 255 + 0.055) / 1.055) ** 2.4,
@@ -64,11 +65,14 @@ const luminanceOf = (color) => {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 };
 
-/** A faint ground in `color`, for the palette's own text colours. */
+/** A faint background in `color`, on which the palette's text colours stay readable. */
 export const washOf = (color, palette) =>
   mix(color, palette.ground, palette.scheme === "dark" ? 0.16 : 0.11);
 
-/** `color`, moved towards the text colour until the ground's colour reads on it at 4.5. */
+/**
+ * A solid background in `color`, for text in the palette's `ground` colour. `color` is mixed with
+ * the palette's `text` colour until the contrast reaches 4.5.
+ */
 export const solidOf = (color, palette) => {
   const ink = luminanceOf(palette.ground) + 0.05;
   for (let share = 1; ; share -= 0.05) {

@@ -15,7 +15,7 @@ import { fieldProblems, refuseAny, tidyText } from "./validation";
 export const isCompletion = (achievement) =>
   achievement.type === "goal_completed";
 
-export const completionStar = (id, goalId, date) => ({
+export const newCompletion = (id, goalId, date) => ({
   id,
   goalId,
   type: "goal_completed",
@@ -34,11 +34,11 @@ export const completeGoal = (records, { id }, { today, now, newId }) => {
     pauses: resumedPauses(goal, today),
     updatedAt: now,
   };
-  const star = completionStar(newId(), id, today);
-  return { put: { goals: [completed], achievements: [star] } };
+  const completion = newCompletion(newId(), id, today);
+  return { put: { goals: [completed], achievements: [completion] } };
 };
 
-/** The days on which the goal stood completed become a pause, so that they are no misses. */
+/** The days on which the goal stood completed become a pause, so that they are not misses. */
 export const reopenGoal = (records, { id }, { today, now }) => {
   const goal = requireGoal(records, id);
   if (!isCompleted(goal)) return {};
@@ -57,13 +57,19 @@ export const reopenGoal = (records, { id }, { today, now }) => {
   return { put: { goals: [reopened] }, remove: { achievements: completions } };
 };
 
-/** The day each completed goal was completed on, by goal id. It is the achievement's date, so travel never moves it. */
+/**
+ * Each completed goal's day of completion, by goal id. The day comes from the achievement and not
+ * from `completedAt`, so travel never moves it.
+ */
 export const completionDays = (achievements) =>
   new Map(
     achievements.filter(isCompletion).map(({ goalId, date }) => [goalId, date]),
   );
 
-/** The completed goals with their dates, newest first. A year's list has its own goals and the older ones finished in it. */
+/**
+ * The completed goals with their dates, newest first. With a `year`, the list has that year's
+ * goals, and the older goals that were completed in that year.
+ */
 export const completedGoals = (goals, days, year) =>
   goals
     .filter(isCompleted)
@@ -80,7 +86,10 @@ export const completedGoals = (goals, days, year) =>
         descending(a.goal.completedAt ?? "", b.goal.completedAt ?? ""),
     );
 
-/** Only the fields being saved are judged: a stored star keeps a missing goal or an odd date that it came with. */
+/**
+ * Only the fields being saved are checked, so a restored achievement with no goal or with an odd
+ * date can still be edited.
+ */
 export const achievementProblems = (fields, today) => ({
   ...(fields.date &&
     fields.date > today && { date: { reason: "futureMilestone" } }),
@@ -88,7 +97,10 @@ export const achievementProblems = (fields, today) => ({
   ...(fields.goalId === null && { goalId: { reason: "chooseGoal" } }),
 });
 
-/** With no `id` this makes a new milestone. A completion that moves takes its goal's `completedAt` along. */
+/**
+ * With no `id` this makes a new milestone. Moving a completion to another day also moves its goal's
+ * `completedAt`.
+ */
 export const saveAchievement = (
   records,
   { id, fields },
@@ -98,19 +110,24 @@ export const saveAchievement = (
   const stored = id
     ? requireRecord(records.achievements, id)
     : { id: newId(), type: "milestone" };
-  const star = { ...stored, ...fields };
-  const goal = star.goalId && requireGoal(records, star.goalId);
-  const isMoved = goal && isCompletion(star) && star.date !== stored.date;
-  const completedAt = star.date === today ? now : noonOf(star.date);
+  const achievement = { ...stored, ...fields };
+  const goal = achievement.goalId && requireGoal(records, achievement.goalId);
+  const isMoved =
+    goal && isCompletion(achievement) && achievement.date !== stored.date;
+  const completedAt =
+    achievement.date === today ? now : noonOf(achievement.date);
   return {
     put: {
-      achievements: [{ ...star, note: tidyText(star.note) }],
+      achievements: [{ ...achievement, note: tidyText(achievement.note) }],
       ...(isMoved && { goals: [{ ...goal, completedAt, updatedAt: now }] }),
     },
   };
 };
 
-/** How a goal completed on `date` went: the days that it took, both ends counted, and those left before its target. */
+/**
+ * For a goal completed on `date`, gives how many days it `took`, counting the first and the last,
+ * and how many days `early` it was for its target date.
+ */
 export const finishOf = (goal, date, firstCheckIn) => ({
   took:
     1 +
@@ -118,7 +135,9 @@ export const finishOf = (goal, date, firstCheckIn) => ({
   early: goal.targetDate ? Math.max(0, daysBetween(date, goal.targetDate)) : 0,
 });
 
-/** A goal's completion goes only by reopening the goal. A restored completion with no goal can be deleted. */
+/**
+ * Only reopening a goal removes its completion. A restored completion with no goal can be deleted.
+ */
 export const isDeletable = (achievement) =>
   !isCompletion(achievement) || !achievement.goalId;
 

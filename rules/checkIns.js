@@ -26,14 +26,17 @@ export const dayProblem = (date, today) => {
 export const checkInProblem = (goal, date, today) =>
   isCompleted(goal) ? { reason: "goalCompleted" } : dayProblem(date, today);
 
-/** Why a goal's check-in on `date` cannot be removed, or null. A check-in that a wrong clock put in the future always can. */
+/**
+ * Why a goal's check-in on `date` cannot be removed, or null. A check-in that a wrong clock put in
+ * the future can always be removed.
+ */
 export const removalProblem = (goal, date, today) =>
   date > today ? null : checkInProblem(goal, date, today);
 
 export const findCheckIn = (records, goalId, date) =>
   checkInsOf(records, goalId).find((checkIn) => checkIn.date === date);
 
-/** The check-in that was last taken off a goal's day, out of those `takenBack` since this morning. */
+/** The goal's check-in for `date` that the user unchecked today, if any. The latest one wins. */
 export const findTakenBack = (takenBack, goalId, date) =>
   takenBack.checkIns.find(
     (checkIn) => checkIn.goalId === goalId && checkIn.date === date,
@@ -71,7 +74,10 @@ const addCheckIn = (
   return { put: { checkIns: [{ ...checkIn, ...fields }], ...resumed.put } };
 };
 
-/** The tap reverses what was `shown`, which another browser tab may have done already. */
+/**
+ * Checks the day if the screen had `shown` it unchecked, and unchecks it otherwise. If another
+ * browser tab has already done the same, nothing changes.
+ */
 export const toggleCheckIn = (records, input, context) => {
   const { goalId, date } = input;
   const { today, shown } = context;
@@ -107,8 +113,9 @@ export const moveToDayBefore = (records, checkIn, { today, newId }) => {
 };
 
 /**
- * The goals that a day offers: the active ones of its year and of today's Active list, unless they
- * were set aside by then. Of two with one title, it offers the one of its own year.
+ * The goals that a day's page offers for a check-in: the active goals of that day's year and those
+ * on today's Active list, unless they were set aside by that day. If goals of different years share
+ * a title, the goal of that day's year hides the others.
  */
 const goalsOfferedOn = (records, date, today, takenBack) => {
   const year = yearOf(date);
@@ -126,7 +133,10 @@ const goalsOfferedOn = (records, date, today, takenBack) => {
   );
 };
 
-/** A day's rows, { goal, checkIn }: the goals that it offers, and any that is checked or was just unchecked on it. */
+/**
+ * The rows of a day's page, each { goal, checkIn }. A goal has a row if it is offered on that day,
+ * is checked on it, or was just unchecked on it.
+ */
 export const checkInRows = (
   records,
   date,

@@ -32,11 +32,11 @@ export const firstDayOf = (month) => `${month}-01`;
 export const addMonths = (month, months) =>
   parse(firstDayOf(month)).add(months, "months").format("YYYY-MM");
 
-/** 29 February becomes the 28th where it must. */
+/** 29 February becomes the 28th in a year that is not a leap year. */
 export const addYears = (day, years) =>
   parse(day).add(years, "years").format(DAY);
 
-/** A year as the start of its days' names, like a month. */
+/** A year as the four digits that its days begin with. */
 export const yearName = (year) => String(year).padStart(4, "0");
 
 export const monthsOf = (year) =>
@@ -48,7 +48,9 @@ export const monthsOf = (year) =>
 /** The day numbers of a month. */
 export const dayNumbersOf = (month) => {
   const first = dayNumber(firstDayOf(month));
-  const length = 32 - new Date((first + 31) * MS_PER_DAY).getUTCDate();
+  // Adding 31 days lands on the 1st after a month of 31 days, on the 2nd after 30, and so on.
+  const dayOfNextMonth = new Date((first + 31) * MS_PER_DAY).getUTCDate();
+  const length = 32 - dayOfNextMonth;
   return Array.from({ length }, (_, index) => first + index);
 };
 
@@ -65,7 +67,8 @@ export const noonOf = (day) => new Date(`${day}T12:00:00`).toISOString();
 
 /** 0 is Sunday. */
 export const weekdayOf = (day) => new Date(day).getUTCDay();
-export const weekdayOfNumber = (number) => weekdayOf(number * MS_PER_DAY);
+export const weekdayOfNumber = (number) =>
+  new Date(number * MS_PER_DAY).getUTCDay();
 
 /** Seven days whose weekdays run from `weekStart`, to label a week with. */
 export const sampleWeek = (weekStart) =>
@@ -75,12 +78,12 @@ export const sampleWeek = (weekStart) =>
 
 const DAY_OF_EVERY_MONTH = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])$/;
 
-/** An engine may read 30 February as a day in March. */
+/** Whether `text` is a real day. A JavaScript engine may read 30 February as a day in March. */
 const survivesParsing = (text) =>
   /^\d{4}-\d\d-\d\d$/.test(text) &&
   new Date(text).getUTCDate() === Number(text.slice(8));
 
-/** A start tests the date of every check-in, so only the last days of a month are parsed. */
+/** The app tests the date of every check-in at start-up, so only days after the 28th are parsed. */
 export const isDay = (value) => {
   if (validDays.has(value)) return true;
   if (typeof value !== "string") return false;

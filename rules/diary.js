@@ -7,7 +7,10 @@ import { activeGoals } from "./years";
 export const entryOn = (diary, date) =>
   diary.find((entry) => entry.date === date);
 
-/** Saves the editor (see drafts.js) to its own day. It refuses to write over text that another browser tab has saved meanwhile. */
+/**
+ * Saves the editor (see drafts.js) to its own day. The save is refused if it would write over text
+ * that another browser tab has saved meanwhile.
+ */
 export const saveEntry = (records, { opened, fields }, { now, newId }) => {
   const stored = entryOn(records.diary, fields.date);
   const changed = stored ? changedFields(opened, fields) : fields;
@@ -47,9 +50,9 @@ export const deleteEntry = (records, { date }) => ({
 });
 
 /**
- * Returns the entries that link a deleted goal, with those links taken out.
- * This is a change apart from deleting the goal, because both together might not fit in a nearly
- * full store. Until it is saved, the screens ignore a link to a goal that does not exist.
+ * Returns the entries that link a deleted goal, with those links taken out. The entries are saved
+ * after the goal is deleted, because both changes together might not fit in a nearly full store.
+ * Until then, the screens ignore a link to a goal that does not exist.
  */
 export const unlinkedEntries = (diary, goals) => {
   const known = indexById(goals);

@@ -1,6 +1,6 @@
 // The diary's editor is { opened, fields }: a day's entry as it was opened, and as it is typed now.
-// A draft is a copy of an editor with unsaved changes, stored in the `local` collection.
-// Each day has its own draft, so opening one day never costs another day its text.
+// A draft is a copy of an editor with unsaved changes, stored in the `local` collection. Each day
+// has its own draft, so opening one day never loses the text of another.
 import { isDay } from "./days";
 import { entryOn } from "./diary";
 import { changedFields } from "./validation";
@@ -68,9 +68,9 @@ export const withLinkedGoal = (editor, goalId) => {
 };
 
 /**
- * The `next` editor once another date is chosen. What was typed for a new entry comes along to a
- * day with no entry and no draft. Otherwise the chosen day opens, and `leavesChanges` says whether
- * unsaved changes stay behind.
+ * Gives the `next` editor after the user chooses another date. What was typed for a new entry comes
+ * along to a day with no entry and no draft. Otherwise the chosen day opens, and `leavesChanges`
+ * says whether unsaved changes stay behind.
  */
 export const withDate = (records, editor, date, today) => {
   const chosen = editorOn(records, date, today);

@@ -1,5 +1,5 @@
 // What a goal's check-ins add up to. An effort is the goal's timeline (see periods.js) with the
-// figures that its card needs. Those that take its whole history are apart, in `lifetimeOf`.
+// figures that its card needs. `lifetimeOf` gives the figures that need the whole history.
 import { RESCUE_DAYS } from "../constants/limits";
 import { weekdayOfNumber } from "./days";
 import {
@@ -15,14 +15,14 @@ import { hasNumber } from "./rhythms";
 import { currentRun, longest, runFrom, runLengths } from "./streaks";
 
 /** The unit in which each kind of rhythm counts its streak. */
-export const STREAK_UNITS = {
+const STREAK_UNITS = {
   day: "days",
   week: "weeks",
   month: "months",
   any: "days",
 };
 
-/** How a day, by its number, is drawn. Only a daily goal's day that is over can look missed. */
+/** How the day with this number is drawn. Only a past day of a daily rhythm can be "missed". */
 export const dayState = (timeline, day) => {
   if (timeline.days.has(day)) return "kept";
   if (day > timeline.end) return "blank";
@@ -33,8 +33,9 @@ export const dayState = (timeline, day) => {
 };
 
 /**
- * Whether an active goal is due on `day`, which is today or later. A daily goal is due even once
- * it is checked. For a later day, the chosen weekdays before it are supposed to be kept.
+ * Whether an active goal is due on `day`, which is today or later. A daily goal is due even once it
+ * is checked. For a later day, this assumes that the user will check in on the chosen weekdays
+ * until then.
  */
 export const isDueOn = (timeline, day) => {
   if (isPausedBetween(timeline, day, day)) return false;
@@ -50,7 +51,10 @@ export const isDueOn = (timeline, day) => {
   return needed >= last - day + 1;
 };
 
-/** The streak that checking yesterday in would make, where that miss alone broke a run. Otherwise 0. */
+/**
+ * If yesterday alone broke a streak of RESCUE_DAYS or more, this gives the streak that checking
+ * yesterday in would make. Otherwise it gives 0.
+ */
 const rescueOf = (timeline) => {
   const { days, end } = timeline;
   if (dayState(timeline, end - 1) !== "missed") return 0;
@@ -75,7 +79,10 @@ export const effortOf = (goal, checkIns, today, weekStart, completedOn) => {
     /** The streak that the goal leads with, and its unit. */
     streak: dayStreak,
     unit: STREAK_UNITS[rhythm.per],
-    /** This week's or month's check-ins (`done`) and its number (`total`), where the rhythm has one. */
+    /**
+     * For a weekly or monthly rhythm, this period's check-ins (`done`) and how many it needs
+     * (`total`).
+     */
     thisPeriod: null,
   };
   if (!hasNumber(rhythm)) return effort;
@@ -104,7 +111,10 @@ export const keptPercent = ({ met, judged }) => {
   return Math.min(99, Math.max(1, Math.round((met * 100) / judged)));
 };
 
-/** The figures of a goal's whole history. `isNewBest` holds only in the period that passed an earlier best. */
+/**
+ * The figures of a goal's whole history. `isNewBest` is true only during the period in which the
+ * streak beat an earlier best.
+ */
 export const lifetimeOf = (effort) => {
   const { days, first, end, rhythm, streak } = effort;
   const periods = periodsBetween(effort, rhythm.per, first, end);

@@ -18,7 +18,10 @@ export const areSubGoalsDone = (records, goalId) => {
   return subGoals.length > 0 && subGoals.every(({ done }) => done);
 };
 
-/** The tests by name. A thunk's outcome gives the name as `finished` when its change made that test pass. */
+/**
+ * The two tests by name. When a change makes one pass, the thunk's outcome has that test's name in
+ * `finished`.
+ */
 export const FINISH_TESTS = {
   target: isTargetReached,
   subGoals: areSubGoalsDone,

@@ -1,4 +1,4 @@
-// What the goal form makes of what was typed and chosen in it.
+// Turns what was typed and chosen in the goal form into a goal's fields.
 import { MAX_LENGTH } from "../constants/limits";
 import { readNumber } from "./numbers";
 import { rhythmProblem } from "./rhythms";
@@ -26,8 +26,9 @@ export const readCount = (typed, decimalMark) => {
 };
 
 /**
- * Reads the form's `fields`, of which those in `toSave` are to be stored. Gives the goal's fields to
- * be `saved`, any new `rhythm`, the `count` as it was read, and the `problems` by field.
+ * `fields` are all the form's values, and `toSave` are those to store. The result has the goal's
+ * fields to store (`saved`), any new `rhythm`, the `count` as it was read, and the `problems` by
+ * field.
  */
 export const readGoalForm = (fields, toSave, decimalMark) => {
   const { rhythm, target, unit, before, ...plain } = toSave;

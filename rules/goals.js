@@ -32,7 +32,7 @@ export const requireActiveGoal = (records, goalId) => {
   return goal;
 };
 
-/** The first of the colours that the fewest active goals have, so that dots differ on the calendar. */
+/** The default colour that the fewest active goals have, so that dots differ on the calendar. */
 export const nextColor = (goals) => {
   const uses = (color) =>
     goals.filter((goal) => goal.color === color && !isCompleted(goal)).length;
@@ -81,7 +81,7 @@ export const saveGoal = (
   return { put: { goals: [tidied] } };
 };
 
-/** The titles that goals of different years share. Wherever such a goal shows, it gives its year. */
+/** The titles that goals of different years share. `useGoalName` adds the year to such a title. */
 export const sharedTitles = (goals) => {
   const shared = new Set();
   const years = new Map();

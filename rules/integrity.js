@@ -1,6 +1,6 @@
 // Whether a whole set of records holds together. Restore and Backup judge by the same rules.
 import { GOAL_COLORS } from "../constants/choices";
-import { completionDays, completionStar, isCompletion } from "./achievements";
+import { completionDays, newCompletion, isCompletion } from "./achievements";
 import { isDay, localDayOf, yearOf } from "./days";
 import { unlinkedEntries } from "./diary";
 import { indexById, nextOrder } from "./lists";
@@ -10,7 +10,10 @@ import { faultyField, knownFields, RECORD_LISTS, SHAPES } from "./shapes";
 
 const QUOTED_LENGTH = 60;
 
-/** What no two records of a list may share, apart from their id. It is null if there is no such thing. */
+/**
+ * The value, other than the id, that no two records of a list may share. It is null for a record
+ * that has no such value.
+ */
 const uniqueKeyOf = (list, record) => {
   if (list === "checkIns") return record.date + record.goalId;
   if (list === "diary") return record.date;
@@ -78,7 +81,7 @@ const titleOf = (record, goals) => {
     (text) => typeof text === "string" && text.trim() !== "",
   );
   if (!words) return null;
-  // A code point takes up to two places in a string.
+  // One code point can add two to a string's length.
   const start = [...words.trim().slice(0, 2 * QUOTED_LENGTH + 1)];
   const quoted = start.slice(0, QUOTED_LENGTH).join("").replace(/\s+/g, " ");
   return start.length > QUOTED_LENGTH ? `${quoted}…` : quoted;
@@ -101,7 +104,7 @@ const missingCompletions = ({ goals, achievements }, newId) => {
   return goals
     .filter((goal) => isCompleted(goal) && !completions.has(goal.id))
     .map(({ id, completedAt, updatedAt }) =>
-      completionStar(newId(), id, localDayOf(completedAt ?? updatedAt)),
+      newCompletion(newId(), id, localDayOf(completedAt ?? updatedAt)),
     );
 };
 
@@ -141,8 +144,8 @@ const lostGoalIds = (lists) => {
 };
 
 /**
- * The records to add after a page is lost: a goal named `title` for each history that has lost
- * its own, and an achievement for each completed goal that has none.
+ * The records to add after a page is lost: a goal named `title` for each lost goal that still has
+ * records, and an achievement for each completed goal that has none.
  */
 export const missingRecords = (lists, { title, today, now, newId }) => {
   const completions = completionDays(lists.achievements);

@@ -29,7 +29,10 @@ const streakThrough = (effort, day) => {
   };
 };
 
-/** The longest streak ({ unit, count, date }) that a check-in on `date` has newly reached, or null. */
+/**
+ * The highest streak landmark, { unit, count, date }, that a check-in on `date` has newly reached,
+ * or null.
+ */
 export const streakLandmark = (effortBefore, effort, date) => {
   const day = dayNumber(date);
   const streak = streakThrough(effort, day);
@@ -44,7 +47,7 @@ export const streakLandmark = (effortBefore, effort, date) => {
   return { unit: effort.unit, count, date: dayFromNumber(reachedOn) };
 };
 
-/** Whether the goal's streak was still as long as `landmark` says on its date. */
+/** Whether the check-ins still give the goal the streak of `landmark` on the landmark's date. */
 export const streakStands = (effort, { unit, count, date }) => {
   const streak = streakThrough(effort, dayNumber(date));
   return effort.unit === unit && streak !== null && streak.before + 1 >= count;

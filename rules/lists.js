@@ -12,7 +12,11 @@ export const groupBy = (items, keyOf) => {
 export const indexById = (records) =>
   new Map(records.map((record) => [record.id, record]));
 
-export const descending = (a, b) => (a < b) - (a > b);
+export const descending = (a, b) => {
+  if (a < b) return 1;
+  if (a > b) return -1;
+  return 0;
+};
 
 export const newestFirst = (records) =>
   [...records].sort((a, b) => descending(a.date, b.date));

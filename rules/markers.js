@@ -34,14 +34,17 @@ export const activityIn = (records, range, today) => {
 export const hasActivity = ({ checkIns, achievements }) =>
   checkIns.length > 0 || achievements.length > 0;
 
-/** A month lists the goals with a check-in or an achievement in it, and the chosen one. */
+/** A month's legend lists the goals with a check-in or an achievement in it, and the chosen one. */
 export const monthLegend = (activity, chosenId) =>
   activity.filter((row) => hasActivity(row) || row.goal.id === chosenId);
 
-/** A day's marker has a colour in `dots` for each check-in, and a count of `stars`. `pen` is for a diary entry. */
+/**
+ * A day's marker has a colour in `dots` for each check-in. `isFinish` says that one of the day's
+ * achievements is a completion, and `pen` that the day has a diary entry.
+ */
 export const emptyMarker = () => ({
   dots: [],
-  stars: 0,
+  achievementCount: 0,
   isFinish: false,
   pen: false,
 });
@@ -64,10 +67,10 @@ export const calendarOf = (records, activity, range, chosenId) => {
   }
   for (const achievement of achievements) {
     const marker = markerOn(achievement.date);
-    marker.stars += 1;
+    marker.achievementCount += 1;
     if (isCompletion(achievement)) marker.isFinish = true;
   }
-  // There is no diary until it has been read.
+  // The diary is null until it has been read.
   for (const { date, goalIds } of records.diary ?? []) {
     const isLinked = !chosenId || goalIds.includes(chosenId);
     if (isLinked && date.startsWith(range)) markerOn(date).pen = true;
@@ -78,16 +81,16 @@ export const calendarOf = (records, activity, range, chosenId) => {
 export const countDots = (markers) =>
   Object.values(markers).reduce((sum, { dots }) => sum + dots.length, 0);
 
-/** What a cell draws. Where markers cannot fit, the last give way to "+N". */
-export const fitMarkers = ({ dots, stars }) => {
+/** What a day's cell draws. If its dots or stars do not fit, "+N" replaces the last ones. */
+export const fitMarkers = ({ dots, achievementCount }) => {
   const shownDots =
     dots.length > MAX_DOTS ? dots.slice(0, DOTS_BESIDE_MORE) : dots;
-  const shownStars = stars > MAX_STARS ? 1 : stars;
+  const shownStars = achievementCount > MAX_STARS ? 1 : achievementCount;
   return {
     dots: shownDots,
     moreDots: dots.length - shownDots.length,
     stars: shownStars,
-    moreStars: stars - shownStars,
+    moreStars: achievementCount - shownStars,
   };
 };
 

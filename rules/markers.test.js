@@ -49,8 +49,8 @@ const idsOf = (legend) => legend.map((row) => row.goal.id);
 test("a month has dots in the goals' order, stars and pens, and no dot for a day to come", () => {
   expect(calendar("2027-06").markers).toEqual({
     "2027-06-01": marker({ dots: ["blue", "red"], pen: true }),
-    "2027-06-02": marker({ stars: 2, isFinish: true }),
-    "2027-06-03": marker({ stars: 1, pen: true }),
+    "2027-06-02": marker({ achievementCount: 2, isFinish: true }),
+    "2027-06-03": marker({ achievementCount: 1, pen: true }),
     [TODAY]: marker({ dots: ["blue"] }),
   });
 });
@@ -66,7 +66,7 @@ test("a month ends with its last day", () => {
 test("a chosen goal has its own dots and stars, and the pens of entries that link it", () => {
   expect(calendar("2027-06", "Run").markers).toEqual({
     "2027-06-01": marker({ dots: ["red"], pen: true }),
-    "2027-06-02": marker({ stars: 1 }),
+    "2027-06-02": marker({ achievementCount: 1 }),
   });
 });
 
@@ -82,7 +82,7 @@ test("a year's achievements are newest first", () => {
 test("there are no pens until the diary has been read", () => {
   const records = { ...RECORDS, diary: null };
   const { markers } = calendarOf(records, activity("2027-06"), "2027-06");
-  expect(markers["2027-06-03"]).toEqual(marker({ stars: 1 }));
+  expect(markers["2027-06-03"]).toEqual(marker({ achievementCount: 1 }));
 });
 
 test("a month lists the goals that it marks, and the chosen one", () => {
@@ -127,12 +127,12 @@ test.each([
 });
 
 test("ten dots and two stars fit, and one more of either gives way", () => {
-  expect(fitMarkers({ dots: Array(10), stars: 2 })).toMatchObject({
+  expect(fitMarkers({ dots: Array(10), achievementCount: 2 })).toMatchObject({
     moreDots: 0,
     stars: 2,
     moreStars: 0,
   });
-  expect(fitMarkers({ dots: Array(11), stars: 3 })).toMatchObject({
+  expect(fitMarkers({ dots: Array(11), achievementCount: 3 })).toMatchObject({
     moreDots: 4,
     stars: 1,
     moreStars: 2,

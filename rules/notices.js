@@ -22,7 +22,7 @@ const ageOn = (day, { createdAt }) => daysBetween(localDayOf(createdAt), day);
  * was dismissed in the last 30 days. Entries count only once the diary has been read.
  */
 export const isBackupDue = ({ goals, diary, settings, local }, today) => {
-  // Travel can put a day one ahead of today. A day further ahead came from a fast clock.
+  // After travel, a stored day can be tomorrow. A day further ahead came from a fast clock.
   const isRecent = (day) => {
     const age = daysBetween(day, today);
     return age >= -1 && age < BACKUP_DUE_DAYS;
@@ -38,8 +38,9 @@ export const isBackupDue = ({ goals, diary, settings, local }, today) => {
 };
 
 /**
- * From 20 December through January, the year that is ending. It is null at other times, once
- * dismissed, and for someone who has not had a goal for two weeks of that year.
+ * The year that the list offers to look back on, from that year's 20 December through the next
+ * January. It is null at other times, once the row is dismissed, and for someone who has not had a
+ * goal for two weeks of that year.
  */
 export const yearToLookBackOn = ({ goals, local }, today) => {
   const isJanuary = today.slice(5, 7) === "01";

@@ -12,7 +12,10 @@ const valueOfDigit = (digit) => {
   return (code - zero) % 10;
 };
 
-/** The text with ASCII digits and marks. Whatever can only group digits becomes a space. */
+/**
+ * The text with ASCII digits and marks. A mark that is never a decimal mark, such as an apostrophe,
+ * becomes a space.
+ */
 const plainText = (text) =>
   [...text.normalize("NFKC")]
     .map((char) => (DIGIT.test(char) ? valueOfDigit(char) : char))

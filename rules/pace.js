@@ -20,17 +20,20 @@ export const paceDays = (goal, firstCheckIn) => {
 
 /** Rounds to whole numbers from 10, to tenths from 1 and to hundredths below that. */
 const roughly = (number, round) => {
-  let steps = 100;
-  if (number >= 1) steps = 10;
-  if (number >= 10) steps = 1;
-  return Math.max(0.01, round(Number((number * steps).toFixed(6))) / steps);
+  let scale = 100;
+  if (number >= 1) scale = 10;
+  if (number >= 10) scale = 1;
+  return Math.max(0.01, round(Number((number * scale).toFixed(6))) / scale);
 };
 
-/** What `amount` comes to a week over that many `days`, or null if they make less than a week or nothing is left. */
+/**
+ * `amount` spread over that many `days`, as an amount per week. It is null if there are fewer than
+ * seven days, or nothing is left to do.
+ */
 const weeklyAmount = (amount, days, round) =>
   days >= 7 && amount > 0 ? roughly((amount * 7) / days, round) : null;
 
-/** About how much a week a count means, for the form. */
+/** Roughly how much a count asks for each week. The goal form shows this. */
 export const plannedWeekly = ({ target, before }, { first, last }) =>
   weeklyAmount(target - before, daysBetween(first, last) + 1, Math.round);
 
@@ -50,8 +53,9 @@ const weeklyNeed = ({ unit, gains, countsCheckIns }, left, daysLeft, today) => {
 };
 
 /**
- * How a measure stands this morning, or null outside the line's days. `lead` is in whole units,
- * rounded towards 0, and is negative when behind. `weekly` is what would do the amount `left`.
+ * Compares a measure's total with the line as of this morning. The result is null outside the
+ * line's days. `lead` is in whole units, rounded towards 0, and is negative when behind. `weekly`
+ * is how much each week needs in order to finish the amount `left`.
  */
 export const paceOf = (measure, { first, last }, today) => {
   const { total, target, before } = measure;

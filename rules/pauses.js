@@ -21,7 +21,11 @@ export const hasTimeOffAhead = (goal, today) =>
 
 export const isSetAside = (goal) => Boolean(setAsideSince(goal));
 
-/** Time off also joins time off that ended the day before. Being set aside does not, so that it keeps its own first day. */
+/**
+ * Whether a pause merges with an `earlier` one. Pauses that overlap always merge. Time off also
+ * merges with time off that ended the day before. A pause with no end does not, so that the goal
+ * keeps the day on which it was set aside.
+ */
 const runsInto = (earlier, { from, to }) =>
   !earlier.to || daysBetween(earlier.to, from) <= (to ? 1 : 0);
 
@@ -38,7 +42,10 @@ export const withPause = (pauses, added) => {
   return merged;
 };
 
-/** The goal's pauses once it is no longer set aside: the open one ends yesterday, or goes if it began later. */
+/**
+ * The goal's pauses once it is no longer set aside: the pause with no end now ends yesterday, or is
+ * removed if it began today or later.
+ */
 export const resumedPauses = (goal, today) =>
   pausesOf(goal)
     .map(({ from, to }) => ({ from, to: to ?? addDays(today, -1) }))

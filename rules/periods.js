@@ -1,6 +1,6 @@
 // A goal's days fall into periods: days, weeks or calendar months. Each period is "met", "missed"
-// or "passed" over. Streaks, the share kept, what is due, the maps and the offered stars all come
-// from `periodOn`. Every day in this file is a day number (see days.js).
+// or "passed" over. Week and month streaks, the share kept, what is due and the goal's map all come
+// from `periodOn`. Every day in a timeline or a period is a day number (see days.js).
 import {
   dayFromNumber,
   dayNumber,
@@ -17,14 +17,16 @@ import { bareRhythm, rhythmsOf } from "./rhythms";
  * earliest of them. `end` is today, or the day on which a completed goal's history ends.
  */
 export const timelineOf = (goal, checkIns, today, weekStart, completedOn) => {
-  const now = dayNumber(today);
+  const todayNumber = dayNumber(today);
   const days = new Set();
   let first = Infinity;
-  let end = completedOn ? Math.min(dayNumber(completedOn), now) : now;
+  let end = completedOn
+    ? Math.min(dayNumber(completedOn), todayNumber)
+    : todayNumber;
   for (const { date } of checkIns) {
     const day = dayNumber(date);
     // A check-in that a wrong clock has put in the future counts for nothing until its day.
-    if (day > now) continue;
+    if (day > todayNumber) continue;
     days.add(day);
     if (day < first) first = day;
     if (day > end) end = day;
@@ -103,7 +105,10 @@ export const periodsBetween = (timeline, per, from, to) => {
   return periods;
 };
 
-/** The met periods from the one that holds `start` up to the nearest missed one, going back (`step` -1) or on (1). */
+/**
+ * Walks from the period that holds `start` until it reaches a missed one, and returns the met
+ * periods on the way. `step` is -1 to walk back in time, or 1 to walk forward.
+ */
 export const metPeriodsFrom = (timeline, per, start, step) => {
   const met = [];
   let day = start;

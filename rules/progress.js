@@ -12,7 +12,7 @@ export const finishedSubGoals = (subGoals) =>
     .map((subGoal) => ({ ...subGoal, date: localDayOf(subGoal.doneAt) }));
 
 /** A count reads 100 only once its target is reached. */
-export const countPercent = ({ total, target }) =>
+const countPercent = ({ total, target }) =>
   total >= target
     ? 100
     : Math.min(99, Math.round(Math.round(total * 100) / target));

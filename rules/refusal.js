@@ -8,7 +8,10 @@ export class Refusal extends Error {
   }
 }
 
-/** Returns a Refusal as it is. Any other error becomes the cause of a new one, whose message may quote it. */
+/**
+ * Returns a Refusal as it is. Any other error becomes the cause of a new Refusal, whose message may
+ * quote that error.
+ */
 export const refusalOf = (error, reason = "unexpected") =>
   error instanceof Refusal
     ? error

@@ -25,7 +25,7 @@ export const rhythmOn = (goal, date) =>
       .pop(),
   );
 
-export const isSameRhythm = (a, b) =>
+const isSameRhythm = (a, b) =>
   JSON.stringify(bareRhythm(a)) === JSON.stringify(bareRhythm(b));
 
 /** The `rhythms` of a goal that has had `rhythm` all along. */
@@ -43,7 +43,9 @@ export const fromNowOn = (goal, rhythm, today) => {
 export const usualRhythm = (per) =>
   bareRhythm({ per, times: per === "week" ? 3 : 1 });
 
-/** Chosen weekdays set a weekly rhythm's number. With none left, the number stays. */
+/**
+ * Chosen weekdays set a weekly rhythm's number. If no weekday is chosen, the number stays as it is.
+ */
 export const withWeekdays = (rhythm, weekdays) =>
   bareRhythm({ ...rhythm, weekdays, times: weekdays.length || rhythm.times });
 

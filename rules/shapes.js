@@ -1,6 +1,6 @@
-// The shape of every record, shared by the forms, the store and Restore. A rule returns a
-// problem ({ reason, values }, named under `errors` in the locale files) or null. A shape
-// never gets stricter: what one version stored, every later one must read.
+// The shape of every record, shared by the forms, the store and Restore. Each field has a test,
+// which returns a problem ({ reason, values }, named under `errors` in the locale files) or null. A
+// shape never gets stricter: what one version stored, every later one must read.
 import { CATEGORIES, RHYTHM_KINDS, THEMES } from "../constants/choices";
 import { MAX_LENGTH, MAX_NUMBER } from "../constants/limits";
 import { isDateTime, isDay } from "./days";
@@ -48,7 +48,10 @@ const count = (value) =>
   optional(text(MAX_LENGTH.unit))(value.unit) ??
   optional(amount)(value.before);
 
-/** A list whose items each pass `rule`, and each `follows` the one before (undefined for the first). */
+/**
+ * Tests a list. Each item must pass `rule`, and also `follows(item, previous)` if that is given.
+ * `previous` is undefined for the first item.
+ */
 const listOf = (rule, follows) => (items) => {
   if (!Array.isArray(items)) return { reason: "invalid" };
   for (const [index, item] of items.entries()) {
@@ -145,9 +148,9 @@ const BACKED_UP = {
 
 export const SHAPES = {
   ...BACKED_UP,
-  /** Text that could not be read, kept for the next backup. */
+  /** Text that could not be read. It goes into every backup until the user discards it. */
   unreadable: { id, part: id, text: text(Infinity) },
-  /** Drafts and dismissed notices. */
+  /** Diary drafts, dismissed notices and the reminder's time. */
   local: { id },
 };
 
@@ -157,7 +160,7 @@ export const RECORD_LISTS = Object.keys(BACKED_UP).filter(
   (name) => name !== "settings",
 );
 
-/** Null follows the device. */
+/** A null `language` or `weekStart` follows the device. */
 export const DEFAULT_SETTINGS = {
   ...Object.fromEntries(Object.keys(SHAPES.settings).map((key) => [key, null])),
   id: "settings",

@@ -57,8 +57,9 @@ export const storyOf = (goal, { achievements, subGoals, checkIns, diary }) => {
 };
 
 /**
- * The years (`min` to `max`) that a goal's map can show, and the `usual` one that it opens on.
- * That is the year of a completed goal's finish, or else of the latest check-in.
+ * The years (`min` to `max`) that a goal's map can show, and the `usual` one that it opens on. A
+ * completed goal opens on the year in which its history ends, and an active goal on the year of its
+ * latest check-in.
  */
 export const historyYears = (goal, { days, first, end }, achievements) => {
   let latestDay = end;

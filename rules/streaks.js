@@ -1,7 +1,7 @@
 // The day streak: consecutive days with a check-in, whatever the goal's rhythm and pauses.
 // `days` is a set of day numbers.
 
-/** How many days in a row are checked from `start`, going back (`step` -1) or on (1). */
+/** How many days in a row are checked from `start`, going back (`step` -1) or forward (1). */
 export const runFrom = (days, start, step) => {
   let length = 0;
   while (days.has(start + length * step)) length += 1;
@@ -22,5 +22,3 @@ export const runLengths = (days) => {
 
 export const longest = (lengths) =>
   lengths.reduce((best, length) => Math.max(best, length), 0);
-
-export const bestRun = (days) => longest(runLengths(days));

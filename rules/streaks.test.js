@@ -1,4 +1,4 @@
-import { bestRun, currentRun } from "./streaks";
+import { currentRun, longest, runLengths } from "./streaks";
 
 test.each([
   ["nothing kept", [], 0, 0],
@@ -8,5 +8,8 @@ test.each([
   ["shorter than an old one", [1, 2, 3, 9, 10], 2, 3],
 ])("the streak on day 10: %s", (_name, kept, current, best) => {
   const days = new Set(kept);
-  expect([currentRun(days, 10), bestRun(days)]).toEqual([current, best]);
+  expect([currentRun(days, 10), longest(runLengths(days))]).toEqual([
+    current,
+    best,
+  ]);
 });

@@ -31,7 +31,10 @@ export const addSubGoals = (records, { goalId, planned }, { now, newId }) => {
 export const renameSubGoal = (records, { id, title }) =>
   put([{ ...requireEditable(records, id), title: title.trim() }]);
 
-/** As with a check-in, the tap reverses what was `shown`. Ticking what was just unticked brings its date back. */
+/**
+ * Ticks the sub-goal if the screen had `shown` it unticked, and unticks it otherwise. Ticking what
+ * was just unticked brings its date back.
+ */
 export const toggleSubGoal = (records, { id }, { now, shown, takenBack }) => {
   const done = !requireRecord(shown.subGoals, id).done;
   const subGoal = requireEditable(records, id);
@@ -56,7 +59,10 @@ export const idsToFold = (subGoals) => {
   return new Set(finished.length >= FOLDED_FROM ? finished : []);
 };
 
-/** The ids of the sub-goals that show while those in `folded` are away. A folded one that is no longer done shows again. */
+/**
+ * The ids of the sub-goals to show: all but those in `folded`. A folded sub-goal that is no longer
+ * done shows again.
+ */
 export const unfoldedIds = (subGoals, folded) =>
   subGoals
     .filter(({ id, done }) => !done || !folded.has(id))

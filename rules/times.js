@@ -39,10 +39,11 @@ const zonedInstantOf = (day, time, timeZone) => {
 };
 
 /**
- * The instant at which the clocks of a zone show `time` on `day`. A time that a clock change
- * skips comes that much later, and one that it repeats comes the first time.
+ * The instant at which the clocks of a zone show `time` on `day`. If the clocks jump over `time`,
+ * the instant is later by the length of the jump. If they show `time` twice, the instant is the
+ * first of the two.
  *
- * Hermes keeps the old zone after a flight, so `Date` decides only where Intl cannot.
+ * Hermes keeps the old zone after a flight, so `Date` is used only where Intl fails.
  */
 export const instantOf = (day, time, timeZone) => {
   try {

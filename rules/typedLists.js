@@ -7,7 +7,10 @@ const BULLET = /^[-*+•◦▪–]\s+/;
 const NUMBER = /^(\p{Nd}+)[.)]\s+/u;
 const CHECKBOX = /^(?:[-*+•]\s+)?\[([ xX])\]\s+/;
 
-/** Whether the lines are numbered in turn, or all alike. Dates such as "1. Mai" and "3. Oktober" are not. */
+/**
+ * Whether the lines are numbered in sequence, or all with 1. Dates such as "1. Mai" and "3.
+ * Oktober" are not.
+ */
 const isNumbered = (titles) => {
   if (titles.length < 2 || !titles.every((title) => NUMBER.test(title)))
     return false;
@@ -20,7 +23,10 @@ const isNumbered = (titles) => {
   );
 };
 
-/** One item for each line with text. Bullets or numbers go if every line has one, and a checkbox becomes the tick. */
+/**
+ * One item for each line with text. Bullets or numbers are dropped if every line has one, and a
+ * checkbox becomes the tick.
+ */
 const itemsOf = (text) => {
   const lines = text
     .split(/\r\n|[\n\r\u2028\u2029]/)
@@ -60,7 +66,10 @@ const planOf = (items) => {
   return { planned, problems: {} };
 };
 
-/** What the "Add sub-goal" box would add, as { planned, problems }. One line stays as it was typed, and more are a list. */
+/**
+ * What the "Add sub-goal" box would add, as { planned, problems }. A single line stays as it was
+ * typed, and several lines are read as a list.
+ */
 export const planTyped = (text) => {
   const items = itemsOf(text);
   if (items.length !== 1) return planOf(items);
@@ -69,7 +78,10 @@ export const planTyped = (text) => {
   return planOf([{ title: text.trim(), done: false }]);
 };
 
-/** What "Add several" would add. `text` is a list, or with a `count` it is one name to number in the language's `digits`. */
+/**
+ * What "Add several" would add. With no `count`, `text` is a list. With a `count`, `text` is one
+ * name, which is repeated and numbered in the language's `digits`.
+ */
 export const planSeveral = ({ text, count }, { digits, decimalMark }) => {
   const items = itemsOf(text);
   if (!items.length || !tidyText(count)) return planOf(items);

@@ -1,5 +1,5 @@
-// An Undo, an offer or a question is about the records as they were when it appeared. It carries
-// a `stillHolds(records)` test. Its toast or dialog goes as soon as that test fails, and `perform`
+// An Undo, an offer or a question is about the records as they were when it appeared. It carries a
+// `stillHolds(records)` test. Its toast or dialog closes as soon as that test fails, and `perform`
 // refuses to act on it from then on.
 import { checkInsOf, ownedBy } from "./goals";
 import { indexById } from "./lists";
@@ -40,7 +40,10 @@ const storedVersions = (records, collection, changed) => {
   return changed.map(({ id }) => stored.get(id));
 };
 
-/** The change that takes `change` back, given the records `before` it. Whole records return, whatever their fields. */
+/**
+ * The change that takes `change` back, given the records `before` it. It puts whole records back,
+ * so it works for any field.
+ */
 export const inverseOf = ({ put = {}, remove = {} }, before) => {
   const inverse = { put: { ...remove }, remove: {} };
   for (const [collection, saved] of Object.entries(put)) {
@@ -55,9 +58,9 @@ export const inverseOf = ({ put = {}, remove = {} }, before) => {
 };
 
 /**
- * Everything that `change` would overwrite, orphan or rely on: the records in the places that it
- * touches, the status of their goals, the history of a goal that it completes or removes, and
- * the entries that link a goal that it removes.
+ * Everything that `change` would overwrite, orphan or rely on. That is the stored version of each
+ * record in the change, and the status of that record's goal. For a goal that the change completes
+ * or removes, it is also the goal's history, and for a removed goal the entries that link it.
  */
 export const affectedBy = ({ put, remove }, records) => {
   const touched = [...Object.entries(put), ...Object.entries(remove)];

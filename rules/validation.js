@@ -39,15 +39,18 @@ export const changedFields = (opened, fields) =>
     ),
   );
 
-/** Throws the first of `problems` as a Refusal, unless that is null or there is none. */
+/**
+ * Throws the first of `problems` as a Refusal. An empty list, or a null first item, throws nothing.
+ */
 export const refuseAny = (problems) => {
   const [problem] = Object.values(problems);
   if (problem) throw new Refusal(problem.reason, problem.values);
 };
 
 /**
- * Refuses a field that shapes.js does not declare, because Restore would drop it. A field that is
- * among the `storedRecords()` already is let through, or its record could never be edited again.
+ * Refuses a field that shapes.js does not declare, because Restore would drop it. A field that one
+ * of the `storedRecords()` already has is allowed, since that record could otherwise never be
+ * edited again.
  */
 export const refuseUnknownFields = (collection, records, storedRecords) => {
   // The records of `local` have fields of their own, and go into no backup.

@@ -23,8 +23,9 @@ export const mapOf = (year, today, achievements) => {
 };
 
 /**
- * Gives the state of a day's number on the map of all goals. A day is darker the nearer it comes
- * to the busiest. An empty day is never drawn as missed, since nothing may have been due on it.
+ * Returns the `stateOf(dayNumber)` for the map of all goals. The more check-ins a day has, compared
+ * with the busiest day, the darker it is. An empty day is never drawn as missed, since nothing may
+ * have been due on it.
  */
 export const shadesOf = (markers) => {
   const counts = new Map(

@@ -5,7 +5,10 @@ import { hasActivity } from "./markers";
 import { tallyBetween } from "./periods";
 import { finishedSubGoals } from "./progress";
 
-/** A year lists its own goals, those with a check-in, an achievement or a tick in it, and the chosen one. */
+/**
+ * A year's legend lists the year's own goals, those with a check-in, an achievement or a tick in
+ * it, and the chosen one.
+ */
 export const yearLegend = (activity, subGoals, year, chosenId) => {
   const tickedIds = new Set(
     finishedSubGoals(subGoals)
@@ -24,9 +27,9 @@ export const yearLegend = (activity, subGoals, year, chosenId) => {
 };
 
 /**
- * A goal's year in its own terms, as `done` out of `total`. Its `kind` is the first that the goal
- * has of "count", "subGoals", "periods" and "checkIns". The first two are as they stood at the
- * year's end, and the last has no total.
+ * A goal's result for a year, as `done` out of `total`. Its `kind` is the first of these that
+ * applies to the goal: "count", "subGoals", "periods" or "checkIns". A count and sub-goals are
+ * taken as they stood at the year's end. A result in check-ins has no `total`.
  */
 export const yearResult = (goal, checkIns, subGoals, timeline, year, today) => {
   const firstDay = `${yearName(year)}-01-01`;

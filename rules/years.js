@@ -1,4 +1,4 @@
-// Which year's list a goal is on, and starting one again in a later year.
+// Which year's list a goal is on, and starting a goal again in a later year.
 import { addYears, yearName, yearOf } from "./days";
 import { checkInsOf, freshGoalFields, ownedBy, requireGoal } from "./goals";
 import { inOrder } from "./lists";
@@ -44,7 +44,11 @@ export const activeGoals = (
   ];
 };
 
-/** Whose place a goal takes when it is dropped on `targetId` in a year's list. It stops at the edge of its own section. */
+/**
+ * The id of the goal whose place the goal `id` takes when it is dropped on `targetId`. The list has
+ * two sections, the year's own goals and those carried over, and a goal stops at the edge of its
+ * own.
+ */
 export const dropTarget = (listed, year, id, targetId) => {
   const own = listed
     .filter((goal) => goal.year === year)
@@ -71,7 +75,7 @@ export const isTargetOutsideYear = ({ targetDate, year }) =>
 
 /**
  * An earlier year's goal can start again if it has ended or has something to reset, unless this
- * year has a goal of its title. A running habit just goes on, and keeps its streak.
+ * year has a goal with the same title. A running habit just goes on, and keeps its streak.
  */
 export const canStartAgain = (records, goal, today) => {
   const thisYear = yearOf(today);

@@ -30,7 +30,12 @@ export const recount = (model, range, chosenId) => {
   const isInRange = (day) => day.startsWith(range);
   const markers = {};
   const markerOn = (day) => {
-    markers[day] ??= { dots: [], stars: 0, isFinish: false, pen: false };
+    markers[day] ??= {
+      dots: [],
+      achievementCount: 0,
+      isFinish: false,
+      pen: false,
+    };
     return markers[day];
   };
   const legend = [];
@@ -47,7 +52,7 @@ export const recount = (model, range, chosenId) => {
     if (chosenId && id !== chosenId) continue;
 
     for (const day of days) markerOn(day).dots.push(goal.color);
-    for (const day of starredDays) markerOn(day).stars += 1;
+    for (const day of starredDays) markerOn(day).achievementCount += 1;
     if (goal.doneOn && isInRange(goal.doneOn))
       markerOn(goal.doneOn).isFinish = true;
     totals.checkIns += days.length;

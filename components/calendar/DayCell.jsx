@@ -15,12 +15,13 @@ const DayCell = ({ date, marking, onPress }) => {
   const day = date.dateString;
   const isToday = day === today;
   const marker = marking ?? emptyMarker();
-  const { dots, stars, isFinish, pen } = marker;
+  const { dots, achievementCount, isFinish, pen } = marker;
   const spoken = [
     isToday && t("common.today"),
     format.day(day, "full"),
     dots.length > 0 && t("counts.checkIns", { count: dots.length }),
-    stars > 0 && t("counts.achievements", { count: stars }),
+    achievementCount > 0 &&
+      t("counts.achievements", { count: achievementCount }),
     isFinish && t("completion.star"),
     pen && t("calendar.hasEntry"),
   ];
