@@ -47,7 +47,8 @@ const parse = (text) => {
 
 /**
  * Returns a file's { records, exportedAt }, or throws a Refusal that names the cause. It takes
- * bytes, because on Android the file library's own text reading turns bad ones into "�" unseen.
+ * bytes, because on Android the file library's own text reading silently turns invalid bytes into
+ * "�".
  */
 export const readBackup = (bytes, newId, migrations = MIGRATIONS) => {
   const file = parse(decode(bytes));

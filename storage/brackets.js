@@ -1,6 +1,9 @@
 // Looks at the brackets of JSON text that cannot, or must not yet, be given to JSON.parse.
 
-/** Shows `isWanted` each bracket from `start` on that is outside a string. Returns the index of the one that it accepts, or -1. */
+/**
+ * Calls `isWanted` with each bracket from `start` on that is outside a string. Returns the index of
+ * the first bracket that it accepts, or -1.
+ */
 const findBracket = (text, start, isWanted) => {
   let isInString = false;
   for (let index = start; index < text.length; index += 1) {
@@ -40,7 +43,7 @@ const countUpTo = (limit, character, text) => {
 
 /** Whether `text` opens more than `limit` arrays and objects. */
 export const opensMoreThan = (limit, text) => {
-  // This count includes the brackets inside strings, but it is quick and clears any usual file.
+  // This count includes the brackets inside strings, but it is quick, and any usual file passes it.
   const atMost = countUpTo(limit, "[", text) + countUpTo(limit, "{", text);
   if (atMost <= limit) return false;
 

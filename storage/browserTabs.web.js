@@ -48,7 +48,10 @@ const announcedRevision = async () => {
   return Math.max(0, ...revisions);
 };
 
-/** The wait has an end, because a store that the user has cleared never reaches the announced revision. */
+/**
+ * Reads the root until it has the announced revision. The wait has a limit, because a store that
+ * the user has cleared never reaches the announced revision.
+ */
 const readLatest = async (readRoot) => {
   const revision = await announcedRevision();
   let root = await readRoot();

@@ -1,5 +1,6 @@
-// Reads and writes the keys in AsyncStorage. A commit writes its new pages, then the root, and
-// then removes the pages that the root no longer lists. It takes effect when the root is written.
+// Reads and writes the keys in AsyncStorage. A commit writes its new pages, then the root, and then
+// removes the pages that the root no longer lists. The commit takes effect when the root is
+// written.
 import { Refusal, refusalOf } from "../rules/refusal";
 import { latestVersion } from "./migrations";
 import { isNewPage, sizeOf, textOf } from "./pages";
@@ -13,7 +14,8 @@ const pageKey = (id) => PAGE_PREFIX + id;
 
 const highest = (numbers) => numbers.reduce((a, b) => Math.max(a, b), 0);
 
-// These are the words of browsers, SQLite and iOS. A phone's multiSet rejects with a list of errors.
+// The pattern has the "storage is full" messages of browsers, SQLite and iOS. A phone's multiSet
+// rejects with a list of errors.
 const isFullError = (error) =>
   /QuotaExceeded|disk is full|SQLITE_FULL|No space left|Code=640/i.test(
     String(error?.cause ?? error),
@@ -24,11 +26,15 @@ const unlistedIds = (root, storedIds) => {
   return storedIds.filter((id) => !listed.has(id));
 };
 
-/** `onFailedRead(keys, lostKeys)` hears of each read that fails, and which of its keys gave no text. */
+/**
+ * `onFailedRead(keys, lostKeys)` is called for each read that fails. `lostKeys` are the keys that
+ * gave no text.
+ */
 export const createDisk = (store, { migrations, log, onFailedRead }) => {
   const version = latestVersion(migrations);
   const reserve = createReserve(store);
-  // The root of the last commit, if that left no unlisted page. It saves asking for every key again.
+  // The root of the last commit, if that commit left no unlisted page. The next commit then need
+  // not ask the store for all its keys.
   let cleanRoot = null;
 
   const succeeds = async (promise) => {
@@ -71,7 +77,10 @@ export const createDisk = (store, { migrations, log, onFailedRead }) => {
     return new Map(ids.map((id, index) => [id, texts[index]]));
   };
 
-  /** A root that is lost or damaged is worked out again from the pages. A new store has neither. */
+  /**
+   * A root that is lost or damaged is worked out again from the pages. A new store has no root and
+   * no pages.
+   */
   const readRoot = async () => {
     const [text] = await read([ROOT_KEY]);
     const root = await parseRoot(text, version, listStoredIds);
@@ -83,7 +92,10 @@ export const createDisk = (store, { migrations, log, onFailedRead }) => {
 
   const writeRoot = (root) => store.setItem(ROOT_KEY, rootText(root));
 
-  /** Resolves with whether the pages went. Any that stay are unlisted, and are removed later. */
+  /**
+   * Resolves with whether the pages were removed. Any that stay are unlisted, and are removed
+   * later.
+   */
   const removePages = async (ids) =>
     ids.length === 0 || succeeds(store.multiRemove(ids.map(pageKey)));
 
@@ -106,7 +118,10 @@ export const createDisk = (store, { migrations, log, onFailedRead }) => {
     return storedIds;
   };
 
-  /** Numbers an edit's new pages. `texts` has them by id, and `growth` is the characters that the store gains. */
+  /**
+   * Gives an edit's new pages their ids. In the result, `texts` has those pages' text by id, and
+   * `growth` is how many characters the store gains.
+   */
   const planCommit = async (root, { collections, droppedPages }) => {
     const storedIds = await removeUnlisted(root);
     cleanRoot = null;
@@ -161,8 +176,8 @@ export const createDisk = (store, { migrations, log, onFailedRead }) => {
 
   /**
    * Saves an edit and resolves with the new root. The edit has the changed `collections`
-   * ({ name: pages }) and the `droppedPages` that are no longer in them. `maySpendReserve` lets it
-   * use the reserve even if it may not be able to give all of that back.
+   * ({ name: pages }) and the `droppedPages` that are no longer in them. With `maySpendReserve`,
+   * the edit may use the reserve even if that leaves no room to write the whole reserve again.
    */
   const commit = async (root, edit, { maySpendReserve = false } = {}) => {
     let mayUseReserve = false;
@@ -187,8 +202,9 @@ export const createDisk = (store, { migrations, log, onFailedRead }) => {
   };
 
   /**
-   * Whether an edit would fit beside the reserve if its dropped pages went first. No platform
-   * tells its free room, so this writes as much text as the edit adds, and removes it again.
+   * Whether an edit would fit beside the reserve if its dropped pages were removed first. No
+   * platform reports its free room, so this writes as much text as the edit adds, and removes it
+   * again.
    */
   const wouldFit = async (root, edit) => {
     const { texts, growth } = await planCommit(root, edit);
@@ -205,7 +221,7 @@ export const createDisk = (store, { migrations, log, onFailedRead }) => {
     return fits;
   };
 
-  /** Removes what a killed write left behind, and gives a store that has no reserve one. */
+  /** Removes what a killed write left behind, and writes the reserve if it is missing. */
   const tidyUp = async (root) => {
     if (await succeeds(removeUnlisted(root))) await succeeds(reserve.hold());
   };

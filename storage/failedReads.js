@@ -5,7 +5,9 @@ export const createFailedReads = (notes) => {
   const thisRun = new Set();
   let lastRun = null;
 
-  /** Taking the note also erases it, so that it never speaks for an older run. */
+  /**
+   * Reads the last run's note and erases it, so that a later run does not take it for a new one.
+   */
   const takeNote = () => {
     lastRun ??= notes.take().split("\n");
   };

@@ -26,7 +26,10 @@ export const MIGRATIONS = {
 export const latestVersion = (table = MIGRATIONS) =>
   1 + Object.keys(table).length;
 
-/** Brings a collection's records from `version` to the latest. An item that is no record is left for the caller to refuse. */
+/**
+ * Brings a collection's records from `version` to the latest. An item that is not a record is left
+ * for the caller to refuse.
+ */
 export const migrate = (name, records, table = MIGRATIONS, version = 1) => {
   let migrated = records;
   for (const step of Object.values(table).slice(version - 1)) {

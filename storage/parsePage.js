@@ -1,5 +1,6 @@
 // Turns a page's stored text into records. A page that is missing, cut short or holds an invalid
-// record is damaged. It keeps its valid records, and has the raw text of the rest in `damagedTexts`.
+// record is damaged. Such a page keeps its valid records, and has the raw text of the rest in
+// `damagedTexts`.
 import { isDay } from "../rules/days";
 import { COLLECTIONS, faultyField } from "../rules/shapes";
 import { objectAt } from "./brackets";

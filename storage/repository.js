@@ -13,7 +13,7 @@ const NO_NOTES = { take: () => "", leave() {} };
 /**
  * The app's records in `store`, which is AsyncStorage or a stand-in. Calls run one at a time, and
  * each change is saved whole or not at all. A browser passes `tabs` (see browserTabs.web.js).
- * `notes` is for failedReads.js, and `log` hears the errors that stop nothing.
+ * `notes` is for failedReads.js, and `log` gets the errors that are caught and not thrown again.
  */
 export const createRepository = (
   store,
@@ -59,7 +59,7 @@ export const createRepository = (
     recordsIn(name).filter((record) => record.id === id);
 
   return {
-    /** Sets the listener that hears the records at the end of every call. */
+    /** Sets the listener that gets the records at the end of every call. */
     onRecords: session.onRecords,
     open: (needs = []) => enqueue(needs, snapshot),
     /** Does the part of a start that the first screen need not wait for. */

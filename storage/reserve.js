@@ -4,13 +4,13 @@ import { PAGE_CHARS } from "./pages";
 
 const KEYS = ["goal-diary:reserve:1", "goal-diary:reserve:2"];
 
-// This character takes three bytes, which is the most that a page's characters take.
+// This character takes three bytes, and no character of a page takes more.
 const FILLER = "\u3000";
 
 export const createReserve = (store) => {
   let isHeld = false;
   // The characters that removals have freed since the app started, and no change has taken again.
-  // It stops at one page, because another app may have taken the room in the meantime.
+  // The number never exceeds one page, because another app may have taken the room in the meantime.
   let freed = 0;
 
   return {

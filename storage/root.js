@@ -1,5 +1,6 @@
 // The root is { version, revision, pages }, where `pages` has each collection's list of page ids.
-// `revision` goes up by one for each commit and for each new page, which takes it as its id.
+// `revision` goes up by one for each commit, and by one more for each new page. That number becomes
+// the page's id.
 import { Refusal } from "../rules/refusal";
 import { COLLECTIONS } from "../rules/shapes";
 import { parseOrNull } from "./parsePage";
@@ -12,7 +13,10 @@ const PADDED_CHARS = 1100;
 
 export const listedIds = (root) => Object.values(root.pages).flat();
 
-/** This must never change. An older release would take a newer root with another checksum for a damaged one. */
+/**
+ * This formula must never change. An older release would take a newer root with another checksum
+ * for a damaged one.
+ */
 const checksumOf = ({ version, revision, pages }) => {
   let sum = 0;
   for (const character of JSON.stringify([version, revision, pages]))

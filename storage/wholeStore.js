@@ -43,7 +43,10 @@ export const listAll = (session) => {
   return { ...lists, settings, unreadable, damaged };
 };
 
-/** Unlock and Restore give up what cannot be read, so they alone go ahead once a read has failed twice. */
+/**
+ * Unlock and Restore give up what cannot be read, so only they may write once a read has failed
+ * again after a restart.
+ */
 const listAllForRewriting = (session, stillHolds) => {
   const records = session.snapshot();
   if (records.fault && records.fault !== "storeStillUnreadable")
