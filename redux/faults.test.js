@@ -6,7 +6,7 @@ import {
   DATA,
   dataAfter,
   OTHER,
-  skipPauses,
+  skipWaits,
 } from "../testing/changes";
 import { plainForm, plainRead, version1Store } from "../testing/plainStore";
 import { records, storeWith } from "../testing/records";
@@ -16,7 +16,7 @@ import { replaceAllData } from "./thunks/backup";
 import { openRecords } from "./thunks/lifecycle";
 import { changeSettings } from "./thunks/settings";
 
-skipPauses();
+skipWaits();
 
 const KINDS = ["crash", "reject", "lostReply", "full"];
 const NAMES = Object.keys(CHANGES);

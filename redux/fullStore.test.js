@@ -1,7 +1,7 @@
 // The ways out of a full store, on every platform's AsyncStorage.
 import * as fc from "fast-check";
 import { addDays } from "../rules/days";
-import { CHANGES, DATA, OTHER, skipPauses } from "../testing/changes";
+import { CHANGES, DATA, OTHER, skipWaits } from "../testing/changes";
 import { plainForm, plainRead } from "../testing/plainStore";
 import { entry, readBack, storeWith, TODAY } from "../testing/records";
 import {
@@ -16,7 +16,7 @@ import { replaceAllData } from "./thunks/backup";
 import { deleteEntry } from "./thunks/diary";
 import { deleteGoal } from "./thunks/goals";
 
-skipPauses();
+skipWaits();
 
 const restore = (backup) => replaceAllData(backup, WORDS);
 const eraseAndRestore = (backup) =>

@@ -1,6 +1,6 @@
 // The ways out of a damaged store, each followed to a working app.
 import * as fc from "fast-check";
-import { DATA, OTHER, skipPauses } from "../testing/changes";
+import { DATA, OTHER, skipWaits } from "../testing/changes";
 import { version1Store } from "../testing/plainStore";
 import { readBack, storeWith, TODAY } from "../testing/records";
 import {
@@ -14,7 +14,7 @@ import { damage, PLATFORMS } from "../testing/storeStandIn";
 import { discardDamagedText, replaceAllData, unlock } from "./thunks/backup";
 import { deleteEntry } from "./thunks/diary";
 
-skipPauses();
+skipWaits();
 
 const LISTS = ["goals", "subGoals", "checkIns", "achievements", "diary"];
 const idsOf = (data) => LISTS.flatMap((list) => data[list].map(({ id }) => id));

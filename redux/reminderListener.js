@@ -36,8 +36,8 @@ export const keepRemindersScheduled = (store, reminders, { clock, log }) => {
     i18n.t(key, { ...values, lng: store.getState().locale.tag });
 
   const wordedPlan = () => {
-    const moment = { now: clock.now(), timeZone: reminders.timeZone() };
-    return selectReminderPlan(store.getState(), moment).map((reminder) => ({
+    const present = { now: clock.now(), timeZone: reminders.timeZone() };
+    return selectReminderPlan(store.getState(), present).map((reminder) => ({
       ...reminder,
       title: t("reminder.title"),
       body: t("reminder.body", { count: reminder.count }),
@@ -82,8 +82,8 @@ export const keepRemindersScheduled = (store, reminders, { clock, log }) => {
 
   updateIfChanged();
   const stopFollowingStore = store.subscribe(updateIfChanged);
-  // The permission and the time zone change outside the app. The clock calls on return
-  // to the foreground and at each minute, which also gives a failure another try.
+  // The permission and the time zone change outside the app. The clock calls `update` on return to
+  // the foreground and at each minute, which also gives a failure another try.
   const stopFollowingClock = clock.watch(update);
   return () => {
     stopFollowingStore();

@@ -1,4 +1,4 @@
-import { CHANGES, DATA, OTHER, skipPauses } from "../testing/changes";
+import { CHANGES, DATA, OTHER, skipWaits } from "../testing/changes";
 import { plainForm, plainRead } from "../testing/plainStore";
 import { readBack, records, storeWith } from "../testing/records";
 import { backupFrom, WORDS } from "../testing/storeChecks";
@@ -7,7 +7,7 @@ import { damage } from "../testing/storeStandIn";
 import { selectLastRestore } from "./slices/restores";
 import { replaceAllData } from "./thunks/backup";
 
-skipPauses();
+skipWaits();
 
 const restore = (data, options) =>
   replaceAllData({ records: data }, WORDS, options);

@@ -1,4 +1,4 @@
-// Every kind of change, each with what it must do to DATA, spelled out apart from the rules.
+// Every kind of change, each with what it must do to DATA, written without the app's rules.
 import {
   completeGoal,
   deleteAchievement,
@@ -61,7 +61,10 @@ const swap = ([first, second]) => {
   second.order = 0;
 };
 
-/** name: [a function that gives the thunk, one that does the same to a copy of DATA] */
+/**
+ * Each change has two functions. The first gives its thunk, and the second makes the same change to
+ * a copy of DATA.
+ */
 export const CHANGES = {
   "add goal": [
     () => saveGoal({ fields }),
@@ -194,8 +197,11 @@ export const atEveryStep = async (attempt) => {
   return step;
 };
 
-/** Backup's and Restore's pause to draw their indicator would add up to minutes. */
-export const skipPauses = () =>
+/**
+ * Backup and Restore wait for their indicator to be drawn. In tests those waits would add up to
+ * minutes.
+ */
+export const skipWaits = () =>
   beforeAll(() => {
     jest.spyOn(globalThis, "setTimeout").mockImplementation((work) => work());
   });

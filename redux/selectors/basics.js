@@ -14,13 +14,17 @@ export const selectWeekStart = (state) =>
 export const selectTakenBack = (state) => state.view.takenBack;
 
 /**
- * Whether part of a collection cannot be read. No figure is better than a wrong one, so selectors
- * then give null for each figure that depends on it, and the formats show null as a dash.
+ * Whether part of a collection cannot be read. A missing figure is better than a wrong one, so
+ * selectors give null for each figure that depends on such a collection, and the formats show null
+ * as a dash.
  */
 export const selectIsDamaged = (state, collection) =>
   state.records.damaged.includes(collection);
 
-/** What decides which goals a list has. It keeps its identity while only the diary or a setting changes. */
+/**
+ * The records that decide which goals a list has. The object keeps its identity while only the
+ * diary or a setting changes.
+ */
 export const selectGoalRecords = createSelector(
   [selectGoals, selectAllSubGoals, selectCheckIns],
   (goals, subGoals, checkIns) => ({ goals, subGoals, checkIns }),

@@ -4,7 +4,10 @@ import { draftsOf } from "../../rules/drafts";
 import { newestFirst } from "../../rules/lists";
 import { selectArgument, selectGoalRecords, selectToday } from "./basics";
 
-/** The diary is null until it has been read, and so are its entries and drafts below. */
+/**
+ * The diary is null until it has been read, and until then `selectEntries` and `selectDrafts` give
+ * null too.
+ */
 export const selectDiary = (state) => state.records.diary;
 
 export const selectEntries = createSelector(
@@ -35,7 +38,7 @@ export const selectDrafts = createSelector(
   },
 );
 
-/** Its arguments are a day, the ids linked when the editor opened, and the ids linked now. */
+/** Takes a day, the ids linked when the editor opened, and the ids linked now. */
 export const selectLinkableGoals = createSelector(
   [
     selectGoalRecords,

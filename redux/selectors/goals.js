@@ -42,7 +42,7 @@ export const selectCompletionDay = (state, goalId) =>
 
 export const selectCompletion = (state, goalId) =>
   selectAchievements(state).find(
-    (star) => star.goalId === goalId && isCompletion(star),
+    (achievement) => achievement.goalId === goalId && isCompletion(achievement),
   );
 
 export const selectYear = (state) => state.view.year ?? yearOf(state.today);
@@ -62,7 +62,7 @@ const withoutSetAside = weakMapMemoize((goals) =>
 );
 
 /** The Active list of the year that the filter shows. */
-export const selectActiveGoals = (state) =>
+const selectActiveGoals = (state) =>
   selectActiveGoalsOf(state, selectYear(state));
 
 export const selectRunningGoals = (state) =>

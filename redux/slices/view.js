@@ -9,7 +9,9 @@ const initialState = {
   status: "active",
   /** The id of the goal that the list has yet to scroll to. */
   revealedId: null,
-  /** The id of the goal that the user has agreed to complete, until its page does that. */
+  /**
+   * The id of the goal that the user has agreed to complete, until the goal's page completes it.
+   */
   completingId: null,
   /**
    * The check-ins that were unchecked today and the sub-goals that were unticked, as they were

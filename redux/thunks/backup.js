@@ -15,7 +15,7 @@ import { busyChanged, viewReset } from "../slices/view";
 import { perform, readToday } from "./perform";
 import { changeSettings } from "./settings";
 
-/** Long enough for the busy indicator to be drawn before the work holds the thread. */
+/** This wait lets the busy indicator be drawn before the work blocks the thread. */
 const PAINT_MS = 40;
 
 const MEGABYTE = 1024 * 1024;
@@ -116,7 +116,10 @@ const replaceableParts = (records) => [
   { ...records.settings, lastBackupAt: null },
 ];
 
-/** A `stillHolds` test that passes while replacing all data would erase just what is in `seen`. */
+/**
+ * A `stillHolds` test that passes while everything that Restore replaces is still as it was in
+ * `seen`.
+ */
 export const whileAllUnchanged = (seen) =>
   whileUnchanged(replaceableParts, seen);
 
@@ -164,7 +167,8 @@ export const replaceAllData =
     );
     const restored = getState().records;
     dispatch(restoreMade({ replaced, restored }));
-    // An Undo that has to erase first needs its questions, which only the row in Settings asks.
+    // Undoing this restore would also have to erase first. The toast offers no Undo, because only
+    // the row in Settings asks before it erases.
     if (erasesFirst) return { toast: { message: "restore.done" } };
     const untilChanged = whileAllUnchanged(restored);
     const undo = undoRestore(words, { stillHolds: untilChanged });
@@ -181,7 +185,10 @@ export const unlock =
     return { toast: { message: "unlock.done" } };
   };
 
-/** Removes the `unreadable` records that the user was asked about. Until then every backup carries them. */
+/**
+ * Removes the `unreadable` records that the user was asked about. Until they are removed, every
+ * backup carries them.
+ */
 export const discardDamagedText = (unreadable) =>
   perform(() => ({ remove: { unreadable } }), null, {
     after: () => ({ toast: { message: "damagedText.discarded" } }),

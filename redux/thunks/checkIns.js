@@ -1,5 +1,5 @@
-// The input of each thunk here is { goalId, date, isOnGoalPage, isRescue }. The last two say that
-// the tap came from the goal's own page, or from "Did it yesterday?".
+// The input of each exported thunk is { goalId, date, isOnGoalPage, isRescue }. The last two say
+// that the tap came from the goal's own page, or from "Did it yesterday?".
 import * as rules from "../../rules/checkIns";
 import { addDays } from "../../rules/days";
 import { isTargetReached } from "../../rules/finish";
@@ -75,16 +75,19 @@ const afterSaving = ({ put }, services, { isRescue }) => {
   toasts.push(...starOffers(checkIn, before, getState));
 
   const { records, today } = getState();
-  const isFinish =
+  const reachesTarget =
     isTargetReached(records, goalId, today) &&
     !isTargetReached(before, goalId, today);
   return {
     ...showing(toasts, titleOf(goalId)),
-    finished: isFinish && "target",
+    finished: reachesTarget && "target",
   };
 };
 
-/** Today's bare check shows its own state, so it needs no toast. Any other removal offers Undo. */
+/**
+ * Unchecking today needs no toast if the check-in had no note or amount, since the circle shows all
+ * that changed. Any other removal offers Undo.
+ */
 const afterRemoving = (
   { remove },
   { getState, haptics, titleOf, withUndo },

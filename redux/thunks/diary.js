@@ -19,7 +19,10 @@ const revealInList = (saved, { dispatch, getState }) => {
     dispatch(diarySearched(""));
 };
 
-/** Changes the entry of `date` by `rule`. The day's draft goes in the same change, so a kill cannot leave it behind. */
+/**
+ * Changes the entry of `date` by `rule`. The same change removes the day's draft, so killing the
+ * app cannot leave the draft behind.
+ */
 const changeEntry = (date, rule, input) => {
   const ruleWithDraft = (records, _input, context) => {
     const { put, remove } = rule(records, input, context);

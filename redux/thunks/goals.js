@@ -7,11 +7,14 @@ import { selectListedGoalIds } from "../selectors/goals";
 import { goalRevealed, statusFiltered, yearFiltered } from "../slices/view";
 import { perform } from "./perform";
 
-/** Picking the current year follows today again, into the next one. */
+/** Picking the current year makes the filter follow today again, so it moves on at New Year. */
 export const showYear = (year) => (dispatch, getState) =>
   dispatch(yearFiltered(year === yearOf(getState().today) ? null : year));
 
-/** Brings the list to a change's first goal, unless that goal was on the list and still is. */
+/**
+ * Makes the list show a change's first goal, by setting the filters and scrolling to it. The list
+ * is left alone if the goal is not new and is already on it.
+ */
 const revealGoal = ({ put }, { dispatch, getState, titleOf }) => {
   const [{ id, year, status }] = put.goals;
   const isNew = !titleOf(id);
@@ -23,18 +26,21 @@ const revealGoal = ({ put }, { dispatch, getState, titleOf }) => {
   if (isNew || !isListed) dispatch(goalRevealed(id));
 };
 
-/** Removes the diary's links to deleted goals, which already count for nothing. A full store gets smaller and smaller steps. */
+/**
+ * Removes the diary's links to deleted goals, which the screens already ignore. Each time the store
+ * is too full, this tries again with half as many entries at once.
+ */
 const clearDeadLinks = async ({ repository, log }) => {
   let size = Infinity;
   let dead = [];
-  const step = ({ diary, goals }) => {
+  const unlinkSome = ({ diary, goals }) => {
     dead = unlinkedEntries(diary, goals);
     size = Math.min(size, dead.length);
     return { put: { diary: dead.slice(0, size) } };
   };
   for (;;) {
     try {
-      await repository.batch(step, ["diary"]);
+      await repository.batch(unlinkSome, ["diary"]);
       if (size === dead.length) return;
     } catch (error) {
       if (error.reason !== "storeFull" || size === 1) return log(error);
@@ -56,7 +62,7 @@ const saveWithSubGoals = (records, { planned = [], ...input }, context) => {
   return { put: { ...put, ...added.put } };
 };
 
-/** A new goal with no year takes the filter's, as it is at the time of saving. */
+/** A new goal with no year takes the year that the filter shows when the goal is saved. */
 export const saveGoal =
   ({ id, fields, ...more }) =>
   (dispatch, getState) => {

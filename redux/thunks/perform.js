@@ -12,7 +12,10 @@ export const readToday =
     return today;
   };
 
-/** A toast's `undo` thunk for a saved change, and the `stillHolds` test that says how long it is safe. */
+/**
+ * A toast's `undo` thunk for a saved change, and the `stillHolds` test that says whether undoing is
+ * still safe.
+ */
 const undoOf = (change, before, saved) => {
   const inverse = inverseOf(change, before);
   const stillHolds = whileUnchanged(
@@ -23,8 +26,9 @@ const undoOf = (change, before, saved) => {
 };
 
 /**
- * Every change goes through this thunk. Once earlier changes are saved, `rule` decides from the
- * stored records and the repository saves the result. The thunk rejects if either refuses.
+ * Every change that the user makes goes through this thunk, except Restore and Unlock. Once earlier
+ * changes are saved, `rule` decides from the stored records and the repository saves the result.
+ * The thunk rejects if either refuses.
  *
  * A rule's context has `today`, `now`, `newId`, the records that the screens had `shown`, and the
  * check-ins and ticks that were `takenBack` today.

@@ -12,7 +12,8 @@ import { selectGoal } from "../selectors/goals";
 import { selectCountMeasure } from "../selectors/progress";
 import { saveAchievement } from "./achievements";
 
-// Each of these two gives the landmark's words and date, and a test of whether it `stands` in a later state.
+// `streakReached` and `quarterReached` each give null, or a landmark's message, its date and a test
+// of whether it still `stands` in a later state.
 
 const streakReached = (stateBefore, state, goal, date) => {
   const landmark = streakLandmark(

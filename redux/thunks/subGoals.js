@@ -9,7 +9,9 @@ import {
 } from "../slices/view";
 import { perform } from "./perform";
 
-/** Adding several at once offers Undo. The outcome's `addedId` is that of the last one. */
+/**
+ * Adding several at once offers Undo. The outcome's `addedId` is the id of the last sub-goal added.
+ */
 export const addSubGoals = ({ goalId, planned }) => {
   const after = ({ put }, { titleOf, withUndo }) => {
     const total = put.subGoals.length;
