@@ -40,13 +40,12 @@ export const createFormats = (tag, { momentLocale, patterns }) => {
     weekday: "dddd",
     weekdayShort: "ddd",
     month: "MMM",
-    dayOfMonth: "D",
     ...patterns,
   };
   const day = (date, style) =>
     digits(formatDay(date, momentLocale, styles[style]));
 
-  /** The year shows only when it is not today's. */
+  /** Writes a date, with its year only if that is not today's year. */
   const nearDay = (date, today) =>
     day(date, yearOf(date) === yearOf(today) ? "dayMonth" : "medium");
 

@@ -14,7 +14,10 @@ export const translators = (translate, format) => {
 
   const listOf = (texts) => texts.join(t("counts.separator"));
 
-  /** Words a message from outside the screens, whose year, day, quantity and parts are not formatted yet. */
+  /**
+   * Translates a message from a rule or a thunk. It first formats the message's `year`, `day`,
+   * `quantity` and `parts`, which come as plain data.
+   */
   const say = (message, { parts, year, day, quantity, ...values } = {}) =>
     t(message, {
       ...values,

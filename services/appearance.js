@@ -8,8 +8,9 @@ export const applyAppearance = (choice, palette) => {
 };
 
 /**
- * Sets the direction of the system's own parts. That takes effect at the next start, and never in
- * Expo Go. The app's layout does not depend on it, and follows the language at once (see Frame.jsx).
+ * Sets the writing direction of the system's own controls. That takes effect at the next start, and
+ * never in Expo Go. The app's layout does not depend on it, and follows the language at once (see
+ * Frame.jsx).
  */
 export const applyDirection = ({ rtl }) => {
   I18nManager.allowRTL(rtl);

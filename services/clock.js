@@ -12,9 +12,9 @@ export const clock = {
     Date.now() < instantOf(clock.today(), "04:00", deviceTimeZone()),
 
   /**
-   * Calls `listener` whenever the day may have changed: on return to the foreground
-   * and at each whole minute. That meets midnight in every zone, on days of any
-   * length, and notices a clock or zone that was changed with the app open.
+   * Calls `listener` whenever the day may have changed: on return to the foreground and at each
+   * whole minute. Checking each minute catches midnight in every zone, on days of any length, and
+   * notices a clock or zone that was changed with the app open.
    */
   watch(listener) {
     let timer;

@@ -5,7 +5,9 @@ import { localDayOf, zonedDayOf } from "../rules/days";
 export const useDeviceLanguages = () =>
   useLocales().map(({ languageTag }) => languageTag);
 
-/** 0 is Sunday, where the library has 1. Null when the device does not say. */
+/**
+ * The device's first weekday, or null if it does not say. Sunday is 0 here, and 1 in the library.
+ */
 export const useDeviceWeekStart = () => {
   const [{ firstWeekday }] = useCalendars();
   return firstWeekday ? firstWeekday - 1 : null;
@@ -14,9 +16,9 @@ export const useDeviceWeekStart = () => {
 export const deviceTimeZone = () => getCalendars()[0].timeZone;
 
 /**
- * Hermes caches the time zone and React Native never resets it (facebook/hermes
- * issue 1751), so after a flight `Date` stays in the old zone. The system's own
- * zone decides, and `Date` only where Intl does not know that zone's name.
+ * Hermes caches the time zone and React Native never resets it (facebook/hermes issue 1751), so
+ * after a flight `Date` stays in the old zone. So the day comes from the system's own zone. `Date`
+ * is used only where Intl does not know that zone's name.
  */
 export const dayOnDevice = (instant) => {
   try {

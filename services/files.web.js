@@ -18,7 +18,7 @@ export const files = {
   },
 
   async pick() {
-    // With base64 left on, the picker reads the whole file before its size can be checked.
+    // With `base64` on, the picker would read the whole file before its size can be checked.
     const { canceled, assets } = await getDocumentAsync({
       type: "*/*",
       base64: false,

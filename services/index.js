@@ -14,7 +14,7 @@ import { readNote, writeNote } from "./faultNotes";
 import { files } from "./files";
 import { logFault as log } from "./log";
 
-// A device with no motor is no reason to show an error after a good save.
+// Haptics can fail on a device that cannot vibrate. That must not show an error after a good save.
 const ignore = () => {};
 
 const haptics = {

@@ -17,8 +17,8 @@ const saveChannel = async (library, name) => {
 };
 
 /**
- * A repeating trigger cannot skip a day, so each day has its own. On iOS it follows the
- * local clock into another zone. Android has only fixed instants.
+ * A repeating trigger cannot skip a day, so each day has its own trigger. On iOS a trigger follows
+ * the local clock into another zone. Android has only fixed instants.
  */
 const triggerOf = ({ day, time, instant }) => {
   if (Platform.OS === "android")
@@ -62,7 +62,10 @@ export const reminders = {
     return status === "granted";
   },
 
-  /** The settings of iOS have no switch for an app that has never asked, as on a new phone. Then the app asks. */
+  /**
+   * Opens the system's settings. If the app has never asked for permission, as on a new phone, iOS
+   * has no switch for it there, so the app asks instead.
+   */
   async openSettings(channelName) {
     const library = await loadLibrary();
     const { status } = await library.getPermissionsAsync();
