@@ -27,7 +27,10 @@ import {
   isDeletable,
 } from "../rules/achievements";
 
-/** Edits the achievement `id`, or makes a new milestone on any `goalId` and `date` given. A completion keeps its goal. */
+/**
+ * Edits the achievement `id`. With no `id` it makes a new milestone, starting from `goalId` and
+ * `date` if they are given. A completion's goal cannot be changed.
+ */
 const AchievementForm = ({ navigation, route }) => {
   const { id, goalId, date } = route.params;
   const ask = useDialog();

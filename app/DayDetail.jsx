@@ -39,16 +39,16 @@ const DayDetail = ({ navigation, route }) => {
   const problem = dayProblem(date, today);
   const openGoal = (id) => navigation.navigate("GoalDetail", { id });
 
-  const actionOf = (star) =>
-    isCompletion(star) && star.goalId
+  const actionOf = (achievement) =>
+    isCompletion(achievement) && achievement.goalId
       ? {
           trailing: <Icon name="chevron-forward" size={18} tone="muted" />,
-          onPress: () => openGoal(star.goalId),
+          onPress: () => openGoal(achievement.goalId),
         }
       : {
           trailing: <Icon name="create-outline" size={20} tone="muted" />,
           onPress: () =>
-            navigation.navigate("AchievementForm", { id: star.id }),
+            navigation.navigate("AchievementForm", { id: achievement.id }),
         };
 
   return (
@@ -89,11 +89,11 @@ const DayDetail = ({ navigation, route }) => {
             {achievements.length > 0 && (
               <SectionTitle>{t("day.achievements")}</SectionTitle>
             )}
-            {achievements.map((star) => (
+            {achievements.map((achievement) => (
               <AchievementRow
-                key={star.id}
-                achievement={star}
-                {...actionOf(star)}
+                key={achievement.id}
+                achievement={achievement}
+                {...actionOf(achievement)}
               />
             ))}
             <SectionTitle>{t("day.checkIns")}</SectionTitle>

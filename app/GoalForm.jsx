@@ -52,7 +52,8 @@ const GoalForm = ({ navigation, route }) => {
   );
 
   const [keepsPast, setKeepsPast] = useState(true);
-  // A change that was saved earlier today can still be given the other answer.
+  // If the rhythm was changed earlier today, the form asks about the past again, so that the user
+  // can still choose "From the start".
   const isChanging =
     Boolean(rhythm) || rhythmsOf(goal ?? {}).some(({ from }) => from === today);
   const asksAboutPast =

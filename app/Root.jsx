@@ -33,7 +33,7 @@ const Overlays = ({ children }) => (
 
 const Root = () => {
   const isOpen = useSelector((state) => state.records !== null);
-  // A browser draws a text again when its font arrives. A phone does not.
+  // A phone must wait for the icon fonts. A browser redraws its text when they arrive.
   const [hasFont, fontError] = useFonts(ICON_FONTS);
   if (!isOpen || !(hasFont || fontError || Platform.OS === "web")) return null;
 

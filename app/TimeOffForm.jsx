@@ -15,7 +15,9 @@ import { selectTodaysGoals } from "../redux/selectors/goals";
 import { addTimeOff, editPause, removePause } from "../redux/thunks/pauses";
 import { editedPauseProblems, timeOffProblems } from "../rules/pauses";
 
-/** The other running goals, which can take the same time off. `value` lists the chosen ids. */
+/**
+ * The other goals on today's list, which can take the same time off. `value` lists the chosen ids.
+ */
 const OtherGoals = ({ goalId, value, onChange }) => {
   const { t } = useLocale();
   const nameOf = useGoalNames();

@@ -27,7 +27,7 @@ const Calendar = ({ route }) => {
   const listRef = useRef(null);
   const showsYear = useSelector(selectShowsYear);
   const chosen = useSelector(selectChosenGoal);
-  // The grid is not kept behind another tab, so a check-in there redraws nothing here.
+  // The grid is unmounted while another tab shows, so a check-in there redraws nothing here.
   const isShown = useNavigationState(
     ({ routes, index }) => routes[index].key === route.key,
   );

@@ -5,7 +5,7 @@ import EventRow from "../goals/EventRow";
 import { useGoalName } from "../goals/useGoalName";
 import { useLocale } from "../providers/contexts";
 
-/** An achievement under its goal's name. With no goal, the next thing known of it is its title. */
+/** An achievement under its goal's name. If it has no goal, its note or its kind is the title. */
 const AchievementRow = ({ achievement, isDated, ...row }) => {
   const { t, format, listOf } = useLocale();
   const goal = useSelector((state) => selectGoal(state, achievement.goalId));

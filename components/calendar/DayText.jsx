@@ -33,9 +33,9 @@ const dotOf = weakMapMemoize((place, color, text) => (
 ));
 
 /**
- * A day's number, up to two rows of dots, and a row for its stars and pen. They fit the
- * 44 px column of a 320 px screen. A month has hundreds of markers, so they are glyphs in
- * one text: a phone makes no view for a text inside a text.
+ * A day's number, up to two rows of dots, and a row for its stars and pen. All of these fit the 44
+ * px column of a 320 px screen. A month has hundreds of markers, so they are glyphs in one text: a
+ * phone makes no view for a text inside a text.
  */
 const DayText = ({ number, marker, isToday, isFuture }) => {
   const colors = useTheme();

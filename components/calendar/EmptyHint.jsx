@@ -5,7 +5,7 @@ import { hasBegun } from "../../rules/markers";
 import { useLocale } from "../providers/contexts";
 import Label from "../ui/Label";
 
-/** Explains an empty month or year. Nobody can check in on one that has not begun. */
+/** Explains an empty month or year. If it has not begun, the hint does not suggest a check-in. */
 const EmptyHint = ({ range }) => {
   const { t } = useLocale();
   const today = useSelector(selectToday);

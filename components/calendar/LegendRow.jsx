@@ -6,7 +6,10 @@ import Icon from "../ui/Icon";
 import Label from "../ui/Label";
 import Tap from "../ui/Tap";
 
-/** A goal's colour, its name with any `badge`, and its `figure` with any `bar`. A tap shows that goal alone. */
+/**
+ * A goal's colour, name and `figure`, with an optional `badge` and `bar`. A tap shows that goal
+ * alone.
+ */
 const LegendRow = ({ goal, badge, figure, bar, chosenId, onChoose }) => {
   const colors = useTheme();
   const name = useGoalName(goal);

@@ -37,7 +37,10 @@ const Weekdays = () => {
   );
 };
 
-/** With `disableMonthChange` the patched library follows `current`, so the cells stay from month to month. */
+/**
+ * With `disableMonthChange` the patched library follows `current`, so the cells stay mounted from
+ * month to month.
+ */
 const MonthGrid = ({ onOpenDay }) => {
   const month = useSelector(selectMonth);
   const { markers } = useSelector((state) => selectCalendar(state, month));

@@ -13,7 +13,10 @@ import YearStepper from "../forms/YearStepper";
 import { useTheme } from "../providers/contexts";
 import YearFigures from "./YearFigures";
 
-/** A year's figures and its map. One goal alone is drawn as on its own page. */
+/**
+ * A year's figures and its map. When one goal is chosen, the map is the same as on that goal's
+ * page.
+ */
 const YearView = ({ year, markers, achievements, onOpenMonth }) => {
   const dispatch = useDispatch();
   const colors = useTheme();
@@ -34,7 +37,7 @@ const YearView = ({ year, markers, achievements, onOpenMonth }) => {
       <YearMap
         year={year}
         stateOf={effort ? (day) => dayState(effort, day) : shadesOf(markers)}
-        stars={achievements}
+        achievements={achievements}
         checkIns={totals.checkIns}
         color={color}
         onOpenMonth={onOpenMonth}

@@ -25,7 +25,10 @@ const Marks = ({ spots, shapeAt, radius, ...path }) =>
     <Path d={spots.map((spot) => shapeAt(spot, radius)).join("")} {...path} />
   );
 
-/** A milestone is a star on a clear disc, and a completion is a star cut out of a solid disc. */
+/**
+ * A milestone is a star on a disc of the background's colour, and a completion is a star cut out of
+ * a solid disc.
+ */
 const MapStars = ({ spots }) => {
   const colors = useTheme();
   const finishes = spots.filter(({ isFinish }) => isFinish);

@@ -9,7 +9,10 @@ import Label from "../ui/Label";
 const HEIGHT = 96;
 const DOT_RADIUS = 4;
 
-/** A goal's total against its pace `line` (see `selectPaceLine`). Time runs the way the language does. */
+/**
+ * A goal's total against its pace `line` (see `selectPaceLine`). Time runs in the language's
+ * reading direction.
+ */
 const PaceChart = ({ line: { measure, days, pace }, today, color }) => {
   const colors = useTheme();
   const { t, format, listOf, rtl } = useLocale();
@@ -27,7 +30,7 @@ const PaceChart = ({ line: { measure, days, pace }, today, color }) => {
     `${xOf(share).toFixed(1)} ${yOf(amount).toFixed(1)}`;
 
   const points = chartPoints(measure, days, today);
-  const now = points[points.length - 1].share;
+  const todayShare = points[points.length - 1].share;
   const curve = `M${points.map((point) => at(point.share, point.total)).join("L")}`;
   const amount = format.amount(target, unit);
   const summary = listOf([
@@ -49,7 +52,7 @@ const PaceChart = ({ line: { measure, days, pace }, today, color }) => {
           strokeDasharray={[4, 4]}
         />
         <Path
-          d={`${curve}L${at(now, 0)}L${at(0, 0)}z`}
+          d={`${curve}L${at(todayShare, 0)}L${at(0, 0)}z`}
           fill={color}
           opacity={0.15}
         />
@@ -60,7 +63,12 @@ const PaceChart = ({ line: { measure, days, pace }, today, color }) => {
           strokeWidth={2.5}
           strokeLinejoin="round"
         />
-        <Circle cx={xOf(now)} cy={yOf(total)} r={DOT_RADIUS} fill={color} />
+        <Circle
+          cx={xOf(todayShare)}
+          cy={yOf(total)}
+          r={DOT_RADIUS}
+          fill={color}
+        />
       </Svg>
       <View style={styles.dates}>
         <Label kind="tiny" tone="muted">

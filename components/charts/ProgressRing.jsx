@@ -8,7 +8,10 @@ const SIZES = {
   small: { size: 46, thickness: 4, kind: "tiny" },
 };
 
-/** It runs the way the language does. `above` and `caption` stand inside a large one. A null `percent` is unknown. */
+/**
+ * A ring that fills clockwise, or anticlockwise in a right-to-left language. `above` and `caption`
+ * stand inside a large ring. A null `percent` is unknown.
+ */
 const ProgressRing = ({ percent, color, isSmall, above, caption }) => {
   const colors = useTheme();
   const { t, format, rtl } = useLocale();
@@ -38,7 +41,7 @@ const ProgressRing = ({ percent, color, isSmall, above, caption }) => {
           {...circle}
           strokeOpacity={colors.scheme === "dark" ? 0.22 : 0.15}
         />
-        {percent > 0 && (
+        {percent !== null && percent > 0 && (
           <Path
             {...circle}
             strokeDasharray={[(length * percent) / 100, length]}

@@ -20,14 +20,21 @@ const TALL_ROWS = { rowHeight: 24, cellHeight: 19 };
 
 /**
  * A year up to today, with a row of days for each month. `stateOf` gives the state of a day's
- * number, and `stars` are that year's achievements. With `onOpenMonth`, each row opens its month.
+ * number, and `achievements` are that year's. With `onOpenMonth`, each row opens its month.
  */
-const YearMap = ({ year, stateOf, stars, color, checkIns, onOpenMonth }) => {
+const YearMap = ({
+  year,
+  stateOf,
+  achievements,
+  color,
+  checkIns,
+  onOpenMonth,
+}) => {
   const colors = useTheme();
   const { t, format, listOf, rtl } = useLocale();
   const today = useSelector(selectToday);
   const screenWidth = Math.min(useWindowDimensions().width, MAX_WIDTH);
-  const { months, days, starredDays } = mapOf(year, today, stars);
+  const { months, days, starredDays } = mapOf(year, today, achievements);
   if (months.length === 0) return null;
 
   const { rowHeight, cellHeight } = onOpenMonth ? TALL_ROWS : SHORT_ROWS;
@@ -56,7 +63,7 @@ const YearMap = ({ year, stateOf, stars, color, checkIns, onOpenMonth }) => {
   const summary = listOf([
     format.digits(year),
     t("counts.checkIns", { count: checkIns }),
-    t("counts.achievements", { count: stars.length }),
+    t("counts.achievements", { count: achievements.length }),
   ]);
 
   return (

@@ -21,7 +21,8 @@ const MAX_WIDTH = 420;
  * and then the `buttons` that act. A tap outside, Back or Escape answers undefined, and is ignored
  * while the dialog `hasUnsavedInput`.
  *
- * It is built on Paper's Modal, because Paper's Dialog cannot translate the backdrop's spoken name.
+ * This component is built on Paper's Modal, because Paper's Dialog cannot translate the backdrop's
+ * spoken name.
  */
 const Dialog = ({
   title,

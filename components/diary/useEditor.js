@@ -73,7 +73,10 @@ export const useEditor = (date, goalId) => {
       keeper.stop();
       return thunk;
     },
-    /** When that thunk has failed, editing goes on, over the entry as it is stored now. */
+    /**
+     * Call this when Save, Move or Delete has failed. Editing then goes on, with the typed changes
+     * applied to the entry as it is stored now.
+     */
     carryOn: () => {
       keeper.restart();
       setEditor(rebased(store.getState().records.diary, editor));

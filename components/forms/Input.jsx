@@ -2,7 +2,10 @@ import { StyleSheet, TextInput } from "react-native";
 import { useLocale, useTheme } from "../providers/contexts";
 import { recordInputPress } from "./useRevealInput";
 
-/** A text input. It sets no `maxLength`, which would cut a paste without a word and count an emoji twice. */
+/**
+ * A text input. It sets no `maxLength`, which would silently cut pasted text short, and count an
+ * emoji as two characters.
+ */
 const Input = ({ label, value, onChange, style, ...rest }) => {
   const colors = useTheme();
   const { rtl } = useLocale();

@@ -6,7 +6,7 @@ import { layout } from "../ui/layout";
 import Tap from "../ui/Tap";
 import { inputBox } from "./inputStyle";
 
-/** Looks like an input, and opens a picker. */
+/** A button that looks like an input and opens a picker. */
 const PickerButton = ({ label, text, placeholder, icon, problem, ...tap }) => {
   const colors = useTheme();
   const { listOf } = useLocale();

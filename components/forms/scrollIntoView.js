@@ -9,8 +9,8 @@ export const fitsInView = (scrollView, { top, bottom }) =>
   bottom - top + 2 * MARGIN <= viewportOf(scrollView).height;
 
 /**
- * Scrolls no further than it takes to show what now lies from `top` to `bottom` of the window.
- * Of something too tall to fit, it shows the end.
+ * Scrolls just far enough to show what now lies between `top` and `bottom`, which are measured in
+ * the window. If that is too tall to fit, its end is shown.
  */
 export const scrollIntoView = (scrollView, { top, bottom }) => {
   const viewport = viewportOf(scrollView);

@@ -5,7 +5,9 @@ import { KEEP_FOR_LATER, useDiscardQuestion } from "../dialogs/questions";
 import { useSubmit } from "../hooks/useAction";
 import { useAttempts } from "./useAttempts";
 
-/** A field that is only unfinished is not called wrong before the first Save. */
+/**
+ * These problems only mean that a field is unfinished, so they do not show before the first Save.
+ */
 const UNFINISHED = ["required", "chooseGoal", "invalidDate"];
 
 /**
@@ -27,9 +29,9 @@ export const useFields = (stored) => {
 };
 
 /**
- * Saves and leaves a form. While any field has `changed`, going back asks "Discard changes?".
- * A form with `onKeep` also offers to keep the changes for later.
- * `leave` goes without asking, by calling `exit` or else by going back.
+ * Saves and leaves a form. While any field has `changed`, going back asks "Discard changes?". A
+ * form with `onKeep` also offers to keep the changes for later. `leave` closes the form without
+ * asking, by calling `exit` or else by going back.
  */
 export const useForm = ({
   changed,

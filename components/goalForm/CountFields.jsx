@@ -7,7 +7,7 @@ import TextField from "../forms/TextField";
 import { useLocale, useTheme } from "../providers/contexts";
 import Label from "../ui/Label";
 
-/** Says what was read from the typed numbers, and what that comes to a week. */
+/** Says what was read from the typed numbers, and how much that is per week. */
 const Reading = ({ count, days }) => {
   const { t, format } = useLocale();
   const sentence = (message, number) =>
@@ -25,7 +25,10 @@ const Reading = ({ count, days }) => {
   );
 };
 
-/** A count's target, unit and amount already done. `count` is what was read from them, and `days` are its pace line's. */
+/**
+ * A count's target, unit and amount already done. `count` is what was read from them, and `days`
+ * are the first and last days of its pace line.
+ */
 const CountFields = ({ field, problemOf, count, days }) => {
   const colors = useTheme();
   const { t } = useLocale();

@@ -4,7 +4,10 @@ import { useExamples } from "../goals/useExamples";
 import { useDialog, useLocale } from "../providers/contexts";
 import LinkRow from "../ui/LinkRow";
 
-/** Opens the form again on an example. Like any way out of a changed form, that asks first. */
+/**
+ * Replaces the form with one that is filled in from an example. A form with unsaved changes asks
+ * first.
+ */
 const ExampleLink = () => {
   const navigation = useNavigation();
   const ask = useDialog();

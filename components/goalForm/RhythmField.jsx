@@ -17,7 +17,7 @@ import { layout } from "../ui/layout";
 
 const HINTS = { week: "rhythm.weekdays", any: "rhythm.anyHint" };
 
-/** "3 days a week", with − and +. Stepping the number leaves the weekdays open again. */
+/** "3 days a week", with − and +. Changing the number clears the chosen weekdays. */
 const Times = ({ rhythm: { per, times }, onChange }) => {
   const colors = useTheme();
   const { t } = useLocale();

@@ -28,7 +28,7 @@ const Total = ({ goal, measure }) => {
     />
   );
   if (!pace) return total;
-  // The total may grow as long as the target, and gain a decimal.
+  // The row leaves room for the total to get as many digits as the target, and a decimal.
   const spare =
     format.number(measure.target).length +
     1 -

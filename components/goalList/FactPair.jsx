@@ -8,8 +8,9 @@ const NO_BREAK_SPACE = "\u00A0";
 
 /**
  * A fact (`children`) and a `remark` on it, for a row that wraps: "1 of 3 this week, 14 in a row".
- * A check-in can add or reword the remark. It always gets `room` for that many characters, so that the
- * row wraps the same way before and after the check. The other props are the remark's Label's.
+ * A check-in can add or reword the remark. The remark is always at least `room` characters wide, so
+ * that the row wraps the same way before and after the check. The other props go to the remark's
+ * Label.
  */
 const FactPair = ({ children, remark, room, ...label }) => {
   const { t } = useLocale();

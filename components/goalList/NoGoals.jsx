@@ -10,7 +10,7 @@ import PillButton from "../ui/PillButton";
 import Row from "../ui/Row";
 import SectionTitle from "../ui/SectionTitle";
 
-/** An empty Active list. On the first launch, examples open the form filled in. */
+/** An empty Active list. While the user has no goals at all, it also lists the examples. */
 const NoGoals = () => {
   const navigation = useNavigation();
   const { t, say } = useLocale();

@@ -4,7 +4,7 @@ import { useTheme } from "../providers/contexts";
 
 const DAYS_AGO = [6, 5, 4, 3, 2, 1, 0];
 
-/** The palette's colour for each state but "kept", which takes the goal's. */
+/** The palette's colour for each state but "kept", which takes the goal's colour. */
 const TONES = {
   missed: "track",
   paused: "outline",

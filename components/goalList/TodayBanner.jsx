@@ -15,7 +15,7 @@ const messageOf = ({ done, total }) => {
   return done === total ? "goals.allDone" : "goals.banner";
 };
 
-/** The pill fills as the day's goals are checked, and turns solid with the last. */
+/** The pill fills as the day's goals are checked, and turns solid once none is left. */
 const Pill = ({ today }) => {
   const colors = useTheme();
   const { t, format } = useLocale();
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   fill: { position: "absolute", start: 0, top: 0, bottom: 0 },
-  // Two lines fit the pill's least height, so a longer wording does not move the list.
+  // Two lines fit the pill's minimum height, so a longer wording does not move the list.
   text: { marginHorizontal: 12, marginVertical: 1, fontSize: 14 },
   yesterday: {
     minHeight: TARGET,

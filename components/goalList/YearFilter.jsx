@@ -76,7 +76,10 @@ const YearList = ({ setIsOpen }) => {
   );
 };
 
-/** The open list of years. Its layer covers the screen, because Android scrolls only what is inside its parent. A tap on the layer closes it. */
+/**
+ * The open list of years. Its layer covers the screen, because Android scrolls only what is inside
+ * its parent. A tap on the layer closes the list.
+ */
 const YearFilter = ({ setIsOpen }) => {
   const navigation = useNavigation();
   const { t } = useLocale();

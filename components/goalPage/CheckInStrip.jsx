@@ -11,7 +11,7 @@ import { useLocale, useTheme } from "../providers/contexts";
 import Label from "../ui/Label";
 import Tap from "../ui/Tap";
 
-/** A longer word for today does not fit the column, and the weekday stands in. */
+/** If the word for "Today" is longer than this, its column shows the weekday instead. */
 const COLUMN_CHARS = 5;
 
 const StripDay = ({
@@ -83,7 +83,7 @@ const StripDay = ({
   );
 };
 
-/** Today and the seven days before, each one tap from checked. */
+/** Today and the seven days before it. A tap checks or unchecks a day. */
 const CheckInStrip = ({ goal }) => {
   const color = solidOf(goal.color, useTheme());
   const today = useSelector(selectToday);

@@ -24,12 +24,12 @@ const FinishTop = ({ goal, name }) => {
   const navigation = useNavigation();
   const { t, say, format, listOf } = useLocale();
   const effort = useEffort(goal);
-  // It is missing only while the achievements cannot be read.
-  const star = useSelector((state) => selectCompletion(state, goal.id));
+  // The completion is missing only while the achievements cannot be read.
+  const completion = useSelector((state) => selectCompletion(state, goal.id));
   const reopen = useAction(() => reopenGoal(goal), { about: goal.title });
   const { color } = goal;
-  const { took = null, early } = star
-    ? finishOf(goal, star.date, dayFromNumber(effort.first))
+  const { took = null, early } = completion
+    ? finishOf(goal, completion.date, dayFromNumber(effort.first))
     : {};
   const finished = useSelector((state) =>
     countDone(selectSubGoals(state, goal.id)),
@@ -48,18 +48,18 @@ const FinishTop = ({ goal, name }) => {
         <Label role="heading" kind="screen" centered style={styles.name}>
           {name}
         </Label>
-        {star && (
+        {completion && (
           <Tap
             testID="completion-day"
             accessibilityHint={t("completion.change")}
             onPress={() =>
-              navigation.navigate("AchievementForm", { id: star.id })
+              navigation.navigate("AchievementForm", { id: completion.id })
             }
             style={styles.day}
           >
             <Label tone="muted" centered style={styles.date}>
               {listOf([
-                say("completion.on", { day: star.date }),
+                say("completion.on", { day: completion.date }),
                 ...(early ? [t("completion.early", { count: early })] : []),
               ])}
             </Label>
@@ -114,7 +114,7 @@ const FinishTop = ({ goal, name }) => {
           label={t("completion.write")}
           onPress={() =>
             navigation.navigate("DiaryEditor", {
-              date: star?.date,
+              date: completion?.date,
               goalId: goal.id,
             })
           }

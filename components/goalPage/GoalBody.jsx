@@ -30,7 +30,10 @@ const SmallRing = ({ goal }) => {
   return <ProgressRing isSmall percent={percent} color={goal.color} />;
 };
 
-/** A goal's page. It is one list, of sub-goals, so that hundreds of them scroll and drag. */
+/**
+ * A goal's page. The whole page is one list of sub-goals, with the rest in its header and footer,
+ * so that hundreds of sub-goals can be scrolled and dragged.
+ */
 const GoalBody = ({ goal, name, scroller }) => {
   const navigation = useNavigation();
   const { t } = useLocale();
@@ -38,7 +41,8 @@ const GoalBody = ({ goal, name, scroller }) => {
   const hasSubGoals = useSelector(
     (state) => selectSubGoals(state, goalId).length > 0,
   );
-  // The order is fixed when the page opens, so that adding a first sub-goal does not move its box.
+  // The order of the sections is fixed when the page opens, so that adding a first sub-goal does
+  // not move the "Add sub-goal" box.
   const [isHistoryFirst] = useState(!hasSubGoals);
   const isActive = !isCompleted(goal);
   const { shownIds, finished, isOpen, toggle } = useFold(goal);

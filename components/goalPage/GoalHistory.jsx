@@ -46,13 +46,13 @@ const SmallPrint = ({ goal }) => {
 const GoalHistory = ({ goal }) => {
   const { t } = useLocale();
   const effort = useEffort(goal);
-  const stars = useSelector(
+  const achievements = useSelector(
     (state) => ownedBy(selectAchievements(state), goal.id),
     shallowEqual,
   );
   const [picked, setPicked] = useState(null);
 
-  const { min, max, usual } = historyYears(goal, effort, stars);
+  const { min, max, usual } = historyYears(goal, effort, achievements);
   const year = picked ?? usual;
   const checked = monthsOf(year)
     .flatMap(dayNumbersOf)
@@ -74,7 +74,7 @@ const GoalHistory = ({ goal }) => {
       <YearMap
         year={year}
         stateOf={(day) => dayState(effort, day)}
-        stars={stars.filter(({ date }) => yearOf(date) === year)}
+        achievements={achievements.filter(({ date }) => yearOf(date) === year)}
         checkIns={checked.length}
         color={goal.color}
       />

@@ -11,7 +11,10 @@ import { useAction } from "../hooks/useAction";
 import { useLocale } from "../providers/contexts";
 import LinkRow from "../ui/LinkRow";
 
-/** This row stands where today's note otherwise does. It is just as tall, because a check-in swaps the two. */
+/**
+ * A set-aside goal has this row in place of today's note. The two rows have the same height, so
+ * nothing moves when a check-in resumes the goal.
+ */
 export const Resume = ({ goal }) => {
   const { t } = useLocale();
   const resume = useAction(() => resumeGoal(goal), { about: goal.title });

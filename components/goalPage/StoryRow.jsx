@@ -64,7 +64,10 @@ const RhythmRow = ({ event: { record, previous }, ...row }) => {
   );
 };
 
-/** One `event` of "Along the way" (see rules/story.js). Dates leave out the year of the day `nearTo`. */
+/**
+ * One `event` of "Along the way" (see rules/story.js). A date in the same year as the day `nearTo`
+ * is written without its year.
+ */
 const StoryRow = ({ goal, event, nearTo }) => {
   const { format } = useLocale();
   const dayText = (day) => format.nearDay(day, nearTo);

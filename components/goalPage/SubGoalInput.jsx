@@ -12,8 +12,9 @@ import IconButton from "../ui/IconButton";
 import Notice from "../ui/Notice";
 
 /**
- * The "Add sub-goal" box. Its text outlasts the page, so leaving needs no question. Enter adds, but
- * the box is multiline all the same, because a one-line box would drop a pasted list's line breaks.
+ * The "Add sub-goal" box. Its text is kept in Redux, so the user can leave the page without being
+ * asked. Enter adds the sub-goal. The box is still multiline, because a one-line box would drop a
+ * pasted list's line breaks.
  */
 const SubGoalInput = ({ goalId, onAdded, children }) => {
   const dispatch = useDispatch();

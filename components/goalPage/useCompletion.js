@@ -10,14 +10,14 @@ import { isEcho } from "../ui/taps";
 
 export const CELEBRATION_MS = 2800;
 
-// A browser cannot tell, and react-native-web always answers yes.
+// A browser cannot tell whether a screen reader is on, and react-native-web always answers yes.
 const isScreenReaderOn = () =>
   Platform.OS !== "web" && AccessibilityInfo.isScreenReaderEnabled();
 
 /**
- * The one path to completion, by `complete` or by a yes to "Mark goal complete?" (see
- * useFinishOffer.js).
- * The app returns when the celebration ends, unless the page has heard a touch (`stay`).
+ * Completes the goal, when the page calls `complete` or the user says yes to "Mark goal complete?"
+ * (see useFinishOffer.js). When the celebration ends, the app goes back to the previous screen,
+ * unless a screen reader is on or the user has touched the page, which calls `stay`.
  */
 export const useCompletion = (goal, scroller) => {
   const dispatch = useDispatch();
@@ -47,7 +47,7 @@ export const useCompletion = (goal, scroller) => {
     },
   });
 
-  // Of two pages of one goal in the stack, the one on top celebrates.
+  // If the stack has two pages of this goal, only the one on top celebrates.
   const isFocused = useIsFocused();
   const shouldComplete = useSelector(
     (state) => isFocused && state.view.completingId === goal.id,

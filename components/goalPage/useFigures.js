@@ -1,5 +1,5 @@
-// A goal's figures, most telling first. The first few stand at the top of its page, each as a
-// `value` over a `label`. The rest follow in small print above its map, each as a `phrase` if it has one.
+// A goal's figures, most important first. The first few stand at the top of its page, each as a
+// `value` over a `label`. Of the rest, those with a `phrase` show in small print above the map.
 import { useSelector } from "react-redux";
 import { selectSubGoals } from "../../redux/selectors/goals";
 import {

@@ -7,8 +7,9 @@ import { idsToFold, unfoldedIds } from "../../rules/subGoals";
 const NONE = new Set();
 
 /**
- * Folds a goal's finished sub-goals away. Which ones is decided when the page opens, when the fold
- * is closed again and when the goal's status changes, so a sub-goal that was just ticked stays put.
+ * Folds a goal's finished sub-goals away. The sub-goals to fold are chosen only when the page
+ * opens, when the fold is closed again and when the goal's status changes, so a sub-goal that was
+ * just ticked stays put.
  */
 export const useFold = (goal) => {
   const store = useStore();
@@ -20,7 +21,7 @@ export const useFold = (goal) => {
   if (fold.status !== goal.status) setFold(closedFold());
   const { folded, isOpen } = fold;
 
-  // These are ids alone, so that a tick redraws its own row and the ring, and not the list.
+  // The selector gives only ids, so that a tick redraws its own row and the ring, and not the list.
   const shownIds = useSelector(
     (state) =>
       unfoldedIds(selectSubGoals(state, goal.id), isOpen ? NONE : folded),

@@ -19,8 +19,8 @@ import PillButton from "../ui/PillButton";
 import AmountField from "./AmountField";
 
 /**
- * A check-in's note and, for a count with a unit, its amount. `input` goes to `saveCheckIn`.
- * The dialog stays open until it is saved, and then answers with the thunk's outcome.
+ * A check-in's note and, for a count with a unit, its amount. `input` goes to `saveCheckIn`. The
+ * dialog stays open until the check-in is saved, and then answers with the thunk's outcome.
  */
 const CheckInDialog = ({ goal, input, onClose }) => {
   const { t, format } = useLocale();

@@ -12,7 +12,10 @@ const TILES = {
   entry: { icon: "book-outline", tone: "muted" },
 };
 
-/** Something that happened, by its `kind` (see rules/story.js), and its `date` in words if that is wanted. */
+/**
+ * A row for something that happened. Its `kind` (see rules/story.js) chooses the icon. `date` is
+ * optional, and is already formatted.
+ */
 const EventRow = ({ kind, date, ...row }) => (
   <Row
     leading={<Tile {...TILES[kind]} />}

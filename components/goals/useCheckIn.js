@@ -9,8 +9,9 @@ import { useFinishOffer } from "./useFinishOffer";
 
 /**
  * The one way to check `goal` in. `toggle(date)` checks or unchecks a day, and `edit(date)` opens
- * its note and amount. The day is today by default, and is fixed at the tap, so that Retry after
- * midnight keeps it. "Did it yesterday?" also gives `toggle` the origin { isRescue: true }.
+ * its note and amount. The day is today by default, and is fixed at the tap, so that a Retry after
+ * midnight saves to the same day. "Did it yesterday?" also gives `toggle` the origin
+ * { isRescue: true }.
  */
 export const useCheckIn = (goal, { isOnGoalPage } = {}) => {
   const dispatch = useDispatch();

@@ -1,7 +1,8 @@
 import { useSelector } from "react-redux";
 import { selectEffort, selectLifetime } from "../../redux/selectors/checkIns";
 
-// See rules/effort.js for both. Their figures are null while some check-ins cannot be read.
+// rules/effort.js describes what these hooks return. The figures are null while some check-ins
+// cannot be read.
 
 export const useEffort = (goal) =>
   useSelector((state) => selectEffort(state, goal));

@@ -11,8 +11,9 @@ const BODIES = {
 };
 
 /**
- * Gives a function that takes a thunk's outcome, and asks "Mark goal complete?" if that `finished`
- * the goal. On a yes, the goal's own page completes it and celebrates (see useCompletion.js).
+ * Gives a function that takes a thunk's outcome, and asks "Mark goal complete?" if the outcome has
+ * `finished` (see rules/finish.js). On a yes, the goal's own page completes it and celebrates (see
+ * useCompletion.js).
  */
 export const useFinishOffer = (goal) => {
   const navigation = useNavigation();

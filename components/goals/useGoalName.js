@@ -10,7 +10,7 @@ export const useGoalNames = () => {
     shared.has(title) ? `${title} (${format.digits(year)})` : title;
 };
 
-/** One goal's name, as above. With no goal it is undefined. */
+/** One goal's name, as `useGoalNames` gives it. With no goal it is undefined. */
 export const useGoalName = (goal) => {
   const nameOf = useGoalNames();
   return goal && nameOf(goal);

@@ -34,9 +34,10 @@ const attempt = async (owner, args) => {
 };
 
 /**
- * The one way from a control to a change. The result dispatches `thunkOf(...args)`, if
- * that gives a thunk, and shows its toast or its error. The component owns Retry: it is
- * the same call again, on what the screen holds by then, and goes when the component does.
+ * Every control makes its change through this hook. It returns a function that dispatches
+ * `thunkOf(...args)`, if that gives a thunk, and then shows the outcome's toast or the error. Retry
+ * makes the same call again, with whatever the screen holds now. The Retry toast closes when the
+ * component unmounts.
  */
 export const useAction = (thunkOf, { about, onDone, onFailed } = {}) => {
   const dispatch = useDispatch();

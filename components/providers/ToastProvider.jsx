@@ -11,9 +11,9 @@ import { ToastContext, useLocale } from "./contexts";
 
 /**
  * A toast is { message, values, about, isError }. `message` is a key in the locale files, and
- * `about` is the title of its goal. It has at most one button: `undo` (a thunk), `offer`
- * ({ label, thunkOf }) or `retry`. An Undo or an offer waits under newer toasts for as long as
- * its `stillHolds` test passes, so two deletes in a row can both be taken back.
+ * `about` is the title of its goal. A toast has at most one button: `undo` (a thunk), `offer`
+ * ({ label, thunkOf }) or `retry`. An Undo or an offer waits under newer toasts for as long as its
+ * `stillHolds` test passes, so two deletes in a row can both be taken back.
  */
 const createToasts = (setStack) => {
   let count = 0;
@@ -31,7 +31,10 @@ const createToasts = (setStack) => {
     show,
     fail: ({ reason, values }, more) =>
       show({ message: `errors.${reason}`, values, isError: true, ...more }),
-    /** Shows a saved change's `toast`, with any `laterToasts` under it. An earlier Retry goes, since it could now reverse the change. */
+    /**
+     * Shows a saved change's `toast`, with any `laterToasts` under it. An earlier Retry is removed,
+     * since it could now reverse the change.
+     */
     showOutcome({ toast, laterToasts = [] } = {}) {
       keepOnly(({ retry }) => !retry);
       if (toast) [toast, ...laterToasts].reverse().forEach(show);

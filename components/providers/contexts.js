@@ -8,7 +8,10 @@ export const ToastContext = createContext(null);
 /** The palette in force. */
 export const useTheme = () => use(ThemeContext);
 
-/** { t, say, explain, listOf, format, tag, code, rtl } */
+/**
+ * The language in force, as { t, say, explain, listOf, format, tag, code, rtl }. See
+ * locales/translators.js and locales/formats.js.
+ */
 export const useLocale = () => use(LocaleContext);
 
 /** The functions that show and dismiss toasts: see ToastProvider. */

@@ -3,7 +3,10 @@ import { TARGET } from "../../constants/theme";
 import { useLocale, useTheme } from "../providers/contexts";
 import Tap from "../ui/Tap";
 
-/** The system's switch is only the picture here, because turning on first asks for a time. */
+/**
+ * The system's switch only shows the state here and takes no taps, because turning the reminder on
+ * must first ask for a time.
+ */
 const ReminderSwitch = ({ isOn, onPress }) => {
   const colors = useTheme();
   const { t } = useLocale();

@@ -19,7 +19,10 @@ export const useRecordCounts = () => {
     );
 };
 
-/** Returns the function that makes a backup. Once the file is made, `onMade` gets that call's arguments. */
+/**
+ * Returns the function that makes a backup. Once the file is made, `onMade` is called with the same
+ * arguments as that function.
+ */
 export const useBackup = (onMade) => {
   const ask = useDialog();
   const { t, say } = useLocale();

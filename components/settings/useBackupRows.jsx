@@ -9,7 +9,10 @@ import Label from "../ui/Label";
 import { useBackup, useEraseQuestion } from "./useBackup";
 import { useRestore, useUndoRestore } from "./useRestore";
 
-/** The Settings rows for Backup and Restore. `onRefusal` gets why a picked file was refused, or null at the next try. */
+/**
+ * The Settings rows for Backup and Restore. `onRefusal` is called with the reason when a picked
+ * file is refused, and with null when the user tries again.
+ */
 export const useBackupRows = (onRefusal) => {
   const { t, say } = useLocale();
   const { lastBackupAt } = useSelector(selectSettings);

@@ -51,7 +51,10 @@ const useReplace = (thunkOf) => {
   return useAction(thunkOf, { onFailed });
 };
 
-/** Returns the function that picks a file and restores it. `onRefused` hears why a file is not a valid backup. */
+/**
+ * Returns the function that picks a file and restores it. `onRefused` is called with the reason if
+ * the file is not a valid backup.
+ */
 export const useRestore = (onRefused) => {
   const dispatch = useDispatch();
   const store = useStore();

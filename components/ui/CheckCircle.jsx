@@ -4,7 +4,10 @@ import { useTheme } from "../providers/contexts";
 import Icon from "./Icon";
 import Tap from "./Tap";
 
-/** A check-in's checkbox, empty until checked. A locked one looks faded but still takes the tap, to give the reason. */
+/**
+ * A check-in's checkbox, empty until checked. A locked circle looks faded but still takes a tap, so
+ * that the app can say why it is locked.
+ */
 const CheckCircle = ({
   checked,
   color,

@@ -9,7 +9,10 @@ import { useDialog, useLocale } from "../providers/contexts";
 import Notice from "./Notice";
 import PillButton from "./PillButton";
 
-/** Says what cannot be read, with a button for the way out. Only an update opens a store from a newer version. */
+/**
+ * Says what cannot be read, with a button for the way out. A store from a newer version gets no
+ * button, since only updating the app opens it.
+ */
 const DamageNotice = ({ damage }) => {
   const ask = useDialog();
   const { t, explain } = useLocale();

@@ -8,7 +8,9 @@ export const Figures = ({ style, ...rest }) => (
   <View style={[styles.figures, style]} {...rest} />
 );
 
-/** A number on a wash of `color`, and what it counts. One that `isWide` has a line to itself. */
+/**
+ * A number on a wash of `color`, and what it counts. A figure that `isWide` has a line to itself.
+ */
 const Figure = ({ value, label, color, isWide, testID }) => {
   const colors = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -34,7 +36,7 @@ const styles = StyleSheet.create({
   figures: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   figure: {
     flexGrow: 1,
-    // A browser enlarges text without telling `fontScale`.
+    // A browser enlarges text without changing `fontScale`.
     ...Platform.select({ web: { minWidth: "min-content" } }),
     borderRadius: 10,
     paddingHorizontal: 9,

@@ -10,7 +10,10 @@ import { recordTouch } from "./taps";
 /** The height that the keyboard leaves to the app. */
 export const FrameHeightContext = createContext(0);
 
-/** The app's ground. It shrinks above the keyboard, so pinned buttons, dialogs and toasts stay in view. */
+/**
+ * The view that holds the whole app. It shrinks above the keyboard, so pinned buttons, dialogs and
+ * toasts stay in view.
+ */
 const Frame = ({ children }) => {
   const colors = useTheme();
   const direction = useLocale().rtl ? "rtl" : "ltr";

@@ -1,7 +1,7 @@
 import { Platform, StyleSheet, Text } from "react-native";
 import { useTheme } from "../providers/contexts";
 
-/** All text. `tone` names a colour of the palette. */
+/** The app's text component. `kind` names a style below, and `tone` a colour of the palette. */
 const Label = ({ kind = "body", tone = "text", centered, style, ...rest }) => {
   const colors = useTheme();
   return (
@@ -20,8 +20,8 @@ const Label = ({ kind = "body", tone = "text", centered, style, ...rest }) => {
 export default Label;
 
 const styles = StyleSheet.create({
-  // A phone swaps left and right in a mirrored layout by itself.
-  // It also gives each paragraph its own direction, which a browser must be told to.
+  // A phone swaps left and right in a mirrored layout by itself. It also gives each paragraph its
+  // own direction, which a browser does only with `unicodeBidi`.
   start: Platform.select({
     web: { textAlign: "start", unicodeBidi: "plaintext" },
     default: { textAlign: "left" },

@@ -1,7 +1,9 @@
 import Icon from "./Icon";
 import Row from "./Row";
 
-/** A menu row: an icon, a title and a chevron. One that `isAction` acts at once, and is green instead. */
+/**
+ * A menu row: an icon, a title and a chevron. A row that `isAction` is green and has no chevron.
+ */
 const LinkRow = ({ icon, isAction, ...row }) => {
   const tone = isAction ? "primary" : "text";
   return (

@@ -5,7 +5,10 @@ import Label from "./Label";
 import { layout } from "./layout";
 import Tap from "./Tap";
 
-/** A hairline row. `leading`, `children` and `trailing` are part of its tap, and `controls` stand beside it. */
+/**
+ * A hairline row. `leading`, `children` and `trailing` are inside the area that takes its tap, and
+ * `controls` stand beside that area.
+ */
 const Row = ({
   leading,
   title,

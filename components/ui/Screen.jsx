@@ -9,7 +9,10 @@ import DamageNotice from "./DamageNotice";
 import IconButton from "./IconButton";
 import Label from "./Label";
 
-/** A header, a body and pinned buttons. A tab has a large title, and any other screen a way back. An `overlay` lies over them all. */
+/**
+ * A header, a body and pinned buttons. A tab has a large title, and any other screen has a back
+ * button. An `overlay` lies over them all.
+ */
 const Screen = ({
   title,
   isTab,

@@ -38,7 +38,7 @@ export const DragHandle = ({ title }) => {
           },
         }
       : {
-          // A short hold, so that a thumb scrolling along the edge moves nothing.
+          // Dragging needs a short hold, so that a thumb scrolling along the edge moves nothing.
           delayLongPress: 120,
           onLongPress: drag,
           accessibilityActions: ["up", "down"].map((name) => ({
@@ -102,7 +102,8 @@ const SortableList = ({
     setDropped((current) => (current === order ? null : current));
   };
 
-  // A row has no place until it is laid out, so the list moves towards it and tries again.
+  // The list cannot scroll to a row that is not laid out yet, so it scrolls to an estimate and
+  // tries again.
   const hasFallenShort = useRef(false);
   const [tries, setTries] = useState(0);
   const index = rows.indexOf(revealedId);

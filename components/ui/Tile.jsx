@@ -3,7 +3,10 @@ import { washOf } from "../../constants/theme";
 import { useTheme } from "../providers/contexts";
 import Icon from "./Icon";
 
-/** An icon in `color`, or the palette's `tone`, on a wash of it. One that `isSolid` swaps the two. */
+/**
+ * An icon in `color`, or in the palette's `tone`, on a wash of the same colour. A tile that
+ * `isSolid` is filled with that colour, and its icon has the background's.
+ */
 const Tile = ({ icon, tone, color, isSolid, children }) => {
   const colors = useTheme();
   const ink = color ?? colors[tone];

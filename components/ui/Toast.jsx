@@ -16,7 +16,8 @@ const Toast = ({ toast, onAct, onEnd }) => {
   const { t, say, listOf } = useLocale();
   const { about, isError, undo, offer, retry } = toast;
   const text = say(toast.message, toast.values);
-  // A star that the goal already has is not offered again. Only its wording can tell, and that is known here.
+  // A milestone that the goal already has is not offered again. Only its note identifies it, and
+  // the translated text to compare with that note is first known here.
   const isNeedless = Boolean(offer?.textsTaken?.includes(text));
   const spoken = listOf(about ? [about, text] : [text]);
   const action =

@@ -19,7 +19,8 @@ const LIFTED = { opacity: 0.92 };
 const TURN_DISTANCE = 60;
 const SLIDE_IN = 80;
 
-// A pan that starts cancels the tap under it, so a thumb may roll this far. A sideways one is left to the system's swipe back.
+// Starting a drag cancels the tap under it, so the drag starts only after 10 px, which lets a thumb
+// roll. Sideways movement is left to the system's swipe back.
 const dragPan = () =>
   Gesture.Pan().withTestId("list-drag").activeOffsetY([-10, 10]);
 
@@ -30,10 +31,10 @@ const List = (props) => {
   );
 };
 
-/** In a row of `List`, it gives `children` the function that lifts the row. */
+/** In a row of `List`, this component gives `children` the function that lifts the row. */
 const Lift = ({ children }) => children(useReorderableDrag());
 
-/** Follows a sideways finger, then calls `onSwipe` with 1 for rightwards or -1. */
+/** Follows a sideways finger, then calls `onSwipe` with 1 for rightwards or -1 for leftwards. */
 const Swipe = ({ onSwipe, children }) => {
   const shift = useSharedValue(0);
   const following = useAnimatedStyle(() => ({

@@ -23,7 +23,9 @@ export const isEcho = () => {
   );
 };
 
-/** A browser ends a swipe of the mouse with a click on whatever came along under it. */
+/**
+ * After a swipe with the mouse, a browser sends a click to the control that moved along with it.
+ */
 const endsMouseSwipe = (event) => {
   const { type, detail: clicks, pageX, pageY } = event?.nativeEvent ?? {};
   if (type !== "click" || !clicks || !touch) return false;

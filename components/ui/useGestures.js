@@ -19,15 +19,17 @@ const load = async () => {
 const partsOf = (isReady) => (isReady ? loaded : PLAIN);
 
 /**
- * The parts of gestures.jsx. On a phone their libraries cost more than the whole start, so the
- * first list is drawn with plain parts and they load next. Its rows then mount again, which would
- * drop a tap under way: `postponeGestures` puts that off, as React.lazy could not.
+ * Returns the components of gestures.jsx. On a phone their libraries take longer to load than the
+ * rest of the start, so the first list is drawn with plain components and the libraries load next.
+ * The list's rows then mount again, which would drop a tap under way. A touch therefore calls
+ * `postponeGestures` to delay the swap, which React.lazy could not do.
  *
- * `Root` goes outside any list. Inside one, Android's scrolling takes a curved swipe.
+ * `Root` must stand outside any list. Inside a list, Android's scrolling takes over a curved swipe.
  */
 export const useGestures = () => {
   const [touches, setTouches] = useState(0);
-  // The count of touches when the parts were ready. If it has moved on, they wait again.
+  // The value of `touches` for which the wait ended. If a touch has come since, the swap waits
+  // again.
   const [readyAt, setReadyAt] = useState(loaded ? 0 : null);
   const isReady = readyAt === touches;
 
