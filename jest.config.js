@@ -13,7 +13,7 @@ const ES_MODULES = [
   "standard-navigation",
 ];
 
-// Inside Jest's sandbox every use of a global is a slow call, unless it is handed in.
+// Inside Jest's sandbox every use of a global is a slow call, unless the global is listed here.
 const sandboxInjectedGlobals = [
   "Array",
   "Error",
@@ -59,7 +59,7 @@ module.exports = {
     {
       displayName: "logic",
       sandboxInjectedGlobals,
-      // Node runs this code as it is written, and far quicker so.
+      // Only imports are transformed here. Node runs the rest as written, which is far quicker.
       transform: {
         "\\.js$": [
           "babel-jest",

@@ -32,7 +32,10 @@ export const resetDevice = (platform, state) =>
     randomError: null,
     settingsOpened: 0,
     notifications: {
-      /** Jest loads a module once for each test file, so only that test sees this turn true. */
+      /**
+       * Jest loads a module once for each test file, so this turns true only in the first test that
+       * loads the library.
+       */
       isLibraryLoaded: false,
       /** "unasked", "granted" or "denied". `answer` is what the user will say when asked. */
       permission: "unasked",

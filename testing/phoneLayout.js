@@ -38,7 +38,7 @@ function getBoundingClientRect() {
   return rectOf(inWindow(inside[0].top), inWindow(inside.at(-1).bottom));
 }
 
-/** Call it before each test. */
+/** Call this before each test. */
 export const resetLayout = () => {
   places = [];
   offset = 0;

@@ -4,7 +4,10 @@ import { Platform } from "react-native";
 import { device } from "./device";
 import { eventually, finishPendingWork, one } from "./phoneScreen";
 
-/** What the phone's clock will show when a trigger fires, as "YYYY-MM-DD HH:MM". Swedish writes dates so. */
+/**
+ * What the phone's clock will show when a trigger fires, as "YYYY-MM-DD HH:MM". The Swedish locale
+ * writes that format.
+ */
 const clockAt = ({ type, date, year, month, day, hour, minute }) => {
   const write = (instant, timeZone) =>
     new Date(instant).toLocaleString("sv", { timeZone }).slice(0, 16);

@@ -44,7 +44,7 @@ const REAL = [
 
 const fire = async (query, ...event) => {
   await one(query);
-  // Found afresh, since a list's rows may have mounted again during the wait.
+  // The control is looked up again, since a list's rows may have mounted again during the wait.
   fireEvent(locate(query)[0], ...event);
   await finishPendingWork();
 };

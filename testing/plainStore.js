@@ -55,7 +55,8 @@ export const version1Store = async (data, platform) => {
     }
     root.pages[name] = [];
     for (const records of groups.values()) {
-      root.pages[name].push((root.revision += 1));
+      root.revision += 1;
+      root.pages[name].push(root.revision);
       await store.setItem(
         `goal-diary:page:${root.revision}`,
         JSON.stringify(records),

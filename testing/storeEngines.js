@@ -1,6 +1,6 @@
 // AsyncStorage 2.2.0 as its source behaves on each platform. An engine gets the `disk`, a Map, and
-// two functions through which storeStandIn.js injects faults: `read(get)`, and `write(apply, room)`,
-// where `room` is the free characters that the write needs.
+// two functions through which storeStandIn.js injects faults: `read(get)`, and
+// `write(apply, room)`, where `room` is how many free characters the write needs.
 import { readFileSync } from "node:fs";
 
 const ANDROID_READ_LIMIT = 2 * 1024 * 1024;

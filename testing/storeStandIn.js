@@ -83,7 +83,7 @@ export const createStoreStandIn = (platform = "web", disk = new Map()) => {
       hasFired = false;
     },
     failToOpenOnce: () => engine.reopen(),
-    /** Fills the disk, but for `room` characters. */
+    /** Fills the disk until only `room` characters are free. */
     leaveRoom(room) {
       capacity = used() + room;
     },
