@@ -27,7 +27,12 @@ const Total = ({ goal, measure }) => {
       figure={format.number(measure.total)}
     />
   );
-  if (!pace) return total;
+  if (!pace)
+    return (
+      <Label kind="fact" tone="muted" style={styles.total}>
+        {total}
+      </Label>
+    );
   // The row leaves room for the total to get as many digits as the target, and a decimal.
   const spare =
     format.number(measure.target).length +
@@ -92,6 +97,7 @@ const styles = StyleSheet.create({
     columnGap: 1,
     rowGap: 4,
   },
+  total: { flexShrink: 1 },
   badge: {
     flexShrink: 1,
     borderRadius: 10,

@@ -1,25 +1,28 @@
-import { StyleSheet } from "react-native";
-import { useLocale } from "../providers/contexts";
-import Label from "./Label";
+import { StyleSheet, Text } from "react-native";
+import { useLocale, useTheme } from "../providers/contexts";
 
 // Unicode's "object replacement" character holds the figure's place while the sentence is translated.
 const PLACE = "\uFFFC";
 
-/** A quiet sentence (`message` and its `values`) whose {{figure}} is bold, wherever the language puts it. */
+/**
+ * A sentence (`message` and its `values`) whose {{figure}} is bold, to go inside a Label. It is no
+ * Label itself, because a browser would then give it a direction apart from the text around it.
+ */
 const FigureText = ({ message, values, figure, testID }) => {
+  const colors = useTheme();
   const { t } = useLocale();
   const [before, ...after] = t(message, { ...values, figure: PLACE }).split(
     PLACE,
   );
   return (
-    <Label testID={testID} kind="fact" tone="muted" style={styles.text}>
+    <Text testID={testID}>
       {before}
-      <Label kind="factBold">{figure}</Label>
+      <Text style={[styles.figure, { color: colors.text }]}>{figure}</Text>
       {after.join("")}
-    </Label>
+    </Text>
   );
 };
 
 export default FigureText;
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });
+const styles = StyleSheet.create({ figure: { fontWeight: "700" } });
