@@ -79,7 +79,7 @@ const TimeOffForm = ({ route }) => {
 
   return (
     <FormScreen
-      title={t("timeOff.title")}
+      title={t(pause && !pause.to ? "aside.done" : "timeOff.title")}
       form={form}
       onDelete={pause && remove}
     >

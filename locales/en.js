@@ -207,7 +207,7 @@ export default {
       add: "Add a resolution",
       first: "Add your first resolution",
       firstHint:
-        "Pick something that matters this year, split it into steps and check in every day.",
+        "Pick something that matters this year, split it into sub-goals and check in as you go.",
       noneActive: "No active goals in {{year}}",
       noneActiveHint: "Add a resolution, or choose another year.",
       banner: "{{weekday}}, {{done, number}} of {{total, number}} checked in",

@@ -65,7 +65,7 @@ const CalendarBody = ({ listRef, onShow }) => {
     ) : (
       <MonthLegendRow
         key={key}
-        days={row.checkIns.length}
+        days={row.days}
         achievements={row.achievements.length}
         {...shared}
       />

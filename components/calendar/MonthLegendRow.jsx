@@ -1,17 +1,13 @@
-import { useSelector } from "react-redux";
-import { selectIsDamaged } from "../../redux/selectors/basics";
 import { useLocale } from "../providers/contexts";
 import LegendRow from "./LegendRow";
 
 /** A goal's checked days in the month, or its achievements if it has only those. */
 const MonthLegendRow = ({ days, achievements, ...row }) => {
   const { t } = useLocale();
-  const isDamaged = useSelector((state) => selectIsDamaged(state, "checkIns"));
-  const count = isDamaged ? null : days;
   const figure =
-    count === 0 && achievements > 0
+    days === 0 && achievements > 0
       ? t("counts.achievements", { count: achievements })
-      : t("common.days", { count });
+      : t("common.days", { count: days });
   return <LegendRow figure={figure} {...row} />;
 };
 

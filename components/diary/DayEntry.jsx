@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { shallowEqual, useSelector } from "react-redux";
 import { selectGoal } from "../../redux/selectors/goals";
+import { useGoalNames } from "../goals/useGoalName";
 import { useLocale } from "../providers/contexts";
 import Label from "../ui/Label";
 import { layout } from "../ui/layout";
@@ -10,9 +11,9 @@ import MoodTile from "./MoodTile";
 
 const DayEntry = ({ entry }) => {
   const { t, listOf } = useLocale();
+  const nameOf = useGoalNames();
   const linked = useSelector(
-    (state) =>
-      entry.goalIds.flatMap((id) => selectGoal(state, id)?.title ?? []),
+    (state) => entry.goalIds.flatMap((id) => selectGoal(state, id) ?? []),
     shallowEqual,
   );
   return (
@@ -25,7 +26,7 @@ const DayEntry = ({ entry }) => {
             {entry.text}
           </Label>
           {linked.length > 0 && (
-            <Notice icon="link-outline">{listOf(linked)}</Notice>
+            <Notice icon="link-outline">{listOf(linked.map(nameOf))}</Notice>
           )}
         </View>
       </View>

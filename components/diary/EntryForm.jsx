@@ -19,6 +19,7 @@ import { useAction } from "../hooks/useAction";
 import { useDialog, useLocale } from "../providers/contexts";
 import LinkRow from "../ui/LinkRow";
 import Notice from "../ui/Notice";
+import { useGoalNames } from "../goals/useGoalName";
 import MoveDialog from "./MoveDialog";
 import { useEditor } from "./useEditor";
 
@@ -27,6 +28,7 @@ const COUNTED_FROM = 0.9 * MAX_LENGTH.diary;
 
 const LinkedGoals = ({ date, openedIds, value, onChange }) => {
   const { t } = useLocale();
+  const nameOf = useGoalNames();
   const goals = useSelector((state) =>
     selectLinkableGoals(state, date, openedIds, value),
   );
@@ -34,7 +36,7 @@ const LinkedGoals = ({ date, openedIds, value, onChange }) => {
     goals.length > 0 && (
       <Chips
         label={t("diary.linked")}
-        options={goals.map((goal) => ({ value: goal.id, label: goal.title }))}
+        options={goals.map((goal) => ({ value: goal.id, label: nameOf(goal) }))}
         value={value}
         onChange={(goalIds) => onChange({ goalIds })}
       />

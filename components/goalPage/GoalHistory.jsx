@@ -75,7 +75,7 @@ const GoalHistory = ({ goal }) => {
         year={year}
         stateOf={(day) => dayState(effort, day)}
         achievements={achievements.filter(({ date }) => yearOf(date) === year)}
-        checkIns={checked.length}
+        checkIns={effort.checkIns === null ? null : checked.length}
         color={goal.color}
       />
     </>

@@ -62,8 +62,16 @@ export const selectCalendar = createSelector(
 
 /** Takes a month. */
 export const selectMonthLegend = createSelector(
-  [selectActivity, selectChosenId],
-  monthLegend,
+  [
+    selectActivity,
+    selectChosenId,
+    (state) => selectIsDamaged(state, "checkIns"),
+  ],
+  (activity, chosenId, lacksCheckIns) =>
+    monthLegend(activity, chosenId).map((row) => ({
+      ...row,
+      days: lacksCheckIns ? null : row.checkIns.length,
+    })),
 );
 
 /** Takes a year's name. */

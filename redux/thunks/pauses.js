@@ -27,4 +27,8 @@ export const setAside =
 export const resumeGoal = changingPauses(rules.resumeGoal, "aside.resumed");
 export const addTimeOff = changingPauses(rules.addTimeOff, "timeOff.saved");
 export const editPause = changingPauses(rules.editPause, "timeOff.saved");
-export const removePause = changingPauses(rules.removePause, "timeOff.removed");
+
+export const removePause = (input) => {
+  const message = input.pause.to ? "timeOff.removed" : "aside.resumed";
+  return changingPauses(rules.removePause, message)(input);
+};
