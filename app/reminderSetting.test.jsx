@@ -162,14 +162,17 @@ describe("when the system", () => {
     await expectReminders(29);
   });
 
-  test("fails to cancel for a reminder that was turned off, the app tries again", async () => {
-    device.notifications.error = new Error("Failed to cancel notification");
-    await user.tap("reminder-switch");
-    await user.sees(FAILED);
-    device.notifications.error = null;
-    await user.returnAt(NOW);
-    await expectReminders(0);
-  });
+  test.each(["returnAt", "restart"])(
+    "fails to cancel for a reminder that was turned off, the app tries again: %s",
+    async (comeBack) => {
+      device.notifications.error = new Error("Failed to cancel notification");
+      await user.tap("reminder-switch");
+      await user.sees(FAILED);
+      device.notifications.error = null;
+      await user[comeBack](NOW);
+      await expectReminders(0);
+    },
+  );
 
   test("is slow, no check waits for it, and the latest plan wins", async () => {
     let answer;

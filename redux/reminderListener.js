@@ -3,11 +3,13 @@ import { shallowEqual } from "react-redux";
 import { i18n } from "../locales";
 import { selectGoalRecords, selectWeekStart } from "./selectors/basics";
 import {
+  selectIsCancellingDue,
   selectReminderPlan,
   selectReminderProblem,
   selectReminderTime,
 } from "./selectors/reminder";
 import { reminderProblemChanged } from "./slices/reminder";
+import { finishTurningReminderOff } from "./thunks/settings";
 
 /** Reminders need their text, so they also wait for the language to load. */
 const isOn = (state) =>
@@ -15,7 +17,7 @@ const isOn = (state) =>
 
 /** The parts of the state on which the reminders depend. */
 const inputsOf = (state) => {
-  if (!isOn(state)) return [];
+  if (!isOn(state)) return selectIsCancellingDue(state) ? ["off"] : [];
   return [
     selectReminderTime(state),
     selectGoalRecords(state),
@@ -50,6 +52,7 @@ export const keepRemindersScheduled = (store, reminders, { clock, log }) => {
     if (!isOn(store.getState())) {
       await replaceReminders([]);
       mayHaveReminders = false;
+      await store.dispatch(finishTurningReminderOff()).catch(log);
       return null;
     }
     await replaceReminders(isAllowed ? wordedPlan() : []);
@@ -57,7 +60,8 @@ export const keepRemindersScheduled = (store, reminders, { clock, log }) => {
   };
 
   const scheduleAndReport = async () => {
-    if (isOn(store.getState())) mayHaveReminders = true;
+    const state = store.getState();
+    if (isOn(state) || selectIsCancellingDue(state)) mayHaveReminders = true;
     // While the reminder is off and nothing is left to cancel, the library is not even loaded.
     if (!mayHaveReminders) return;
     const problem = await schedule().catch((error) => {

@@ -20,10 +20,18 @@ export const setReminderTime = (_records, time, { today }) => ({
   put: { local: [{ id: SETTING_ID, time }, dismissalOf("reminder", today)] },
 });
 
-/** This change only removes a record, so a full store takes it too. */
-export const clearReminderTime = ({ local }) => ({
-  remove: { local: local.filter(isSetting) },
+/** Turning the reminder off keeps its record, with no time, until the system's reminders are cancelled. */
+export const unsetReminderTime = () => ({
+  put: { local: [{ id: SETTING_ID, time: null }] },
 });
+
+export const isCancellingDue = ({ local }) =>
+  local.find(isSetting)?.time === null;
+
+export const removeReminderSetting = (records) =>
+  isCancellingDue(records)
+    ? { remove: { local: records.local.filter(isSetting) } }
+    : {};
 
 const countStillDue = (efforts, day) =>
   efforts.filter((effort) => isDueOn(effort, day) && !effort.days.has(day))

@@ -1,11 +1,18 @@
 import { yearOf } from "../../rules/days";
-import { planReminders, reminderTimeOf } from "../../rules/reminders";
+import {
+  isCancellingDue,
+  planReminders,
+  reminderTimeOf,
+} from "../../rules/reminders";
 import { selectEffort } from "./checkIns";
 import { selectTodaysGoals } from "./goals";
 
 /** The reminder's time of day. It is null while the reminder is off, and until the store is open. */
 export const selectReminderTime = ({ records }) =>
   records ? reminderTimeOf(records) : null;
+
+export const selectIsCancellingDue = ({ records }) =>
+  records !== null && isCancellingDue(records);
 
 export const selectReminderProblem = (state) => state.reminder.problem;
 

@@ -1,5 +1,9 @@
 import { dismiss } from "../../rules/notices";
-import { clearReminderTime, setReminderTime } from "../../rules/reminders";
+import {
+  removeReminderSetting,
+  setReminderTime,
+  unsetReminderTime,
+} from "../../rules/reminders";
 import { perform } from "./perform";
 
 const withSettings = ({ settings }, changed) => ({
@@ -12,4 +16,6 @@ export const dismissNotice = (id) => perform(dismiss, id);
 
 export const turnReminderOn = (time) => perform(setReminderTime, time);
 
-export const turnReminderOff = () => perform(clearReminderTime);
+export const turnReminderOff = () => perform(unsetReminderTime);
+
+export const finishTurningReminderOff = () => perform(removeReminderSetting);
