@@ -3,11 +3,9 @@
 //
 // A measure is how far a count, or a list of sub-goals, has come: { total, target, unit, before,
 // gains }. `gains` are the dated records that add to the total.
+import { hasAmount, hundredths } from "./amounts";
 import { descending } from "./lists";
 import { countDone, finishedSubGoals } from "./progress";
-
-// Sums are made in whole hundredths, so that 0.1 and 0.2 make exactly 0.3.
-const hundredths = (number) => Math.round(number * 100);
 
 export const addAmounts = (...amounts) =>
   amounts.reduce((sum, amount) => sum + hundredths(amount), 0) / 100;
@@ -60,8 +58,7 @@ export const runningTotals = ({ gains, before, unit }) => {
 export const lastAmount = ({ gains }) => {
   let last = null;
   for (const gain of gains)
-    if (typeof gain.amount === "number" && (!last || gain.date > last.date))
-      last = gain;
+    if (hasAmount(gain) && (!last || gain.date > last.date)) last = gain;
   return last ? last.amount : null;
 };
 

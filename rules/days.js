@@ -4,7 +4,7 @@
 import moment from "moment";
 
 const DAY = "YYYY-MM-DD";
-const MS_PER_DAY = 86_400_000;
+export const MS_PER_DAY = 86_400_000;
 
 const parse = (day) => moment.utc(day, DAY, "en", true);
 
@@ -38,6 +38,9 @@ export const addYears = (day, years) =>
 
 /** A year as the four digits that its days begin with. */
 export const yearName = (year) => String(year).padStart(4, "0");
+
+export const firstDayOfYear = (year) => `${yearName(year)}-01-01`;
+export const lastDayOfYear = (year) => `${yearName(year)}-12-31`;
 
 export const monthsOf = (year) =>
   Array.from(

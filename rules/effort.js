@@ -2,6 +2,7 @@
 // figures that its card needs. `lifetimeOf` gives the figures that need the whole history.
 import { RESCUE_DAYS } from "../constants/limits";
 import { weekdayOfNumber } from "./days";
+import { highest } from "./lists";
 import {
   isPausedBetween,
   metPeriodsFrom,
@@ -12,7 +13,7 @@ import {
   timelineOf,
 } from "./periods";
 import { hasNumber } from "./rhythms";
-import { currentRun, longest, runFrom, runLengths } from "./streaks";
+import { currentRun, runFrom, runLengths } from "./streaks";
 
 /** The unit in which each kind of rhythm counts its streak. */
 const STREAK_UNITS = {
@@ -125,7 +126,7 @@ export const lifetimeOf = (effort) => {
     : effort.isChecked;
   const [best = 0, secondBest = 0] = [...runs].sort((a, b) => b - a);
   return {
-    bestDayStreak: longest(dayRuns),
+    bestDayStreak: highest(dayRuns),
     bestStreak: best,
     isNewBest:
       isMetNow && streak === best && secondBest > 0 && best === secondBest + 1,

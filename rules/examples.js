@@ -1,13 +1,13 @@
 // The goals that a new one can start from. Their words are under `examples` in the locale files.
 import { GOAL_COLORS } from "../constants/choices";
-import { addDays, latest, yearName } from "./days";
+import { addDays, firstDayOfYear, lastDayOfYear, latest } from "./days";
 
 const DRY_DAYS = 30;
 
 /** The examples by name, as they would be made `today` for `year`. `words(key)` translates. */
 export const examplesFor = (year, today, words) => {
-  const start = latest(today, `${yearName(year)}-01-01`);
-  const yearsEnd = `${yearName(year)}-12-31`;
+  const start = latest(today, firstDayOfYear(year));
+  const yearsEnd = lastDayOfYear(year);
   return {
     meditate: {
       title: words("meditate"),

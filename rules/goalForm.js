@@ -1,8 +1,7 @@
 // Turns what was typed and chosen in the goal form into a goal's fields.
-import { MAX_LENGTH } from "../constants/limits";
 import { readNumber } from "./numbers";
 import { rhythmProblem } from "./rhythms";
-import { codePoints } from "./shapes";
+import { unitProblem } from "./shapes";
 import { fieldProblems, tidyText } from "./validation";
 
 /** Reads the typed `target`, `unit` and amount done `before` as { count, problems }. With no target, the count is null. */
@@ -15,8 +14,7 @@ export const readCount = (typed, decimalMark) => {
   const problems = {};
   if (target.problem) problems.target = target.problem;
   if (target.value === 0) problems.target = { reason: "zeroTarget" };
-  if (unit && codePoints(unit) > MAX_LENGTH.unit)
-    problems.unit = { reason: "tooLong", values: { max: MAX_LENGTH.unit } };
+  if (unitProblem(unit)) problems.unit = unitProblem(unit);
   if (before.problem) problems.before = before.problem;
   if (Object.keys(problems).length) return { count: null, problems };
   return {

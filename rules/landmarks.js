@@ -1,5 +1,6 @@
 // A landmark is a streak, or a share of a count, that the app offers to star.
 import { LANDMARKS } from "../constants/limits";
+import { hundredths } from "./amounts";
 import { runningTotals } from "./count";
 import { dayFromNumber, dayNumber } from "./days";
 import { metPeriodsFrom, periodOn } from "./periods";
@@ -55,7 +56,7 @@ export const streakStands = (effort, { unit, count, date }) => {
 
 /** How many whole quarters of its target a measure (see count.js) has reached. */
 const quartersOf = ({ total, target }) =>
-  Math.floor((4 * Math.round(total * 100)) / Math.round(target * 100));
+  Math.floor((4 * hundredths(total)) / hundredths(target));
 
 /** The day on which a measure reached that many `quarters` of its target, or undefined. */
 export const quarterReachedOn = (measure, quarters) =>

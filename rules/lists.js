@@ -12,6 +12,9 @@ export const groupBy = (items, keyOf) => {
 export const indexById = (records) =>
   new Map(records.map((record) => [record.id, record]));
 
+/** The highest of `numbers`, or 0 if there are none. */
+export const highest = (numbers) => numbers.reduce((a, b) => Math.max(a, b), 0);
+
 export const descending = (a, b) => {
   if (a < b) return 1;
   if (a > b) return -1;

@@ -4,7 +4,13 @@ import {
   LOOK_BACK_DAYS,
   REMINDER_OFFER_DAYS,
 } from "../constants/limits";
-import { daysBetween, earliest, localDayOf, yearOf } from "./days";
+import {
+  daysBetween,
+  earliest,
+  lastDayOfYear,
+  localDayOf,
+  yearOf,
+} from "./days";
 
 export const dismissalOf = (id, today) => ({ id, date: today });
 
@@ -52,7 +58,7 @@ export const yearToLookBackOn = ({ goals, local }, today) => {
   const dismissed = dismissedOn(local, "year");
   if (dismissed && isInSeason(dismissed)) return null;
 
-  const lastDay = earliest(today, `${year}-12-31`);
+  const lastDay = earliest(today, lastDayOfYear(year));
   const hasHistory = goals.some(
     (goal) => goal.year <= year && ageOn(lastDay, goal) >= LOOK_BACK_DAYS,
   );

@@ -1,8 +1,16 @@
 // Pace compares a measure (see count.js) with a straight line. The line runs from what was already
 // done, on the morning of the first day, to the target at the end of the last.
 import { MIN_SUB_GOALS_FOR_PACE } from "../constants/limits";
+import { hundredths } from "./amounts";
 import { addAmounts, gainOf } from "./count";
-import { daysBetween, earliest, latest, localDayOf, yearName } from "./days";
+import {
+  daysBetween,
+  earliest,
+  firstDayOfYear,
+  lastDayOfYear,
+  latest,
+  localDayOf,
+} from "./days";
 
 export const hasPace = (goal, subGoals) =>
   Boolean(goal.count) ||
@@ -10,11 +18,10 @@ export const hasPace = (goal, subGoals) =>
 
 /** The `first` and `last` days of a goal's pace line. `firstCheckIn` is a day, or nothing. */
 export const paceDays = (goal, firstCheckIn) => {
-  const year = yearName(goal.year);
   const begun = earliest(localDayOf(goal.createdAt), firstCheckIn);
   return {
-    first: latest(begun, `${year}-01-01`),
-    last: goal.targetDate ?? `${year}-12-31`,
+    first: latest(begun, firstDayOfYear(goal.year)),
+    last: goal.targetDate ?? lastDayOfYear(goal.year),
   };
 };
 
@@ -63,8 +70,8 @@ export const paceOf = (measure, { first, last }, today) => {
   const length = daysBetween(first, last) + 1;
   const elapsed = daysBetween(first, today);
   // Whole hundredths are multiplied before any division, so that an exact lead is not lost to rounding.
-  const done = Math.round((total - before) * 100);
-  const planned = Math.round((target - before) * 100);
+  const done = hundredths(total - before);
+  const planned = hundredths(target - before);
   const lead = Math.trunc((done * length - planned * elapsed) / (100 * length));
   const left = Math.max(0, addAmounts(target, -total));
   return {
@@ -93,8 +100,8 @@ export const chartPoints = (
     gained[step] += gainOf(gain, unit);
   }
   let total = before;
-  return gained.map((hundredths, step) => {
-    total = addAmounts(total, hundredths / 100);
+  return gained.map((gain, step) => {
+    total = addAmounts(total, gain / 100);
     return { share: (step * elapsed) / (steps * length), total };
   });
 };

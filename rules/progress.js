@@ -1,3 +1,4 @@
+import { hundredths } from "./amounts";
 import { localDayOf } from "./days";
 
 export const isCompleted = (goal) => goal.status === "completed";
@@ -13,9 +14,7 @@ export const finishedSubGoals = (subGoals) =>
 
 /** A count reads 100 only once its target is reached. */
 const countPercent = ({ total, target }) =>
-  total >= target
-    ? 100
-    : Math.min(99, Math.round(Math.round(total * 100) / target));
+  total >= target ? 100 : Math.min(99, Math.round(hundredths(total) / target));
 
 /** `counted` is the measure of the goal's count (see count.js), if it has one. */
 export const progressPercent = (goal, subGoals, counted) => {

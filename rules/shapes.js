@@ -3,6 +3,7 @@
 // shape never gets stricter: what one version stored, every later one must read.
 import { CATEGORIES, RHYTHM_KINDS, THEMES } from "../constants/choices";
 import { MAX_LENGTH, MAX_NUMBER } from "../constants/limits";
+import { hundredths } from "./amounts";
 import { isDateTime, isDay } from "./days";
 import { rhythmProblem } from "./rhythms";
 
@@ -40,12 +41,14 @@ const isAmount = (value) =>
   typeof value === "number" &&
   value >= 0 &&
   value <= MAX_NUMBER &&
-  Math.round(value * 100) / 100 === value;
+  hundredths(value) / 100 === value;
 const amount = must(isAmount);
+
+export const unitProblem = optional(text(MAX_LENGTH.unit));
 
 const count = (value) =>
   must((target) => isAmount(target) && target > 0)(value.target) ??
-  optional(text(MAX_LENGTH.unit))(value.unit) ??
+  unitProblem(value.unit) ??
   optional(amount)(value.before);
 
 /**

@@ -19,6 +19,3 @@ export const runLengths = (days) => {
     if (!days.has(day + 1)) lengths.push(runFrom(days, day, -1));
   return lengths;
 };
-
-export const longest = (lengths) =>
-  lengths.reduce((best, length) => Math.max(best, length), 0);

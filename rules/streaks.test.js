@@ -1,4 +1,5 @@
-import { currentRun, longest, runLengths } from "./streaks";
+import { highest } from "./lists";
+import { currentRun, runLengths } from "./streaks";
 
 test.each([
   ["nothing kept", [], 0, 0],
@@ -8,7 +9,7 @@ test.each([
   ["shorter than an old one", [1, 2, 3, 9, 10], 2, 3],
 ])("the streak on day 10: %s", (_name, kept, current, best) => {
   const days = new Set(kept);
-  expect([currentRun(days, 10), longest(runLengths(days))]).toEqual([
+  expect([currentRun(days, 10), highest(runLengths(days))]).toEqual([
     current,
     best,
   ]);

@@ -1,7 +1,5 @@
 // A time of day is "HH:MM" on a 24-hour clock. An instant is milliseconds since 1970.
-import { zonedDayOf } from "./days";
-
-const MS_PER_DAY = 86_400_000;
+import { MS_PER_DAY, zonedDayOf } from "./days";
 
 export const isTime = (value) => /^([01]\d|2[0-3]):[0-5]\d$/.test(value);
 

@@ -1,6 +1,7 @@
 // An Undo, an offer or a question is about the records as they were when it appeared. It carries a
 // `stillHolds(records)` test. Its toast or dialog closes as soon as that test fails, and `perform`
 // refuses to act on it from then on.
+import { findCheckIn } from "./checkIns";
 import { checkInsOf, ownedBy } from "./goals";
 import { indexById } from "./lists";
 import { isCompleted } from "./progress";
@@ -34,7 +35,7 @@ export const goalWithHistory = (records, goalId) => [
 const storedVersions = (records, collection, changed) => {
   if (collection === "checkIns")
     return changed.map(({ goalId, date }) =>
-      checkInsOf(records, goalId).find((stored) => stored.date === date),
+      findCheckIn(records, goalId, date),
     );
   const stored = indexById(records[collection]);
   return changed.map(({ id }) => stored.get(id));

@@ -1,6 +1,12 @@
 // What the Year view says of each goal.
 import { countMeasure, subGoalMeasure } from "./count";
-import { dayNumber, earliest, yearName, yearOf } from "./days";
+import {
+  dayNumber,
+  earliest,
+  firstDayOfYear,
+  lastDayOfYear,
+  yearOf,
+} from "./days";
 import { hasActivity } from "./markers";
 import { tallyBetween } from "./periods";
 import { finishedSubGoals } from "./progress";
@@ -32,8 +38,8 @@ export const yearLegend = (activity, subGoals, year, chosenId) => {
  * taken as they stood at the year's end. A result in check-ins has no `total`.
  */
 export const yearResult = (goal, checkIns, subGoals, timeline, year, today) => {
-  const firstDay = `${yearName(year)}-01-01`;
-  const lastDay = `${yearName(year)}-12-31`;
+  const firstDay = firstDayOfYear(year);
+  const lastDay = lastDayOfYear(year);
 
   if (goal.count) {
     const { total, target, unit } = countMeasure(

@@ -1,5 +1,5 @@
 // Which year's list a goal is on, and starting a goal again in a later year.
-import { addYears, yearName, yearOf } from "./days";
+import { addYears, firstDayOfYear, lastDayOfYear, yearOf } from "./days";
 import { checkInsOf, freshGoalFields, ownedBy, requireGoal } from "./goals";
 import { inOrder } from "./lists";
 import { isSetAside, setAside } from "./pauses";
@@ -13,7 +13,7 @@ export const NOTHING_TAKEN_BACK = { checkIns: [], subGoals: [] };
  * `takenBack` still count, so that no card leaves under the finger.
  */
 const carriesInto = (year, records, today, takenBack) => {
-  const since = `${yearName(year - 1)}-01-01`;
+  const since = firstDayOfYear(year - 1);
   const isRecent = ({ date }) => date >= since && date <= today;
   const subGoals = [...records.subGoals, ...takenBack.subGoals];
   return (goal) =>
@@ -94,7 +94,7 @@ export const canStartAgain = (records, goal, today) => {
 const movedTarget = ({ targetDate, year }, today) => {
   if (!targetDate) return null;
   const moved = addYears(targetDate, yearOf(today) - year);
-  return moved < today ? `${yearName(yearOf(today))}-12-31` : moved;
+  return moved < today ? lastDayOfYear(yearOf(today)) : moved;
 };
 
 /** Copies a goal into this year, and sets an active original aside. The copy is the change's first goal. */

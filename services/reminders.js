@@ -1,6 +1,6 @@
 // Local notifications. Nothing here asks for a push token, so the library makes no network call.
-import { getCalendars } from "expo-localization";
 import { Linking, Platform } from "react-native";
+import { deviceTimeZone } from "./deviceLocale";
 import { logFault } from "./log";
 
 const CHANNEL_ID = "reminder";
@@ -39,7 +39,7 @@ const identifiersOf = (requests) =>
   new Set(requests.map(({ identifier }) => identifier));
 
 export const reminders = {
-  timeZone: () => getCalendars()[0].timeZone,
+  timeZone: deviceTimeZone,
 
   /** Shows the system's question, if the system still allows asking. */
   async askPermission(channelName) {

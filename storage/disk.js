@@ -1,6 +1,7 @@
 // Reads and writes the keys in AsyncStorage. A commit writes its new pages, then the root, and then
 // removes the pages that the root no longer lists. The commit takes effect when the root is
 // written.
+import { highest } from "../rules/lists";
 import { Refusal, refusalOf } from "../rules/refusal";
 import { latestVersion } from "./migrations";
 import { isNewPage, sizeOf, textOf } from "./pages";
@@ -11,8 +12,6 @@ import { listedIds, parseRoot, ROOT_KEY, rootText } from "./root";
 const PAGE_PREFIX = "goal-diary:page:";
 
 const pageKey = (id) => PAGE_PREFIX + id;
-
-const highest = (numbers) => numbers.reduce((a, b) => Math.max(a, b), 0);
 
 // The pattern has the "storage is full" messages of browsers, SQLite and iOS. A phone's multiSet
 // rejects with a list of errors.

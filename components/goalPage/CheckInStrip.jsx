@@ -3,6 +3,7 @@ import { useSelector } from "react-redux";
 import { solidOf, TARGET } from "../../constants/theme";
 import { selectToday } from "../../redux/selectors/basics";
 import { selectRecentAmounts } from "../../redux/selectors/checkIns";
+import { hasAmount } from "../../rules/amounts";
 import { windowDays } from "../../rules/checkIns";
 import { dayNumber } from "../../rules/days";
 import { useCheckIn } from "../goals/useCheckIn";
@@ -24,7 +25,7 @@ const StripDay = ({
   onPress,
 }) => {
   const { t, format, listOf } = useLocale();
-  const hasAmount = typeof amount === "number";
+  const showsAmount = hasAmount({ amount });
   const name = format.day(date, "full");
   const today = t("common.today");
   return (
@@ -33,7 +34,7 @@ const StripDay = ({
       role="checkbox"
       aria-checked={isChecked}
       aria-label={
-        hasAmount ? listOf([name, format.amount(amount, unit)]) : name
+        showsAmount ? listOf([name, format.amount(amount, unit)]) : name
       }
       onPress={() => onPress(date)}
       style={styles.day}
@@ -76,7 +77,7 @@ const StripDay = ({
           maxFontSizeMultiplier={1.2}
           style={styles.amount}
         >
-          {hasAmount && format.number(amount)}
+          {showsAmount && format.number(amount)}
         </Label>
       )}
     </Tap>

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { hasAmount } from "../../rules/amounts";
 import EventRow from "../goals/EventRow";
 import { useRhythmText } from "../goals/useRhythmText";
 import { useLocale } from "../providers/contexts";
@@ -20,13 +21,12 @@ const RecordRow = ({
   const { t, format } = useLocale();
   const { name, screen } = KINDS[kind];
   const params = screen === "AchievementForm" ? { id } : { date };
-  const hasAmount = typeof record.amount === "number";
   return (
     <EventRow
       title={text || t(name)}
       titleLines={kind === "entry" ? 1 : 0}
       detail={
-        hasAmount
+        hasAmount(record)
           ? format.amount(record.amount, goal.count?.unit)
           : text && t(name)
       }

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { saveCheckIn } from "../../redux/thunks/checkIns";
 import { selectCountMeasure } from "../../redux/selectors/progress";
+import { hasAmount } from "../../rules/amounts";
 import { findCheckIn, findTakenBack } from "../../rules/checkIns";
 import { lastAmount, takesAmounts, totalWith } from "../../rules/count";
 import { decimalMarkOf, readNumber } from "../../rules/numbers";
@@ -32,15 +33,15 @@ const CheckInDialog = ({ goal, input, onClose }) => {
     findTakenBack(view.takenBack, goal.id, date),
   );
   const measure = useSelector((state) => selectCountMeasure(state, goal));
-  const hasAmount = takesAmounts(goal);
+  const asksAmount = takesAmounts(goal);
 
   const [opened] = useState(
     () =>
-      stored ?? takenBack ?? { amount: hasAmount ? lastAmount(measure) : null },
+      stored ??
+      takenBack ?? { amount: asksAmount ? lastAmount(measure) : null },
   );
   const { fields, field, changed } = useFields({
-    amount:
-      typeof opened.amount === "number" ? format.number(opened.amount) : "",
+    amount: hasAmount(opened) ? format.number(opened.amount) : "",
     note: opened.note ?? "",
   });
   const amount = readNumber(fields.amount, decimalMarkOf(format.number));
@@ -50,7 +51,7 @@ const CheckInDialog = ({ goal, input, onClose }) => {
   const otherNote = stored?.note !== opened.note && stored?.note;
   const saved = {};
   if (!otherNote || "note" in changed) saved.note = fields.note;
-  if (hasAmount) saved.amount = amount.value;
+  if (asksAmount) saved.amount = amount.value;
   const replacesNote =
     Boolean(otherNote) && "note" in changed && otherNote !== fields.note.trim();
   const { attempts, validate } = useAttempts(!amount.problem && !noteProblem);
@@ -80,7 +81,7 @@ const CheckInDialog = ({ goal, input, onClose }) => {
         <Label kind="detail" tone="muted">
           {format.day(date, "full")}
         </Label>
-        {hasAmount && (
+        {asksAmount && (
           <AmountField
             unit={measure.unit}
             problem={amount.problem}
@@ -96,12 +97,12 @@ const CheckInDialog = ({ goal, input, onClose }) => {
           />
         )}
         <TextField
-          autoFocus={!hasAmount}
+          autoFocus={!asksAmount}
           testID="dialog-input"
           label={t("common.noteOptional")}
           problem={noteProblem}
           warning={replacesNote && t("checkIn.otherNote", { title: otherNote })}
-          lines={hasAmount ? 2 : 3}
+          lines={asksAmount ? 2 : 3}
           {...field("note")}
         />
       </FieldList>

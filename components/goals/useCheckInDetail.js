@@ -1,3 +1,4 @@
+import { hasAmount } from "../../rules/amounts";
 import { useLocale } from "../providers/contexts";
 
 /** A check-in's amount and note as one line, which is empty if it has neither. */
@@ -5,7 +6,7 @@ export const useCheckInDetail = (goal, checkIn) => {
   const { listOf, format } = useLocale();
   const { amount, note } = checkIn ?? {};
   const parts = [
-    typeof amount === "number" && format.amount(amount, goal.count?.unit),
+    hasAmount({ amount }) && format.amount(amount, goal.count?.unit),
     note,
   ];
   return listOf(parts.filter(Boolean));

@@ -1,4 +1,4 @@
-import { yearOf } from "../../rules/days";
+import { firstDayOfYear, yearOf } from "../../rules/days";
 import {
   isCancellingDue,
   planReminders,
@@ -19,7 +19,7 @@ export const selectReminderProblem = (state) => state.reminder.problem;
 /** A plan made in December reaches into January, when the new year's goals are on the list. */
 export const selectReminderPlan = (state, { now, timeZone }) => {
   const { today } = state;
-  const newYearsDay = `${yearOf(today) + 1}-01-01`;
+  const newYearsDay = firstDayOfYear(yearOf(today) + 1);
   const stateAtNewYear = { ...state, today: newYearsDay };
   const effortsOn = (day) => {
     const goals = selectTodaysGoals(day < newYearsDay ? state : stateAtNewYear);

@@ -1,5 +1,6 @@
 // The input of each exported thunk is { goalId, date, isOnGoalPage, isRescue }. The last two say
 // that the tap came from the goal's own page, or from "Did it yesterday?".
+import { hasAmount } from "../../rules/amounts";
 import * as rules from "../../rules/checkIns";
 import { addDays } from "../../rules/days";
 import { isTargetReached } from "../../rules/finish";
@@ -94,7 +95,7 @@ const afterRemoving = (
 ) => {
   const [{ goalId, date, note, amount }] = remove.checkIns;
   haptics.tick();
-  const isBare = !note && typeof amount !== "number";
+  const isBare = !note && !hasAmount({ amount });
   if (isBare && date === getState().today) return undefined;
   const message = note ? "checkIn.removedWithNote" : "checkIn.removed";
   return {

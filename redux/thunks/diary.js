@@ -1,12 +1,7 @@
 import * as rules from "../../rules/diary";
-import {
-  draftsFor,
-  draftsOf,
-  draftsOn,
-  replaceDrafts,
-} from "../../rules/drafts";
+import { draftsFor, draftsOn, replaceDrafts } from "../../rules/drafts";
 import { searchEntries } from "../../rules/search";
-import { selectUnstoredDrafts } from "../selectors/diary";
+import { selectDrafts } from "../selectors/diary";
 import { unstoredDraftsReplaced } from "../slices/unstoredDrafts";
 import { diarySearched } from "../slices/view";
 import { perform } from "./perform";
@@ -44,8 +39,7 @@ export const deleteEntry = ({ date }) =>
 
 export const moveEntry = (editor, to) => (dispatch, getState) => {
   const move = (records, input, context) => {
-    const local = [...selectUnstoredDrafts(getState()), ...records.local];
-    const drafts = draftsOf({ ...records, local }, context.today);
+    const drafts = selectDrafts({ ...getState(), records });
     return rules.moveEntry({ ...records, drafts }, input, context);
   };
   return dispatch(changeEntry(editor.fields.date, move, { editor, to }));
