@@ -15,13 +15,17 @@ export const NOTHING_TAKEN_BACK = { checkIns: [], subGoals: [] };
 const carriesInto = (year, records, today, takenBack) => {
   const since = firstDayOfYear(year - 1);
   const isRecent = ({ date }) => date >= since && date <= today;
-  const subGoals = [...records.subGoals, ...takenBack.subGoals];
+  const ticks = finishedSubGoals([...records.subGoals, ...takenBack.subGoals]);
+  const touched = new Set(
+    [...ticks, ...takenBack.checkIns]
+      .filter(isRecent)
+      .map(({ goalId }) => goalId),
+  );
   return (goal) =>
     goal.year >= year - 1 ||
     (Boolean(goal.targetDate) && goal.targetDate >= since) ||
-    checkInsOf(records, goal.id).some(isRecent) ||
-    ownedBy(takenBack.checkIns, goal.id).some(isRecent) ||
-    finishedSubGoals(ownedBy(subGoals, goal.id)).some(isRecent);
+    touched.has(goal.id) ||
+    checkInsOf(records, goal.id).some(isRecent);
 };
 
 /**
@@ -36,8 +40,8 @@ export const activeGoals = (
 ) => {
   const active = inOrder(records.goals.filter((goal) => !isCompleted(goal)));
   const own = active.filter((goal) => goal.year === year);
-  if (year < yearOf(today)) return own;
   const older = active.filter((goal) => goal.year < year);
+  if (year < yearOf(today) || older.length === 0) return own;
   return [
     ...own,
     ...older.filter(carriesInto(year, records, today, takenBack)),
