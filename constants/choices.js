@@ -26,6 +26,11 @@ export const DEFAULT_COLORS = Object.values(GOAL_COLORS).filter(
 
 export const RHYTHM_KINDS = ["day", "week", "month", "any"];
 
+export const PAUSE_KINDS = ["time_off", "set_aside", "completed"];
+
+/** Either a count's amounts add up, or the latest one counts. */
+export const COUNT_KINDS = ["sum", "latest"];
+
 /** Moods 1 to 5. */
 export const MOOD_FACES = ["😞", "🙁", "😐", "🙂", "😄"];
 

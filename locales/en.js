@@ -32,6 +32,7 @@ export default {
       save: "Save",
       cancel: "Cancel",
       close: "Close",
+      done: "Done",
       delete: "Delete",
       dismiss: "Dismiss",
       undo: "Undo",
@@ -274,7 +275,8 @@ export default {
       deleted: "Sub-goal deleted: {{title}}",
     },
     checkIn: {
-      otherNote: "Your note will replace this one from another tab: {{title}}",
+      otherNote:
+        "Your note will replace this one, which was saved meanwhile: {{title}}",
       today: "Check in today",
       doneToday: "Done today",
       undoHint: "Tap again to undo",
@@ -431,8 +433,7 @@ export default {
       undoHint:
         "Brings back the data from before. Available until the app closes.",
       undoTitle: "Undo the restore?",
-      undoBody:
-        "What you have changed since the restore will be lost. The app goes back to {{counts}}.",
+      undoBody: "The app goes back to {{counts}}.",
       undone: "Restore undone",
       invalid: "Invalid backup file",
       quoted: "“{{title}}”",
@@ -483,6 +484,8 @@ export default {
       checkIns_other: "{{count, number}} check-ins",
       achievements_one: "{{count, number}} achievement",
       achievements_other: "{{count, number}} achievements",
+      drafts_one: "{{count, number}} unsaved text",
+      drafts_other: "{{count, number}} unsaved texts",
       separator: ", ",
     },
     parts: {
@@ -519,7 +522,7 @@ export default {
       chooseGoal: "Choose the goal this belongs to.",
       futureMilestone: "An achievement can't be in the future.",
       entryChanged:
-        "This entry was changed in another tab. Check both texts, then save again.",
+        "This entry has changed since you opened it. Check both texts, then save again.",
       dateTaken: "This date already has an entry. Choose another date.",
       dateHasDraft:
         "This date has unsaved text. Save or discard that first, or choose another date.",
@@ -554,8 +557,11 @@ export default {
       backupTooLarge: "It is larger than {{max, number}} MB.",
       backupTooMany: "It holds more than {{max, number}} records and lists.",
       backupUnreadable: "It could not be opened.",
-      backupNotText: "It is not JSON text saved as UTF-8.",
-      backupNotJson: "It is not valid JSON.",
+      backupEmpty: "It is empty.",
+      backupNotText:
+        "It is not a backup, or another program has changed its letters.",
+      backupCutShort: "It is cut short. Copy or download the backup again.",
+      backupNotJson: "It is not a backup, or its text is damaged.",
       backupFormat: "It is in another format, not a backup from this app.",
       backupNewer:
         "It was made by a newer version of the app. Update the app first.",

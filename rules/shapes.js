@@ -1,7 +1,13 @@
 // The shape of every record, shared by the forms, the store and Restore. Each field has a test,
 // which returns a problem ({ reason, values }, named under `errors` in the locale files) or null. A
 // shape never gets stricter: what one version stored, every later one must read.
-import { CATEGORIES, RHYTHM_KINDS, THEMES } from "../constants/choices";
+import {
+  CATEGORIES,
+  COUNT_KINDS,
+  PAUSE_KINDS,
+  RHYTHM_KINDS,
+  THEMES,
+} from "../constants/choices";
 import { MAX_LENGTH, MAX_NUMBER } from "../constants/limits";
 import { hundredths } from "./amounts";
 import { isDateTime, isDay } from "./days";
@@ -46,10 +52,16 @@ const amount = must(isAmount);
 
 export const unitProblem = optional(text(MAX_LENGTH.unit));
 
+/** Where the latest amount counts, the start and the target give the direction, so they must differ. */
+const hasDirection = ({ kind, target, before }) =>
+  kind === "latest" ? before != null && before !== target : target > 0;
+
 const count = (value) =>
-  must((target) => isAmount(target) && target > 0)(value.target) ??
+  optional(oneOf(COUNT_KINDS))(value.kind) ??
+  amount(value.target) ??
   unitProblem(value.unit) ??
-  optional(amount)(value.before);
+  optional(amount)(value.before) ??
+  must(hasDirection)(value);
 
 /**
  * Tests a list. Each item must pass `rule`, and also `follows(item, previous)` if that is given.
@@ -78,13 +90,32 @@ const rhythms = listOf(
   },
 );
 
-const pauses = listOf(
-  (pause) => day(pause.from) ?? optional(day)(pause.to),
+/** A pause from before format 4 has no `kind`. */
+export const pauseKindOf = ({ kind, to }) =>
+  kind ?? (to ? "time_off" : "set_aside");
+
+const pauseList = listOf(
+  (pause) =>
+    optional(oneOf(PAUSE_KINDS))(pause.kind) ??
+    day(pause.from) ??
+    (pauseKindOf(pause) === "set_aside" ? optional(day) : day)(pause.to),
   ({ from, to }, previous) => {
     if (to && to < from) return false;
-    return !previous || (Boolean(previous.to) && previous.to < from);
+    return !previous || previous.from <= from;
   },
 );
+
+/** Pauses may overlap, but time off never overlaps time off, and only one pause can have no end. */
+const pausesFitTogether = (list) => {
+  const timeOff = list.filter((pause) => pauseKindOf(pause) === "time_off");
+  return (
+    timeOff.slice(1).every(({ from }, index) => timeOff[index].to < from) &&
+    list.filter(({ to }) => !to).length <= 1
+  );
+};
+
+const pauses = (list) =>
+  pauseList(list) ?? must(pausesFitTogether, "outOfOrder")(list);
 
 /** The collections that go into a backup, goals first. */
 const BACKED_UP = {
@@ -99,8 +130,10 @@ const BACKED_UP = {
         typeof value === "string" &&
         /^#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$/i.test(value),
     ),
+    startDate: optional(day),
     targetDate: optional(day),
     rhythms: optional(rhythms),
+    weekStart: optional(between(0, 6)),
     pauses: optional(pauses),
     count: optional(count),
     status: oneOf(["active", "completed"]),
@@ -115,6 +148,7 @@ const BACKED_UP = {
     title,
     done: oneOf([true, false]),
     doneAt: optional(dateTime),
+    doneOn: optional(day),
     order,
   },
   checkIns: {

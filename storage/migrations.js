@@ -21,6 +21,8 @@ export const MIGRATIONS = {
   // Version 2 only added optional fields.
   1: {},
   2: { goals: withRhythmsAndPauses },
+  // Version 4 only added optional fields, and let pauses of different kinds overlap.
+  3: {},
 };
 
 export const latestVersion = (table = MIGRATIONS) =>
