@@ -28,11 +28,11 @@ import {
 } from "../rules/achievements";
 
 /**
- * Edits the achievement `id`. With no `id` it makes a new milestone, starting from `goalId` and
- * `date` if they are given. A completion's goal cannot be changed.
+ * Edits the achievement `id`. With no `id` it makes a new milestone, starting from `goalId`,
+ * `date` and `note` if they are given. A completion's goal cannot be changed.
  */
 const AchievementForm = ({ navigation, route }) => {
-  const { id, goalId, date } = route.params;
+  const { id, goalId, date, note } = route.params;
   const ask = useDialog();
   const { t, say, format } = useLocale();
   const today = useSelector(selectToday);
@@ -45,7 +45,7 @@ const AchievementForm = ({ navigation, route }) => {
 
   const { fields, field, changed } = useFields({
     goalId: stored?.goalId ?? goalId ?? onlyGoalId,
-    note: stored?.note ?? "",
+    note: stored?.note ?? note ?? "",
     date: stored?.date ?? date ?? today,
   });
   const goal = goals.find((candidate) => candidate.id === fields.goalId);
@@ -57,7 +57,7 @@ const AchievementForm = ({ navigation, route }) => {
   const saved = id ? changed : fields;
   const form = useForm({
     changed,
-    problems: achievementProblems(saved, today),
+    problems: achievementProblems(saved, today, isFinish && goal),
     thunkOf: () => saveAchievement({ id, fields: saved }),
   });
   const remove = useDelete(() => deleteAchievement({ id }), {

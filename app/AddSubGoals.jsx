@@ -4,7 +4,7 @@ import { useFields, useForm } from "../components/forms/useForm";
 import { useLocale } from "../components/providers/contexts";
 import Notice from "../components/ui/Notice";
 import { addSubGoals } from "../redux/thunks/subGoals";
-import { decimalMarkOf } from "../rules/numbers";
+import { groupingMarkOf } from "../rules/numbers";
 import { planSeveral } from "../rules/typedLists";
 
 const AddSubGoals = ({ route }) => {
@@ -12,7 +12,7 @@ const AddSubGoals = ({ route }) => {
   const { fields, field, changed } = useFields({ text: "", count: "" });
   const { planned, problems } = planSeveral(fields, {
     digits: format.digits,
-    decimalMark: decimalMarkOf(format.number),
+    decimalMark: groupingMarkOf(format.number),
   });
   const titles = planned.map(({ title, done }) =>
     done ? `✓ ${title}` : title,

@@ -9,24 +9,20 @@ import { layout } from "../components/ui/layout";
 import Row from "../components/ui/Row";
 import Screen from "../components/ui/Screen";
 import { selectHistory } from "../redux/selectors/checkIns";
-import { isCompleted } from "../rules/progress";
 
-/** One line of a goal's history. While the goal is active, a tap edits the check-in's note and amount. */
+/** One line of a goal's history. A tap edits the check-in's note and amount. */
 const CheckInRow = ({ goal, checkIn }) => {
   const { t, format } = useLocale();
   const { edit } = useCheckIn(goal);
   const detail = useCheckInDetail(goal, checkIn);
-  const isEditable = !isCompleted(goal);
   return (
     <Row
       testID="history-row"
       title={format.day(checkIn.date, "full")}
       titleKind="body"
-      detail={detail || (isEditable && t("checkIn.addNote"))}
-      trailing={
-        isEditable && <Icon name="create-outline" size={18} tone="muted" />
-      }
-      onPress={isEditable ? () => edit(checkIn.date) : undefined}
+      detail={detail || t("checkIn.addNote")}
+      trailing={<Icon name="create-outline" size={18} tone="muted" />}
+      onPress={() => edit(checkIn.date)}
     />
   );
 };

@@ -1,10 +1,11 @@
 import { FlatList } from "react-native";
 import { useSelector } from "react-redux";
-import AchievementRow from "../components/calendar/AchievementRow";
 import DayCheckInRow from "../components/calendar/DayCheckInRow";
+import StarRow from "../components/calendar/StarRow";
 import DayEntry from "../components/diary/DayEntry";
 import EventRow from "../components/goals/EventRow";
 import { useDiary } from "../components/diary/useDiary";
+import { useGoalName } from "../components/goals/useGoalName";
 import { useLocale } from "../components/providers/contexts";
 import Icon from "../components/ui/Icon";
 import { layout } from "../components/ui/layout";
@@ -14,23 +15,36 @@ import Screen from "../components/ui/Screen";
 import SectionTitle from "../components/ui/SectionTitle";
 import { selectToday } from "../redux/selectors/basics";
 import {
-  selectAchievementsOn,
   selectChosenGoal,
+  selectStars,
   selectSubGoalsFinishedOn,
 } from "../redux/selectors/calendar";
 import { selectCheckInRows } from "../redux/selectors/checkIns";
+import { selectGoal } from "../redux/selectors/goals";
 import { isCompletion } from "../rules/achievements";
 import { dayProblem } from "../rules/checkIns";
 import { entryOn } from "../rules/diary";
+
+const FinishedSubGoal = ({ subGoal: { goalId, title }, onOpen }) => {
+  const goal = useSelector((state) => selectGoal(state, goalId));
+  const goalName = useGoalName(goal);
+  return (
+    <EventRow
+      testID="finished-row"
+      kind="subGoal"
+      title={title}
+      detail={goalName}
+      onPress={() => onOpen(goalId)}
+    />
+  );
+};
 
 const DayDetail = ({ navigation, route }) => {
   const { date } = route.params;
   const { t, format, explain } = useLocale();
   const today = useSelector(selectToday);
   const rows = useSelector((state) => selectCheckInRows(state, date));
-  const achievements = useSelector((state) =>
-    selectAchievementsOn(state, date),
-  );
+  const stars = useSelector((state) => selectStars(state, date));
   const finished = useSelector((state) =>
     selectSubGoalsFinishedOn(state, date),
   );
@@ -86,15 +100,11 @@ const DayDetail = ({ navigation, route }) => {
         ListHeaderComponent={
           <>
             {problem && <Notice testID="day-closed">{explain(problem)}</Notice>}
-            {achievements.length > 0 && (
-              <SectionTitle>{t("day.achievements")}</SectionTitle>
+            {stars.length > 0 && (
+              <SectionTitle>{t("stars.title")}</SectionTitle>
             )}
-            {achievements.map((achievement) => (
-              <AchievementRow
-                key={achievement.id}
-                achievement={achievement}
-                {...actionOf(achievement)}
-              />
+            {stars.map((star) => (
+              <StarRow key={star.id} star={star} {...actionOf(star)} />
             ))}
             <SectionTitle>{t("day.checkIns")}</SectionTitle>
           </>
@@ -106,13 +116,11 @@ const DayDetail = ({ navigation, route }) => {
             {finished.length > 0 && (
               <SectionTitle>{t("subGoals.title")}</SectionTitle>
             )}
-            {finished.map(({ id, goalId, title }) => (
-              <EventRow
-                key={id}
-                kind="subGoal"
-                title={title}
-                detail={t("subGoals.done")}
-                onPress={() => openGoal(goalId)}
+            {finished.map((subGoal) => (
+              <FinishedSubGoal
+                key={subGoal.id}
+                subGoal={subGoal}
+                onOpen={openGoal}
               />
             ))}
           </>

@@ -4,9 +4,10 @@ import { useStore } from "react-redux";
 import { useDelete } from "../components/dialogs/questions";
 import Celebration from "../components/goalPage/Celebration";
 import GoalBody from "../components/goalPage/GoalBody";
-import { useCompletion } from "../components/goalPage/useCompletion";
+import { useCelebration } from "../components/goalPage/useCelebration";
 import { useRouteGoal } from "../components/goalPage/useRouteGoal";
 import { useCheckIn } from "../components/goals/useCheckIn";
+import { useComplete } from "../components/goals/useComplete";
 import { useEffort } from "../components/goals/useEffort";
 import { useGoalName } from "../components/goals/useGoalName";
 import { useRevealInput } from "../components/forms/useRevealInput";
@@ -16,6 +17,7 @@ import { layout } from "../components/ui/layout";
 import PillButton from "../components/ui/PillButton";
 import Screen from "../components/ui/Screen";
 import { deleteGoal } from "../redux/thunks/goals";
+import { takesAmounts } from "../rules/measure";
 import { isCompleted } from "../rules/progress";
 import { goalWithHistory, whileUnchanged } from "../rules/undo";
 
@@ -30,7 +32,9 @@ const CheckInButton = ({ goal }) => {
         look: "soft",
         icon: "checkmark-circle",
         label: t("checkIn.doneToday"),
-        accessibilityHint: t("checkIn.undoHint"),
+        accessibilityHint: t(
+          takesAmounts(goal) ? "count.amount" : "checkIn.undoHint",
+        ),
       }
     : { label: t("checkIn.today") };
   return (
@@ -48,7 +52,8 @@ const GoalPage = ({ goal }) => {
   const { t } = useLocale();
   const store = useStore();
   const scroller = useRevealInput();
-  const { complete, stay, isCelebrating } = useCompletion(goal, scroller);
+  const complete = useComplete(goal, navigation);
+  const { stay, isCelebrating } = useCelebration(goal);
   const isActive = !isCompleted(goal);
   const name = useGoalName(goal);
   const isTitleInHeader = isActive && name.length <= HEADER_CHARS;

@@ -7,27 +7,29 @@ import Field from "../components/forms/Field";
 import FormScreen from "../components/forms/FormScreen";
 import { inputBox } from "../components/forms/inputStyle";
 import TextField from "../components/forms/TextField";
-import { useFields, useForm } from "../components/forms/useForm";
+import { useForm } from "../components/forms/useForm";
 import YearStepper from "../components/forms/YearStepper";
 import ColourField from "../components/goalForm/ColourField";
 import CountFields from "../components/goalForm/CountFields";
+import CountReading from "../components/goalForm/CountReading";
 import ExampleLink from "../components/goalForm/ExampleLink";
 import RhythmField, {
   KeepsPastField,
 } from "../components/goalForm/RhythmField";
-import { useOpenedGoal } from "../components/goalForm/useOpenedGoal";
+import { useCountQuestions } from "../components/goalForm/useCountQuestions";
+import { useGoalFields } from "../components/goalForm/useGoalFields";
 import { useLocale, useTheme } from "../components/providers/contexts";
 import Notice from "../components/ui/Notice";
 import { CATEGORIES } from "../constants/choices";
 import { selectToday } from "../redux/selectors/basics";
 import { selectFirstCheckInDay } from "../redux/selectors/checkIns";
-import { selectGoal, selectYear } from "../redux/selectors/goals";
+import { selectGoal } from "../redux/selectors/goals";
 import { saveGoal } from "../redux/thunks/goals";
 import { noonOf } from "../rules/days";
 import { readGoalForm } from "../rules/goalForm";
-import { decimalMarkOf } from "../rules/numbers";
-import { paceDays } from "../rules/pace";
-import { rhythmsOf } from "../rules/rhythms";
+import { checkInsOf } from "../rules/goals";
+import { groupingMarkOf } from "../rules/numbers";
+import { fromTheStart, rhythmsOf } from "../rules/rhythms";
 import { isTargetOutsideYear } from "../rules/years";
 
 const GoalForm = ({ navigation, route }) => {
@@ -35,20 +37,22 @@ const GoalForm = ({ navigation, route }) => {
   const { t, say, format } = useLocale();
   const { id, example } = route.params ?? {};
   const today = useSelector(selectToday);
-  const filterYear = useSelector(selectYear);
+  const askAboutCount = useCountQuestions();
+  const checkIns = useSelector(({ records }) => checkInsOf(records, id));
   const goal = useSelector((state) => selectGoal(state, id));
   const firstCheckIn = useSelector(
     (state) => goal && selectFirstCheckInDay(state, goal),
   );
 
-  const opened = useOpenedGoal(goal, example);
-  const { fields, field, changed } = useFields(opened.fields);
-  const year = fields.year ?? filterYear;
-  const createdAt = goal?.createdAt ?? noonOf(today);
+  const { fields, field, changed, ownYear, planned } = useGoalFields(
+    goal,
+    route.params ?? {},
+  );
+  const { year } = fields;
   const { saved, rhythm, count, problems } = readGoalForm(
     fields,
     id ? changed : fields,
-    decimalMarkOf(format.number),
+    groupingMarkOf(format.number),
   );
 
   const [keepsPast, setKeepsPast] = useState(true);
@@ -59,22 +63,45 @@ const GoalForm = ({ navigation, route }) => {
   const asksAboutPast =
     isChanging && Boolean(firstCheckIn) && firstCheckIn < today;
 
+  // A new goal's year alone is not worth "Discard changes?".
+  const { year: _year, ...typed } = changed;
   const form = useForm({
-    changed,
+    changed: id ? changed : typed,
     problems,
-    thunkOf: () =>
+    thunkOf: (answers) =>
       saveGoal({
         id,
-        fields: saved,
+        fields: id ? saved : { ...saved, year: ownYear },
         rhythm: asksAboutPast ? fields.rhythm : rhythm,
         keepsPast: asksAboutPast && keepsPast,
-        planned: opened.planned,
+        planned,
+        ...answers,
       }),
     exit: () => navigation.popTo("Tabs", { screen: "goals" }),
   });
 
+  const save = async () => {
+    if (!form.validate()) return;
+    const answers =
+      goal && saved.count ? await askAboutCount(goal, count, checkIns) : {};
+    if (answers) form.submit(answers);
+  };
+
+  const preview = {
+    year,
+    createdAt: goal?.createdAt ?? noonOf(today),
+    startDate: fields.startDate || null,
+    targetDate: fields.targetDate || null,
+    rhythms: fromTheStart(fields.rhythm),
+    count,
+  };
+
   return (
-    <FormScreen title={t(id ? "goal.edit" : "goal.new")} form={form}>
+    <FormScreen
+      title={t(id ? "goal.edit" : "goal.new")}
+      form={form}
+      onSave={save}
+    >
       <TextField
         testID="goal-title-input"
         label={t("goal.title")}
@@ -83,27 +110,24 @@ const GoalForm = ({ navigation, route }) => {
         problem={form.problemOf("title")}
         {...field("title")}
       />
-      {opened.planned.length > 0 && (
+      {planned.length > 0 && (
         <Notice icon="list-outline">
-          {t("counts.subGoals", { count: opened.planned.length })}
+          {t("counts.subGoals", { count: planned.length })}
         </Notice>
       )}
-      <RhythmField
-        opened={opened.fields.rhythm}
-        problem={form.problemOf("rhythm")}
-        {...field("rhythm")}
-      />
+      <RhythmField problem={form.problemOf("rhythm")} {...field("rhythm")} />
       {asksAboutPast && (
         <KeepsPastField value={keepsPast} onChange={setKeepsPast} />
       )}
-      <CountFields
-        field={field}
-        problemOf={form.problemOf}
-        count={count}
-        days={paceDays(
-          { year, createdAt, targetDate: fields.targetDate || null },
-          firstCheckIn,
-        )}
+      <CountFields field={field} problemOf={form.problemOf}>
+        {count && <CountReading goal={preview} checkIns={checkIns} />}
+      </CountFields>
+      <DateField
+        testID="goal-start-input"
+        label={t("goal.startDate")}
+        isOptional
+        problem={form.problemOf("startDate")}
+        {...field("startDate")}
       />
       <DateField
         testID="goal-target-input"
@@ -111,8 +135,7 @@ const GoalForm = ({ navigation, route }) => {
         isOptional
         problem={form.problemOf("targetDate")}
         warning={
-          isTargetOutsideYear({ ...fields, year }) &&
-          say("goal.outsideYear", { year })
+          isTargetOutsideYear(fields) && say("goal.outsideYear", { year })
         }
         {...field("targetDate")}
       />
@@ -135,10 +158,10 @@ const GoalForm = ({ navigation, route }) => {
       />
       <Field label={t("common.year")}>
         <View style={[inputBox(colors), styles.year]}>
-          <YearStepper {...field("year")} value={year} />
+          <YearStepper {...field("year")} />
         </View>
       </Field>
-      {!id && <ExampleLink />}
+      {!id && <ExampleLink year={year} ownYear={ownYear} />}
     </FormScreen>
   );
 };

@@ -15,6 +15,10 @@ export const GOAL_COLORS = {
   orange: "#E8650C",
   teal: "#0E9AA7",
   pink: "#D946B8",
+  olive: "#869400",
+  brown: "#965E14",
+  indigo: "#5860B0",
+  plum: "#A04874",
   grey: "#76858F",
   red: "#F43F5E",
 };

@@ -13,7 +13,7 @@ export const WINDOW_DAYS = 7;
 /** A card asks "Did it yesterday?" if yesterday alone broke a streak of at least this many days. */
 export const RESCUE_DAYS = 3;
 
-/** The streaks that the app offers to star. */
+/** The streaks that are landmarks. */
 export const LANDMARKS = {
   days: [7, 30, 100, 365],
   weeks: [4, 12, 26, 52],
@@ -26,8 +26,8 @@ export const MAX_TIMES = { week: 6, month: 20 };
 /** The largest amount or target. */
 export const MAX_NUMBER = 999_999_999;
 
-/** With this many sub-goals and a target date, a goal has a pace. */
-export const MIN_SUB_GOALS_FOR_PACE = 10;
+/** This many sub-goals have landmarks and, with a target date, a pace. */
+export const MIN_SUB_GOALS_TO_MEASURE = 10;
 
 /** Sub-goals in one "Add several". A goal may have any number. */
 export const MAX_AT_ONCE = 1000;

@@ -88,8 +88,12 @@ const ACTIONS = {
         )
       )
         return;
-      model.set(records.goals.at(-1).id, fresh(it.title, year));
-      if (!it.doneOn) it.asideOn ??= today;
+      const copy = fresh(it.title, year);
+      model.set(records.goals.at(-1).id, copy);
+      if (it.doneOn || it.asideOn) return;
+      it.asideOn = `${year}-01-01`;
+      for (const day of it.days)
+        if (day >= it.asideOn && it.days.delete(day)) copy.days.add(day);
     },
   ],
   delete: ({ id, model }) =>

@@ -77,8 +77,8 @@ test("streaks equal a day-by-day count through check-ins, undos, quick taps, clo
           expect(state.records.checkIns.get("g")?.length ?? 0).toBe(
             checked.size,
           );
-          const current = selectEffort(state, goal("g")).dayStreak;
-          const best = selectLifetime(state, goal("g")).bestDayStreak;
+          const current = selectEffort(state, goal("g")).streak;
+          const best = selectLifetime(state, goal("g")).bestStreak;
           expect(current).toBe(
             plainRun(checked, checked.has(today) ? today : before(today, 1)),
           );

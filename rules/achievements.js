@@ -2,12 +2,14 @@ import {
   addDays,
   daysBetween,
   earliest,
+  firstDayOfYear,
+  latest,
   localDayOf,
   noonOf,
   yearOf,
 } from "./days";
-import { ownedBy, requireGoal, requireRecord } from "./goals";
-import { descending } from "./lists";
+import { checkInsOf, ownedBy, requireGoal, requireRecord } from "./goals";
+import { descending, newestFirst } from "./lists";
 import { resumedPauses, withPause } from "./pauses";
 import { isCompleted } from "./progress";
 import { fieldProblems, refuseAny, tidyText } from "./validation";
@@ -38,15 +40,24 @@ export const completeGoal = (records, { id }, { today, now, newId }) => {
   return { put: { goals: [completed], achievements: [completion] } };
 };
 
-/** The days on which the goal stood completed become a pause, so that they are not misses. */
+/**
+ * The days on which the goal stood completed become a pause, so that they are not misses. A
+ * completion can be moved back, so the pause never begins until after the latest check-in.
+ */
 export const reopenGoal = (records, { id }, { today, now }) => {
   const goal = requireGoal(records, id);
   if (!isCompleted(goal)) return {};
   const completions = ownedBy(records.achievements, id).filter(isCompletion);
-  const from = completions[0]?.date ?? today;
+  const lastChecked = newestFirst(checkInsOf(records, id)).find(
+    ({ date }) => date <= today,
+  );
+  const from = latest(
+    completions[0]?.date ?? today,
+    lastChecked && addDays(lastChecked.date, 1),
+  );
+  const to = addDays(today, -1);
   let pauses = resumedPauses(goal, today);
-  if (from < today)
-    pauses = withPause(pauses, { from, to: addDays(today, -1) });
+  if (from <= to) pauses = withPause(pauses, { from, to, kind: "completed" });
   const reopened = {
     ...goal,
     status: "active",
@@ -86,13 +97,24 @@ export const completedGoals = (goals, days, year) =>
         descending(a.goal.completedAt ?? "", b.goal.completedAt ?? ""),
     );
 
+/** A goal's completion cannot lie before both its year and its making. */
+const earliestCompletionOf = ({ year, createdAt }) =>
+  earliest(firstDayOfYear(year), localDayOf(createdAt));
+
+const dateProblems = (date, today, completedGoal) => {
+  if (date > today) return { date: { reason: "futureMilestone" } };
+  const day = completedGoal && earliestCompletionOf(completedGoal);
+  if (day && date < day)
+    return { date: { reason: "earlyCompletion", values: { day } } };
+  return {};
+};
+
 /**
  * Only the fields being saved are checked, so a restored achievement with no goal or with an odd
- * date can still be edited.
+ * date can still be edited. For a completion, `completedGoal` is its goal.
  */
-export const achievementProblems = (fields, today) => ({
-  ...(fields.date &&
-    fields.date > today && { date: { reason: "futureMilestone" } }),
+export const achievementProblems = (fields, today, completedGoal) => ({
+  ...(fields.date && dateProblems(fields.date, today, completedGoal)),
   ...fieldProblems("achievements", fields),
   ...(fields.goalId === null && { goalId: { reason: "chooseGoal" } }),
 });
@@ -106,14 +128,15 @@ export const saveAchievement = (
   { id, fields },
   { today, now, newId },
 ) => {
-  refuseAny(achievementProblems(fields, today));
+  if (id && Object.keys(fields).length === 0) return {};
   const stored = id
     ? requireRecord(records.achievements, id)
     : { id: newId(), type: "milestone" };
   const achievement = { ...stored, ...fields };
   const goal = achievement.goalId && requireGoal(records, achievement.goalId);
-  const isMoved =
-    goal && isCompletion(achievement) && achievement.date !== stored.date;
+  const completedGoal = isCompletion(achievement) && goal;
+  refuseAny(achievementProblems(fields, today, completedGoal));
+  const isMoved = completedGoal && achievement.date !== stored.date;
   const completedAt =
     achievement.date === today ? now : noonOf(achievement.date);
   return {

@@ -1,8 +1,8 @@
 import { WINDOW_DAYS } from "../constants/limits";
-import { takesAmounts } from "./count";
-import { addDays, yearOf } from "./days";
-import { checkInsOf, requireActiveGoal, requireGoal } from "./goals";
+import { addDays, firstDayOfYear, yearOf } from "./days";
+import { checkInsOf, requireGoal } from "./goals";
 import { inOrder } from "./lists";
+import { takesAmounts } from "./measure";
 import { resumeGoal, setAsideSince } from "./pauses";
 import { isCompleted } from "./progress";
 import { refuseAny, tidyText } from "./validation";
@@ -42,12 +42,31 @@ export const findTakenBack = (takenBack, goalId, date) =>
     (checkIn) => checkIn.goalId === goalId && checkIn.date === date,
   );
 
-/** Whether a tap on a goal's day asks for an amount first. A day that was just unchecked gets its old amount back instead. */
-export const asksForAmount = (records, goal, date, today, takenBack) =>
-  takesAmounts(goal) &&
-  !checkInProblem(goal, date, today) &&
-  !findCheckIn(records, goal.id, date) &&
-  !findTakenBack(takenBack, goal.id, date);
+/**
+ * Whether a tap on a goal's day opens its amount, as it does on a checked day too. A day that was
+ * just unchecked gets its old amount back instead.
+ */
+export const asksForAmount = (records, goal, date, today, takenBack) => {
+  if (!takesAmounts(goal)) return false;
+  if (findCheckIn(records, goal.id, date))
+    return !removalProblem(goal, date, today);
+  return (
+    !checkInProblem(goal, date, today) &&
+    !findTakenBack(takenBack, goal.id, date)
+  );
+};
+
+/**
+ * A goal's history begins at its first check-in. If that comes before the goal's year, the goal
+ * gets 1 January as its start date, so that the days on which it is not yet due are not misses.
+ */
+const keepStart = (records, goal, { today, now }) => {
+  const isEarly = goal.year > yearOf(today) && !goal.startDate;
+  if (!isEarly || checkInsOf(records, goal.id).length > 0) return {};
+  const startDate = firstDayOfYear(goal.year);
+  if (goal.targetDate && goal.targetDate < startDate) return {};
+  return { put: { goals: [{ ...goal, startDate, updatedAt: now }] } };
+};
 
 /**
  * Checking a day that was just unchecked brings the same record back. Checking in today from a
@@ -60,18 +79,19 @@ const addCheckIn = (
   fields,
 ) => {
   const { today, now, newId, takenBack } = context;
-  refuseAny([checkInProblem(requireGoal(records, goalId), date, today)]);
+  const goal = requireGoal(records, goalId);
+  refuseAny([checkInProblem(goal, date, today)]);
   const checkIn = findTakenBack(takenBack, goalId, date) ?? {
     id: newId(),
     goalId,
     date,
     createdAt: now,
   };
-  const resumed =
-    isOnGoalPage && date === today
+  const { put } =
+    isOnGoalPage && date === today && setAsideSince(goal)
       ? resumeGoal(records, { id: goalId }, context)
-      : {};
-  return { put: { checkIns: [{ ...checkIn, ...fields }], ...resumed.put } };
+      : keepStart(records, goal, context);
+  return { put: { checkIns: [{ ...checkIn, ...fields }], ...put } };
 };
 
 /**
@@ -88,10 +108,9 @@ export const toggleCheckIn = (records, input, context) => {
   return stored ? { remove: { checkIns: [stored] } } : {};
 };
 
-/** Saves the `fields` (note, amount) of an active goal's check-in of any age. An unchecked day is checked in with them. */
+/** Saves the `fields` (note, amount) of a check-in of any age, on a completed goal too. An unchecked day is checked in with them. */
 export const saveCheckIn = (records, input, context) => {
   const { goalId, date } = input;
-  requireActiveGoal(records, goalId);
   const fields = { ...input.fields };
   if ("note" in fields) fields.note = tidyText(fields.note);
   const stored = findCheckIn(records, goalId, date);

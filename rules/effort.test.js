@@ -1,43 +1,16 @@
-// Today, 10 June 2027, is a Thursday. Weeks start on Monday here.
+import { figures, MONDAY, on, weeksOf } from "../testing/figures";
 import {
   asideSince,
-  checkIn,
   checkInRun,
-  goal,
   monthly,
   TODAY,
   weekly,
 } from "../testing/records";
-import { addDays, dayNumber } from "./days";
-import {
-  dayState,
-  dueToday,
-  effortOf,
-  isDueOn,
-  keptPercent,
-  lifetimeOf,
-} from "./effort";
+import { dayNumber } from "./days";
+import { dayState } from "./effort";
 import { resumedPauses } from "./pauses";
-import { tallyBetween } from "./periods";
+import { keptPercent, talliesBetween } from "./periods";
 import { fromNowOn } from "./rhythms";
-
-const MONDAY = "2027-06-07";
-const on = (...dates) => dates.map((date) => checkIn("g", date));
-
-/** That many check-ins in each of the weeks that lead up to this one. */
-const weeksOf = (...counts) =>
-  counts.flatMap((count, index) =>
-    checkInRun(
-      "g",
-      addDays(MONDAY, 7 * (index - counts.length) + count - 1),
-      count,
-    ),
-  );
-
-const figures = (fields, checkIns, today = TODAY, completedOn = undefined) => {
-  const effort = effortOf(goal("g", fields), checkIns, today, 1, completedOn);
-  return { ...effort, ...lifetimeOf(effort) };
-};
 
 const statesFrom = (effort, first, length) =>
   Array.from({ length }, (_, index) =>
@@ -51,8 +24,9 @@ test("20 weeks at two a week stand when the aim is raised to three from now on",
     streak: 20,
     unit: "weeks",
     keptPercent: 100,
-    thisPeriod: { done: 0, total: 3 },
+    thisPeriod: { count: 0, needed: 2 },
   });
+  expect(figures({ rhythms }, past, "2027-06-14").thisPeriod.needed).toBe(3);
   expect(figures({ rhythms }, [...past, ...on(MONDAY, TODAY)]).streak).toBe(21);
   expect(figures(weekly(3), past)).toMatchObject({ streak: 0, keptPercent: 0 });
 });
@@ -66,8 +40,8 @@ test("90 perfect days, set aside for 90 and resumed, are 100% kept", () => {
   );
   expect(effort).toMatchObject({
     keptPercent: 100,
-    dayStreak: 0,
-    bestDayStreak: 90,
+    streak: 0,
+    bestStreak: 90,
     isDue: true,
   });
   expect(statesFrom(effort, "2027-01-01", 365)).not.toContain("missed");
@@ -96,22 +70,44 @@ test("time off on one day of a short week passes that week over", () => {
   });
 });
 
-test("a week streak crosses New Year, and the shared week is the year's that has most of it", () => {
-  const checkIns = on("2026-12-31", "2027-01-01", "2027-01-04", "2027-01-05");
-  const effort = figures(weekly(2), checkIns, "2027-01-06");
-  const tally = (year) =>
-    tallyBetween(
-      effort,
-      dayNumber(`${year}-01-01`),
-      dayNumber(`${year}-12-31`),
-    );
-  expect([effort.streak, tally(2026).met, tally(2027).met]).toEqual([2, 1, 1]);
+test.each([
+  [
+    "has most of it",
+    ["2026-12-31", "2027-01-01", "2027-01-04", "2027-01-05"],
+    1,
+    1,
+  ],
+  [
+    "has all of the goal",
+    ["2027-01-01", "2027-01-02", "2027-01-04", "2027-01-05"],
+    undefined,
+    2,
+  ],
+])(
+  "a week streak crosses New Year, and the shared week is the year's that %s",
+  (_name, dates, ...met) => {
+    const effort = figures(weekly(2), on(...dates), "2027-01-06");
+    const metIn = (year) =>
+      talliesBetween(
+        effort,
+        dayNumber(`${year}-01-01`),
+        dayNumber(`${year}-12-31`),
+      )[0]?.met;
+    expect([effort.streak, metIn(2026), metIn(2027)]).toEqual([2, ...met]);
+  },
+);
+
+test("a week that holds a change of number is counted once", () => {
+  const rhythms = fromNowOn(weekly(2), { per: "week", times: 3 }, "2027-06-02");
+  expect(
+    talliesBetween(figures({ rhythms }, weeksOf(2, 2)), 0, Infinity),
+  ).toEqual([{ per: "week", met: 2, judged: 2 }]);
 });
 
-test("weeks under a daily rhythm are passed over, and their missed days stay missed", () => {
+test("the share kept covers the days before a change to weekly, whose misses stay misses", () => {
   const rhythms = fromNowOn({}, { per: "week", times: 2 }, "2027-05-31");
   const effort = figures({ rhythms }, weeksOf(7, 6, 2));
-  expect(effort).toMatchObject({ streak: 1, keptPercent: 100 });
+  expect(effort).toMatchObject({ streak: 3, keptPercent: 95 });
   expect(statesFrom(effort, "2027-05-29", 5)).toEqual([
     "kept",
     "missed",
@@ -121,14 +117,14 @@ test("weeks under a daily rhythm are passed over, and their missed days stay mis
   ]);
 });
 
-test("an any-time goal has a day streak, and no misses or share", () => {
+test("an any-time goal has no streak, no misses and no share", () => {
   const effort = figures(
     { rhythms: [{ from: null, per: "any" }] },
     on(MONDAY, "2027-06-09"),
   );
   expect(effort).toMatchObject({
-    streak: 1,
-    unit: "days",
+    streak: 0,
+    unit: undefined,
     keptPercent: null,
     isDue: false,
   });
@@ -156,48 +152,9 @@ test("a completed goal has no misses after its completion", () => {
 });
 
 test.each([
-  ["a daily goal", {}, [], true],
-  [
-    "a daily goal on time off",
-    { pauses: [{ from: TODAY, to: TODAY }] },
-    [],
-    false,
-  ],
-  ["Monday, Wednesday and Friday", weekly(3, [1, 3, 5]), [MONDAY], false],
-  ["Thursdays", weekly(1, [4]), [], true],
-  ["Thursdays, done on Monday instead", weekly(1, [4]), [MONDAY], false],
-  ["three a week, with four days left", weekly(3), [], false],
-  ["four a week, with four days left", weekly(4), [], true],
-  ["six a week, which is out of reach", weekly(6), [], true],
-  ["20 a month, with 21 days left", monthly(20), [], false],
-])("due today: %s", (_name, fields, dates, isDue) => {
-  expect(figures(fields, on(...dates)).isDue).toBe(isDue);
-});
-
-test("a Friday goal is due on coming Fridays alone, and on the week's last day once Friday is missed", () => {
-  const dueDays = (today) => {
-    const effort = figures(weekly(1, [5]), [], today);
-    return [0, 1, 2, 3, 4, 5, 6, 7, 8].filter((days) =>
-      isDueOn(effort, effort.end + days),
-    );
-  };
-  expect([dueDays(TODAY), dueDays("2027-06-12")]).toEqual([
-    [1, 8],
-    [1, 6],
-  ]);
-});
-
-test("the banner counts the goals that are due or checked", () => {
-  const efforts = [
-    figures({}, []),
-    figures(weekly(1), []),
-    figures(weekly(1), on(TODAY)),
-  ];
-  expect(dueToday(efforts)).toEqual({ done: 1, total: 2 });
-});
-
-test.each([
   ["three days, then a miss", {}, 3, 4],
+  ["a miss on the target date", { targetDate: "2027-06-09" }, 3, 4],
+  ["a miss after the target date", { targetDate: "2027-06-08" }, 31, 0],
   ["two days", {}, 2, 0],
   ["a weekly goal", weekly(6), 3, 0],
   [
@@ -233,5 +190,5 @@ test.each([
   [5, 5, 100],
   [0, 0, null],
 ])("%i met of %i is %s percent kept", (met, judged, percent) => {
-  expect(keptPercent({ met, judged })).toBe(percent);
+  expect(keptPercent([{ per: "day", met, judged }])).toBe(percent);
 });

@@ -43,5 +43,21 @@ export const examplesFor = (year, today, words) => {
       targetDate: addDays(start, DRY_DAYS - 1),
       count: { target: DRY_DAYS },
     },
+    // These two leave the start and the target for the user to type.
+    weight: {
+      title: words("weight"),
+      category: "health",
+      color: GOAL_COLORS.pink,
+      rhythms: [{ from: null, per: "week", times: 1 }],
+      targetDate: yearsEnd,
+      count: { kind: "latest", unit: words("kilograms") },
+    },
+    savings: {
+      title: words("savings"),
+      color: GOAL_COLORS.olive,
+      rhythms: [{ from: null, per: "month", times: 1 }],
+      targetDate: yearsEnd,
+      count: { kind: "latest", unit: words("currency") },
+    },
   };
 };

@@ -2,11 +2,12 @@
 // a `context` (see redux/thunks/perform.js). It returns a change, { put, remove }, each
 // a list of records by collection. An empty change means that nothing is left to do.
 import { DEFAULT_COLORS } from "../constants/choices";
+import { hasAmount } from "./amounts";
 import { yearOf } from "./days";
 import { nextOrder, reordered } from "./lists";
 import { isCompleted } from "./progress";
 import { Refusal } from "./refusal";
-import { fromNowOn, fromTheStart } from "./rhythms";
+import { fromNowOn, fromTheStart, hasWeeks } from "./rhythms";
 import { tidyText } from "./validation";
 
 const NONE = Object.freeze([]);
@@ -22,6 +23,9 @@ export const requireRecord = (list, id) => {
   if (!record) throw new Refusal("gone");
   return record;
 };
+
+export const findGoal = ({ goals }, goalId) =>
+  goals.find(({ id }) => id === goalId);
 
 export const requireGoal = (records, goalId) =>
   requireRecord(records.goals, goalId);
@@ -55,10 +59,11 @@ export const freshGoalFields = (records, { now, newId }) => ({
 /**
  * With no `id` this makes a new goal, which is this year's unless `fields` name another.
  * A new `rhythm` applies from today if `keepsPast`, and otherwise from the start.
+ * With `fillsAmounts`, each of the goal's check-ins that has no amount gets the amount 1.
  */
 export const saveGoal = (
   records,
-  { id, fields, rhythm, keepsPast },
+  { id, fields, rhythm, keepsPast, fillsAmounts },
   context,
 ) => {
   const { today, now } = context;
@@ -70,6 +75,7 @@ export const saveGoal = (
     goal.rhythms = keepsPast
       ? fromNowOn(stored, rhythm, today)
       : fromTheStart(rhythm);
+  if (!hasWeeks(goal)) delete goal.weekStart;
   const tidied = {
     ...goal,
     year: goal.year ?? yearOf(today),
@@ -78,7 +84,11 @@ export const saveGoal = (
     category: goal.category ?? "other",
     updatedAt: now,
   };
-  return { put: { goals: [tidied] } };
+  if (!fillsAmounts) return { put: { goals: [tidied] } };
+  const checkIns = checkInsOf(records, id)
+    .filter((checkIn) => !hasAmount(checkIn))
+    .map((checkIn) => ({ ...checkIn, amount: 1 }));
+  return { put: { goals: [tidied], checkIns } };
 };
 
 /** The titles that goals of different years share. `useGoalName` adds the year to such a title. */

@@ -1,77 +1,86 @@
-// A landmark is a streak, or a share of a count, that the app offers to star.
+// A landmark is the day on which a goal first reached a round streak, or a quarter of its measure.
+// It is derived from the records and never stored. Like an achievement, it has an `id`, a `goalId`,
+// a `type` and a `date`. Its `message` and `values` word it (see locales/translators.js).
 import { LANDMARKS } from "../constants/limits";
-import { hundredths } from "./amounts";
-import { runningTotals } from "./count";
-import { dayFromNumber, dayNumber } from "./days";
-import { metPeriodsFrom, periodOn } from "./periods";
-import { hasNumber } from "./rhythms";
-import { runFrom } from "./streaks";
+import { dayFromNumber } from "./days";
+import { newestFirst } from "./lists";
+import { comesWhole, seriesOf, shareOf } from "./measure";
+import { isFineGrained } from "./pace";
+import { allStreaks, STREAK_UNITS } from "./streaks";
+import { overlapping } from "./timeline";
 
-/**
- * The streak that runs through `day`, or null if that day's own period is not met. `before` counts
- * its earlier periods, and `after` lists the first days of its later ones.
- */
-const streakThrough = (effort, day) => {
-  const { days, rhythm } = effort;
-  if (!hasNumber(rhythm)) {
-    if (!days.has(day)) return null;
-    const length = runFrom(days, day + 1, 1);
-    return {
-      before: runFrom(days, day - 1, -1),
-      after: Array.from({ length }, (_, index) => day + 1 + index),
-    };
+export const isLandmark = ({ type }) => type === "landmark";
+
+/** The next round length after `length`. The last of a unit's lengths is a year, and each further year is round too. */
+const roundLengthAfter = (unit, length) => {
+  const lengths = LANDMARKS[unit];
+  const year = lengths[lengths.length - 1];
+  return lengths.find((round) => round > length) ?? length + year;
+};
+
+/** A streak in days, weeks or months (`per`) makes a landmark only on a day when that unit was in force. */
+const streakLandmarks = (timeline, per) => {
+  const rhythms = timeline.rhythms.filter((rhythm) => rhythm.per === per);
+  if (rhythms.length === 0) return [];
+  const lastDay = Math.min(timeline.end, rhythms[rhythms.length - 1].last);
+  const unit = STREAK_UNITS[per];
+  const landmarks = [];
+  let count = roundLengthAfter(unit, 0);
+  for (const metOn of allStreaks(timeline, per, lastDay)) {
+    while (count <= metOn.length) {
+      const day = metOn[count - 1];
+      if (overlapping(rhythms, day).length > 0)
+        landmarks.push({
+          name: `${count} ${unit}`,
+          date: dayFromNumber(day),
+          message: `inARow.${unit}`,
+          values: { count },
+        });
+      count = roundLengthAfter(unit, count);
+    }
   }
-  const { first, last, verdict } = periodOn(effort, rhythm.per, day);
-  if (verdict !== "met") return null;
-  const later = metPeriodsFrom(effort, rhythm.per, last + 1, 1);
-  return {
-    before: metPeriodsFrom(effort, rhythm.per, first - 1, -1).length,
-    after: later.map((period) => period.first),
-  };
+  return landmarks;
 };
 
-/**
- * The highest streak landmark, { unit, count, date }, that a check-in on `date` has newly reached,
- * or null.
- */
-export const streakLandmark = (effortBefore, effort, date) => {
-  const day = dayNumber(date);
-  const streak = streakThrough(effort, day);
-  if (!streak || streakThrough(effortBefore, day)) return null;
-  const { before, after } = streak;
-  const count = LANDMARKS[effort.unit]
-    .filter((length) => length > Math.max(before, after.length))
-    .filter((length) => length <= before + 1 + after.length)
-    .pop();
-  if (!count) return null;
-  const reachedOn = [day, ...after][count - before - 1];
-  return { unit: effort.unit, count, date: dayFromNumber(reachedOn) };
+/** A day that passes several quarters has only the highest, and none if it reaches the target. */
+const quarterLandmarks = (measure) => {
+  const { origin, target, start, unit } = measure;
+  const quartersOf = (total) => Math.floor(shareOf(measure, total, 4));
+  const landmarks = [];
+  let passed = quartersOf(start);
+  for (const { date, total } of seriesOf(measure)) {
+    const quarters = quartersOf(total);
+    if (quarters >= 4) break;
+    if (quarters <= passed) continue;
+    passed = quarters;
+    const exact = origin + ((target - origin) * quarters) / 4;
+    const amount = comesWhole(measure) ? Math.ceil(exact) : exact;
+    landmarks.push({
+      name: `${quarters} quarters`,
+      date,
+      message: `quarters.${quarters}`,
+      values: { quantity: { amount, unit } },
+    });
+  }
+  return landmarks;
 };
 
-/** Whether the check-ins still give the goal the streak of `landmark` on the landmark's date. */
-export const streakStands = (effort, { unit, count, date }) => {
-  const streak = streakThrough(effort, dayNumber(date));
-  return effort.unit === unit && streak !== null && streak.before + 1 >= count;
-};
-
-/** How many whole quarters of its target a measure (see count.js) has reached. */
-const quartersOf = ({ total, target }) =>
-  Math.floor((4 * hundredths(total)) / hundredths(target));
-
-/** The day on which a measure reached that many `quarters` of its target, or undefined. */
-export const quarterReachedOn = (measure, quarters) =>
-  runningTotals(measure).find(
-    ({ total }) => quartersOf({ total, target: measure.target }) >= quarters,
-  )?.date;
-
-/** The quarter, half or three quarters ({ quarters, amount, date }) that a change has newly reached, or null. */
-export const countLandmark = (measureBefore, measure) => {
-  const quarters = quartersOf(measure);
-  if (quarters <= quartersOf(measureBefore) || quarters >= 4) return null;
-  const share = (measure.target * quarters) / 4;
-  return {
-    quarters,
-    amount: measure.unit ? share : Math.ceil(share),
-    date: quarterReachedOn(measure, quarters),
-  };
+/** A goal's landmarks, newest first. It has none on a day when it has one of the `achievements`. */
+export const landmarksOf = (goalId, timeline, measure, achievements) => {
+  const isTaken = (date) =>
+    achievements.some((own) => own.goalId === goalId && own.date === date);
+  const reached = [
+    ...Object.keys(STREAK_UNITS).flatMap((per) =>
+      streakLandmarks(timeline, per),
+    ),
+    ...(isFineGrained(measure) ? quarterLandmarks(measure) : []),
+  ];
+  return newestFirst(reached)
+    .filter(({ date }) => !isTaken(date))
+    .map(({ name, ...landmark }) => ({
+      ...landmark,
+      id: `${goalId} ${name}`,
+      goalId,
+      type: "landmark",
+    }));
 };

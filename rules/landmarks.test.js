@@ -1,106 +1,136 @@
 import {
+  amounts,
+  figures,
+  paused,
+  resolution,
+  weeksOf,
+} from "../testing/figures";
+import {
   checkIn,
   checkInRun,
-  goal,
   monthly,
+  star,
+  subGoal,
   TODAY,
   weekly,
 } from "../testing/records";
-import { countMeasure } from "./count";
 import { addDays } from "./days";
-import { effortOf } from "./effort";
-import { countLandmark, streakLandmark, streakStands } from "./landmarks";
+import { landmarksOf } from "./landmarks";
+import { measureOf } from "./measure";
+import { fromNowOn } from "./rhythms";
 
-const effort = (fields, checkIns) =>
-  effortOf(goal("g", fields), checkIns, TODAY, 1);
+const landmarks = (fields, checkIns, { subGoals = [], stars = [] } = {}) => {
+  const measure = measureOf(resolution(fields), checkIns, subGoals, TODAY);
+  return landmarksOf("g", figures(fields, checkIns), measure, stars);
+};
+/** Each landmark as "7 days 06-10", oldest first. */
+const named = (...state) =>
+  landmarks(...state)
+    .map(({ id, date }) => `${id.slice(2)} ${date.slice(5)}`)
+    .reverse();
+
 const daysAgo = (...counts) =>
   counts.map((count) => checkIn("g", addDays(TODAY, -count)));
-const run = (length) => checkInRun("g", TODAY, length);
-const flu = { pauses: [{ from: "2027-05-24", to: "2027-05-30" }] };
+const run = (length, lastDay = TODAY) => checkInRun("g", lastDay, length);
+const FLU = paused("2027-05-24", "2027-05-30");
+const ANY_TIME = { rhythms: [{ from: null, per: "any" }] };
 
 test.each([
-  ["the seventh day", {}, run(7), TODAY, [7, "days", TODAY]],
-  ["the eighth", {}, run(8), TODAY, null],
+  ["six days", {}, run(6), []],
+  ["eight days", {}, run(8), ["7 days 06-09"]],
   [
-    "a gap between two short runs",
+    "a second streak of seven",
     {},
-    run(9),
-    "2027-06-06",
-    [7, "days", "2027-06-08"],
-  ],
-  ["a gap after a run that had it", {}, run(12), "2027-06-09", null],
-  ["a gap before a run that had it", {}, run(8), "2027-06-03", null],
-  [
-    "a gap that passes the next",
-    {},
-    run(31),
-    "2027-06-03",
-    [30, "days", "2027-06-09"],
+    [...run(7, "2027-03-07"), ...run(31)],
+    ["7 days 03-07", "30 days 06-09"],
   ],
   [
-    "the fourth week",
-    weekly(1),
-    daysAgo(0, 7, 14, 21),
-    TODAY,
-    [4, "weeks", TODAY],
+    "seven days across time off",
+    FLU,
+    [...run(6, "2027-05-23"), ...run(1, "2027-05-31")],
+    ["7 days 05-31"],
   ],
   [
-    "one more day in the fourth week",
-    weekly(1),
-    daysAgo(0, 1, 7, 14, 21),
-    TODAY,
-    null,
+    "the day that meets the fourth week",
+    weekly(2),
+    weeksOf(2, 2, 2, 5),
+    ["4 weeks 06-01"],
   ],
   [
-    "the fourth week, across time off",
-    { ...weekly(1), ...flu },
+    "four weeks across time off",
+    { ...weekly(1), ...FLU },
     daysAgo(0, 7, 21, 28),
-    TODAY,
-    [4, "weeks", TODAY],
+    ["4 weeks 06-10"],
   ],
-  ["seven days of a weekly goal", weekly(3), run(7), TODAY, null],
+  ["seven days of a weekly goal", weekly(3), run(7), []],
+  ["seven days of any time", ANY_TIME, run(7), []],
+  ["the third month", monthly(1), daysAgo(0, 30, 60), ["3 months 06-10"]],
   [
-    "the third month",
-    monthly(1),
-    daysAgo(0, 30, 60),
-    TODAY,
-    [3, "months", TODAY],
+    "70 days that become 12 weeks",
+    { rhythms: fromNowOn({}, { per: "week", times: 2 }, "2027-05-24") },
+    weeksOf(...Array(10).fill(7), 2, 2),
+    ["7 days 03-21", "30 days 04-13", "12 weeks 06-01"],
   ],
-])("a streak's landmark: %s", (_name, fields, checkIns, date, expected) => {
-  const before = effort(
-    fields,
-    checkIns.filter((each) => each.date !== date),
-  );
-  const landmark = streakLandmark(before, effort(fields, checkIns), date);
-  expect(landmark && [landmark.count, landmark.unit, landmark.date]).toEqual(
-    expected,
-  );
+])("a streak's landmarks: %s", (_name, fields, checkIns, expected) => {
+  expect(named(fields, checkIns)).toEqual(expected);
 });
 
-test("a landmark stands only while its whole streak does", () => {
-  const landmark = { unit: "days", count: 7, date: TODAY };
-  const efforts = [
-    effort({}, run(7)),
-    effort({}, run(6)),
-    effort(weekly(1), run(70)),
-  ];
-  expect(efforts.map((each) => streakStands(each, landmark))).toEqual([
-    true,
-    false,
-    false,
+test("each further year of a streak is a landmark", () => {
+  expect(landmarks({}, run(1100)).map(({ values }) => values.count)).toEqual([
+    1095, 730, 365, 100, 30, 7,
   ]);
 });
 
 test.each([
-  [249, 0.99, null],
-  [249, 1, { quarters: 1, amount: 250, date: TODAY }],
-  [250, 1, null],
-  [100, 700, { quarters: 3, amount: 750, date: TODAY }],
-  [700, 300, null],
-])("of 1,000 km, %d and then %d reach %j", (before, amount, landmark) => {
-  const measure = (checkIns) =>
-    countMeasure({ target: 1000, unit: "km", before }, checkIns, TODAY);
+  [249, 0.99, []],
+  [249, 1, [250]],
+  [250, 1, []],
+  [100, 700, [750]],
+  [700, 300, []],
+])("of 1,000 km, %d and then %d reach %j", (before, amount, reached) => {
+  const count = { target: 1000, unit: "km", before };
   expect(
-    countLandmark(measure([]), measure([checkIn("g", TODAY, { amount })])),
-  ).toEqual(landmark);
+    landmarks({ count }, amounts({ [TODAY]: amount })).map(
+      ({ values }) => values.quantity.amount,
+    ),
+  ).toEqual(reached);
+});
+
+test("a weight that goes up again keeps the day on which it first passed a quarter", () => {
+  const count = { kind: "latest", before: 88, target: 80, unit: "kg" };
+  const weights = amounts({
+    "2027-02-01": 85.8,
+    "2027-03-01": 87,
+    "2027-04-01": 85,
+  });
+  expect(landmarks({ count }, weights)).toMatchObject([
+    {
+      date: "2027-02-01",
+      message: "quarters.1",
+      values: { quantity: { amount: 86, unit: "kg" } },
+    },
+  ]);
+});
+
+test.each([
+  [10, ["1 quarters 06-03", "2 quarters 06-05"]],
+  [9, []],
+])("five of %i sub-goals have the landmarks %j", (length, expected) => {
+  const subGoals = Array.from({ length }, (_, index) =>
+    subGoal(
+      "g",
+      index,
+      index < 5 && { done: true, doneOn: `2027-06-0${index + 1}` },
+    ),
+  );
+  expect(named({}, [], { subGoals })).toEqual(expected);
+});
+
+test("only the goal's own achievement hides its landmark of that day", () => {
+  const withStarOf = (goalId) =>
+    named({}, run(7), { stars: [star(goalId, TODAY)] });
+  expect([withStarOf("g"), withStarOf("other")]).toEqual([
+    [],
+    ["7 days 06-10"],
+  ]);
 });

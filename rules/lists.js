@@ -15,6 +15,9 @@ export const indexById = (records) =>
 /** The highest of `numbers`, or 0 if there are none. */
 export const highest = (numbers) => numbers.reduce((a, b) => Math.max(a, b), 0);
 
+export const sumOf = (items, numberOf) =>
+  items.reduce((sum, item) => sum + numberOf(item), 0);
+
 export const descending = (a, b) => {
   if (a < b) return 1;
   if (a > b) return -1;

@@ -2,6 +2,7 @@
 // begin with: a year ("2027"), a month ("2027-06") or one day ("2027-06-10").
 import { isCompletion } from "./achievements";
 import { checkInsOf } from "./goals";
+import { isLandmark } from "./landmarks";
 import { groupBy, inOrder, newestFirst } from "./lists";
 
 const MAX_DOTS = 10;
@@ -11,14 +12,18 @@ const FOLDED_LEGEND_ROWS = 5;
 
 export const hasBegun = (range, today) => range <= today.slice(0, range.length);
 
-export const achievementsIn = (achievements, range) =>
-  newestFirst(achievements.filter(({ date }) => date.startsWith(range)));
+/** The dated `records` of a range, newest first. */
+export const recordsIn = (records, range) =>
+  newestFirst(records.filter(({ date }) => date.startsWith(range)));
 
-/** Every goal in its order, with its check-ins up to today and its achievements in the range. */
+/** Every goal in its order, with what it has in the range: its check-ins up to today, its achievements, and whether it `hasTicks`. */
 export const activityIn = (records, range, today) => {
   const achievementsByGoal = groupBy(
-    achievementsIn(records.achievements, range),
+    recordsIn(records.achievements, range),
     ({ goalId }) => goalId,
+  );
+  const tickedIds = new Set(
+    recordsIn(records.ticks, range).map(({ goalId }) => goalId),
   );
   // Comparing is quicker than `startsWith`, and this runs over every check-in. "~" sorts after any day.
   const afterRange = `${range}~`;
@@ -28,6 +33,7 @@ export const activityIn = (records, range, today) => {
     goal,
     checkIns: checkInsOf(records, goal.id).filter(isCounted),
     achievements: achievementsByGoal.get(goal.id) ?? [],
+    hasTicks: tickedIds.has(goal.id),
   }));
 };
 
@@ -45,16 +51,15 @@ export const monthLegend = (activity, chosenId) =>
 export const emptyMarker = () => ({
   dots: [],
   achievementCount: 0,
+  landmarkCount: 0,
   isFinish: false,
   pen: false,
 });
 
-/** The range's achievements and each day's marker, for all goals or for the goal `chosenId`. */
+/** The range's `stars` (achievements and landmarks) and each day's marker, for all goals or for the goal `chosenId`. */
 export const calendarOf = (records, activity, range, chosenId) => {
   const isShown = (goalId) => !chosenId || goalId === chosenId;
-  const achievements = achievementsIn(records.achievements, range).filter(
-    ({ goalId }) => isShown(goalId),
-  );
+  const stars = records.stars.filter(({ goalId }) => isShown(goalId));
 
   const markers = {};
   const markerOn = (date) => {
@@ -65,24 +70,28 @@ export const calendarOf = (records, activity, range, chosenId) => {
     if (!isShown(goal.id)) continue;
     for (const { date } of checkIns) markerOn(date).dots.push(goal.color);
   }
-  for (const achievement of achievements) {
-    const marker = markerOn(achievement.date);
-    marker.achievementCount += 1;
-    if (isCompletion(achievement)) marker.isFinish = true;
+  for (const star of stars) {
+    const marker = markerOn(star.date);
+    if (isLandmark(star)) marker.landmarkCount += 1;
+    else marker.achievementCount += 1;
+    if (isCompletion(star)) marker.isFinish = true;
   }
   // The diary is null until it has been read.
   for (const { date, goalIds } of records.diary ?? []) {
     const isLinked = !chosenId || goalIds.includes(chosenId);
     if (isLinked && date.startsWith(range)) markerOn(date).pen = true;
   }
-  return { achievements, markers };
+  return { stars, markers };
 };
 
 export const countDots = (markers) =>
   Object.values(markers).reduce((sum, { dots }) => sum + dots.length, 0);
 
-/** What a day's cell draws. If its dots or stars do not fit, "+N" replaces the last ones. */
-export const fitMarkers = ({ dots, achievementCount }) => {
+/**
+ * What a day's cell draws. If its dots or solid stars do not fit, "+N" replaces the last ones. Its
+ * landmarks share one outlined star, if there is room for it.
+ */
+export const fitMarkers = ({ dots, achievementCount, landmarkCount }) => {
   const shownDots =
     dots.length > MAX_DOTS ? dots.slice(0, DOTS_BESIDE_MORE) : dots;
   const shownStars = achievementCount > MAX_STARS ? 1 : achievementCount;
@@ -91,6 +100,7 @@ export const fitMarkers = ({ dots, achievementCount }) => {
     moreDots: dots.length - shownDots.length,
     stars: shownStars,
     moreStars: achievementCount - shownStars,
+    hasOutline: landmarkCount > 0 && achievementCount < MAX_STARS,
   };
 };
 

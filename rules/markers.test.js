@@ -1,4 +1,4 @@
-import { checkIn, entry, goal, star, subGoal, TODAY } from "../testing/records";
+import { checkIn, entry, goal, star, TODAY } from "../testing/records";
 import { groupBy } from "./lists";
 import {
   activityIn,
@@ -8,6 +8,7 @@ import {
   foldLegend,
   hasBegun,
   monthLegend,
+  recordsIn,
 } from "./markers";
 import { yearLegend } from "./yearResults";
 
@@ -40,9 +41,17 @@ const RECORDS = {
   ],
 };
 
-const activity = (range) => activityIn(RECORDS, range, TODAY);
-const calendar = (range, chosenId) =>
-  calendarOf(RECORDS, activity(range), range, chosenId);
+const activity = (range, ticks = []) =>
+  activityIn({ ...RECORDS, ticks }, range, TODAY);
+const calendar = (range, chosenId, more) => {
+  const stars = recordsIn(RECORDS.achievements, range);
+  return calendarOf(
+    { ...RECORDS, stars, ...more },
+    activity(range),
+    range,
+    chosenId,
+  );
+};
 const marker = (fields) => ({ ...emptyMarker(), ...fields });
 const idsOf = (legend) => legend.map((row) => row.goal.id);
 
@@ -71,7 +80,7 @@ test("a chosen goal has its own dots and stars, and the pens of entries that lin
 });
 
 test("a year's achievements are newest first", () => {
-  expect(calendar("2027").achievements.map(({ date }) => date)).toEqual([
+  expect(calendar("2027").stars.map(({ date }) => date)).toEqual([
     "2027-06-03",
     "2027-06-02",
     "2027-06-02",
@@ -80,8 +89,7 @@ test("a year's achievements are newest first", () => {
 });
 
 test("there are no pens until the diary has been read", () => {
-  const records = { ...RECORDS, diary: null };
-  const { markers } = calendarOf(records, activity("2027-06"), "2027-06");
+  const { markers } = calendar("2027-06", null, { diary: null });
   expect(markers["2027-06-03"]).toEqual(marker({ achievementCount: 1 }));
 });
 
@@ -100,11 +108,8 @@ test.each([
   ["2026-12-31", ["Swim", "Run", "Read", "Idle"]],
   ["2027-01-01", ["Swim", "Run", "Read", "Idle", "Old"]],
 ])("with an older goal's tick on %s, 2027 lists %j", (date, ids) => {
-  const ticked = subGoal("Old", "One", {
-    done: true,
-    doneAt: `${date}T12:00:00Z`,
-  });
-  expect(idsOf(yearLegend(activity("2027"), [ticked], 2027))).toEqual(ids);
+  const ticks = [{ goalId: "Old", date }];
+  expect(idsOf(yearLegend(activity("2027", ticks), 2027))).toEqual(ids);
 });
 
 test.each([
@@ -138,3 +143,29 @@ test("ten dots and two stars fit, and one more of either gives way", () => {
     moreStars: 2,
   });
 });
+
+test("landmarks are counted apart from achievements, and the chosen goal filters both", () => {
+  const stars = ["Run", "Swim"].map((id) =>
+    star(id, TODAY, { type: "landmark" }),
+  );
+  const countsFor = (chosenId) =>
+    calendar("2027-06", chosenId, { stars }).markers[TODAY];
+  expect([countsFor(null), countsFor("Run")]).toMatchObject([
+    { achievementCount: 0, landmarkCount: 2 },
+    { achievementCount: 0, landmarkCount: 1 },
+  ]);
+});
+
+test.each([
+  [0, 3, true],
+  [1, 1, true],
+  [2, 1, false],
+  [1, 0, false],
+])(
+  "a day with %i achievements and %i landmarks has an outlined star: %s",
+  (achievementCount, landmarkCount, hasOutline) => {
+    expect(
+      fitMarkers({ dots: [], achievementCount, landmarkCount }),
+    ).toMatchObject({ hasOutline, moreStars: 0 });
+  },
+);

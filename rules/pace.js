@@ -1,28 +1,56 @@
-// Pace compares a measure (see count.js) with a straight line. The line runs from what was already
-// done, on the morning of the first day, to the target at the end of the last.
-import { MIN_SUB_GOALS_FOR_PACE } from "../constants/limits";
-import { hundredths } from "./amounts";
-import { addAmounts, gainOf } from "./count";
-import {
-  daysBetween,
-  earliest,
-  firstDayOfYear,
-  lastDayOfYear,
-  latest,
-  localDayOf,
-} from "./days";
+// Pace compares a measure (see measure.js) with a line. The line runs from the measure's start, on
+// the morning of the goal's `first` day, to its target at the end of the `last`. Days are numbers.
+import { MIN_SUB_GOALS_TO_MEASURE } from "../constants/limits";
+import { dayNumber, lastDayOfYear } from "./days";
+import { comesWhole, distanceOf, seriesOf } from "./measure";
+import { isMet, periodsBetween } from "./periods";
 
-export const hasPace = (goal, subGoals) =>
-  Boolean(goal.count) ||
-  (Boolean(goal.targetDate) && subGoals.length >= MIN_SUB_GOALS_FOR_PACE);
+/** Whether a measure is fine enough for a pace and for landmarks: a count, or many sub-goals. */
+export const isFineGrained = (measure) =>
+  measure !== null &&
+  (measure.kind !== "subGoals" || measure.target >= MIN_SUB_GOALS_TO_MEASURE);
 
-/** The `first` and `last` days of a goal's pace line. `firstCheckIn` is a day, or nothing. */
-export const paceDays = (goal, firstCheckIn) => {
-  const begun = earliest(localDayOf(goal.createdAt), firstCheckIn);
+const lineDays = (goal, effort) => ({
+  first: effort.start,
+  last: dayNumber(goal.targetDate ?? lastDayOfYear(goal.year)),
+});
+
+// A line has `length` equal shares. Of those, `begun` lie before the present period, and `ended`
+// have passed at its end. What is left is spread over `periodsLeft` weeks or months (`per`).
+
+/** Each month has one share. A first month that the goal has only part of has one only if it is met. */
+const monthlyLine = (effort, { first, last }, today) => {
+  const months = periodsBetween(effort, "month", first, last);
+  const sharing = months.filter(
+    (month) => month.first >= first || isMet(month) || months.length === 1,
+  );
+  const toCome = months.filter((month) => month.last >= today && !isMet(month));
   return {
-    first: latest(begun, firstDayOfYear(goal.year)),
-    last: goal.targetDate ?? lastDayOfYear(goal.year),
+    length: sharing.length,
+    begun: sharing.filter((month) => month.last < today).length,
+    ended: sharing.filter((month) => month.first <= today).length,
+    per: "month",
+    periodsLeft: toCome.length,
   };
+};
+
+const dailyLine = ({ thisPeriod }, { first, last }, today, daysLeft) => ({
+  length: last - first + 1,
+  begun: Math.max(first, thisPeriod?.first ?? today) - first,
+  ended: Math.min(last, thisPeriod?.last ?? today) - first + 1,
+  per: "week",
+  periodsLeft: daysLeft / 7,
+});
+
+const lineOf = (measure, effort, days, today) => {
+  // Where check-ins are counted, a day that is checked can add no more.
+  const isTodaySpent = measure.kind === "checkIns" && effort.days.has(today);
+  const daysLeft = days.last - today + (isTodaySpent ? 0 : 1);
+  const line =
+    effort.rhythm.per === "month"
+      ? monthlyLine(effort, days, today)
+      : dailyLine(effort, days, today, daysLeft);
+  return { ...line, daysLeft };
 };
 
 /** Rounds to whole numbers from 10, to tenths from 1 and to hundredths below that. */
@@ -33,75 +61,64 @@ const roughly = (number, round) => {
   return Math.max(0.01, round(Number((number * scale).toFixed(6))) / scale);
 };
 
-/**
- * `amount` spread over that many `days`, as an amount per week. It is null if there are fewer than
- * seven days, or nothing is left to do.
- */
-const weeklyAmount = (amount, days, round) =>
-  days >= 7 && amount > 0 ? roughly((amount * 7) / days, round) : null;
+/** The `amount` that each week or month (`per`) needs from now on, or null where no such figure would help. */
+const adviceOf = (measure, { per, periodsLeft, daysLeft }, round) => {
+  const { kind, left } = measure;
+  const isImpossible = kind === "checkIns" && left > daysLeft;
+  if (left === 0 || periodsLeft < 1 || isImpossible) return null;
+  const amount = roughly(left / periodsLeft, round);
+  if (!comesWhole(measure)) return { per, amount };
+  return amount < 1 ? null : { per, amount: round(amount) };
+};
 
-/** Roughly how much a count asks for each week. The goal form shows this. */
-export const plannedWeekly = ({ target, before }, { first, last }) =>
-  weeklyAmount(target - before, daysBetween(first, last) + 1, Math.round);
+/** Roughly what a count asks of each week or month, even before it starts. The goal form shows this. */
+export const plannedAdvice = (goal, measure, effort) => {
+  const days = lineDays(goal, effort);
+  const line = lineOf(measure, effort, days, Math.max(effort.end, days.first));
+  return adviceOf(measure, line, Math.round);
+};
 
-/** What is needed each week to do the amount `left` in `daysLeft`, which include today. It is null where no weekly figure would help. */
-const weeklyNeed = ({ unit, gains, countsCheckIns }, left, daysLeft, today) => {
-  const isTodaySpent =
-    countsCheckIns && gains.some(({ date }) => date === today);
-  const weekly = weeklyAmount(
-    left,
-    isTodaySpent ? daysLeft - 1 : daysLeft,
-    Math.ceil,
+/** A total between the line's values at the two ends of the present period has a lead of 0. */
+const leadOf = (measure, { length, begun, ended }) => {
+  // Whole hundredths are multiplied before any division, so that an exact lead is not lost to rounding.
+  const planned = distanceOf(measure, measure.start, measure.target);
+  const done = distanceOf(measure, measure.start, measure.total) * length;
+  const wholeUnits = (gap) => Math.floor(Math.max(0, gap) / (100 * length));
+  return (
+    wholeUnits(done - planned * ended) - wholeUnits(planned * begun - done)
   );
-  if (unit || weekly === null) return weekly;
-  // Check-ins and sub-goals come whole, and a week has room for only seven check-ins.
-  const isImpossible = countsCheckIns && weekly > 7;
-  return weekly < 1 || isImpossible ? null : Math.ceil(weekly);
 };
 
 /**
- * Compares a measure's total with the line as of this morning. The result is null outside the
- * line's days. `lead` is in whole units, rounded towards 0, and is negative when behind. `weekly`
- * is how much each week needs in order to finish the amount `left`.
+ * A goal's pace today, as { days, lead, advice }. It is null for a goal that has none, and outside
+ * the line's `days`. `lead` is in whole units, and is negative when the goal is behind.
  */
-export const paceOf = (measure, { first, last }, today) => {
-  const { total, target, before } = measure;
-  if (today < first || today > last) return null;
-  const length = daysBetween(first, last) + 1;
-  const elapsed = daysBetween(first, today);
-  // Whole hundredths are multiplied before any division, so that an exact lead is not lost to rounding.
-  const done = hundredths(total - before);
-  const planned = hundredths(target - before);
-  const lead = Math.trunc((done * length - planned * elapsed) / (100 * length));
-  const left = Math.max(0, addAmounts(target, -total));
-  return {
-    lead: lead === 0 ? 0 : lead, // Math.trunc can give -0.
-    left,
-    weekly: weeklyNeed(measure, left, length - elapsed, today),
-  };
+export const paceOf = (goal, measure, effort) => {
+  if (!isFineGrained(measure) || !(goal.count || goal.targetDate)) return null;
+  const days = lineDays(goal, effort);
+  const today = effort.end;
+  if (today < days.first || today > days.last) return null;
+  const line = lineOf(measure, effort, days, today);
+  const advice = adviceOf(measure, line, Math.ceil);
+  return { days, lead: leadOf(measure, line), advice };
 };
 
 /** A chart has at most this many steps, however long the history. */
 const CHART_STEPS = 90;
 
 /** The total from the first morning to tonight, as points { share, total }. `share` is how far along the line's days a point lies. */
-export const chartPoints = (
-  { gains, before, unit },
-  { first, last },
-  today,
-) => {
-  const length = daysBetween(first, last) + 1;
-  const elapsed = daysBetween(first, today) + 1;
+export const chartPoints = (measure, { first, last }, today) => {
+  const length = last - first + 1;
+  const elapsed = today - first + 1;
   const steps = Math.min(CHART_STEPS, elapsed);
-  const gained = new Array(steps + 1).fill(0);
-  for (const gain of gains) {
-    const day = Math.min(elapsed, daysBetween(first, gain.date) + 1);
-    const step = Math.max(0, Math.ceil((day * steps) / elapsed));
-    gained[step] += gainOf(gain, unit);
+  const totals = new Map();
+  for (const { date, total } of seriesOf(measure)) {
+    const day = Math.min(elapsed, dayNumber(date) - first + 1);
+    totals.set(Math.max(0, Math.ceil((day * steps) / elapsed)), total);
   }
-  let total = before;
-  return gained.map((gain, step) => {
-    total = addAmounts(total, gain / 100);
+  let total = measure.start;
+  return Array.from({ length: steps + 1 }, (_, step) => {
+    total = totals.get(step) ?? total;
     return { share: (step * elapsed) / (steps * length), total };
   });
 };

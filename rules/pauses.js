@@ -1,43 +1,44 @@
-// A pause is { from, to }, both days included. Time off has both. A goal is set aside while its
-// last pause has no `to`. A goal's pauses are kept oldest first, and never overlap.
-import { addDays, daysBetween, earliest, latest } from "./days";
+// A pause is { from, to, kind }, both days included. It is time off, being set aside, or the days on
+// which a reopened goal stood completed. A goal is set aside while one of its pauses has no `to`.
+// Pauses are kept oldest first. Only time off merges, with time off, and no pause removes another.
+import { addDays, daysBetween, latest } from "./days";
+import { requireActiveGoal, requireGoal } from "./goals";
 import { descending } from "./lists";
 import { isCompleted } from "./progress";
-import { requireActiveGoal, requireGoal } from "./goals";
 import { Refusal } from "./refusal";
+import { pauseKindOf } from "./shapes";
 import { fieldProblems, refuseAny } from "./validation";
 
-export const pausesOf = (goal) => goal.pauses ?? [];
+export const pausesOf = (goal) =>
+  (goal.pauses ?? []).map((pause) => ({
+    from: pause.from,
+    to: pause.to ?? null,
+    kind: pauseKindOf(pause),
+  }));
 
+export const isTimeOff = ({ kind }) => kind === "time_off";
+
+/** Of the pauses that hold `date` and have a last day, this gives the one that ends last. */
 export const pauseOn = (goal, date) =>
-  pausesOf(goal).find(({ from, to }) => from <= date && (!to || date <= to));
+  pausesOf(goal)
+    .filter(({ from, to }) => to && from <= date && date <= to)
+    .sort((a, b) => descending(a.to, b.to))[0];
 
 /** The day since which an active goal is set aside, or undefined. */
 export const setAsideSince = (goal) =>
-  isCompleted(goal) ? undefined : pausesOf(goal).find(({ to }) => !to)?.from;
-
-export const hasTimeOffAhead = (goal, today) =>
-  pausesOf(goal).some(({ to }) => Boolean(to) && to > today);
+  isCompleted(goal) ? undefined : goal.pauses?.find(({ to }) => !to)?.from;
 
 export const isSetAside = (goal) => Boolean(setAsideSince(goal));
 
-/**
- * Whether a pause merges with an `earlier` one. Pauses that overlap always merge. Time off also
- * merges with time off that ended the day before. A pause with no end does not, so that the goal
- * keeps the day on which it was set aside.
- */
-const runsInto = (earlier, { from, to }) =>
-  !earlier.to || daysBetween(earlier.to, from) <= (to ? 1 : 0);
-
-/** Adds a pause to a list of them, and merges those that then run together. */
+/** Adds a pause to a list of them. Time off merges with time off that it overlaps or touches. */
 export const withPause = (pauses, added) => {
   const merged = [];
   const sorted = [...pauses, added].sort((a, b) => descending(b.from, a.from));
-  for (const { from, to = null } of sorted) {
-    const previous = merged[merged.length - 1];
-    if (!previous || !runsInto(previous, { from, to }))
-      merged.push({ from, to });
-    else previous.to = previous.to && to ? latest(previous.to, to) : null;
+  for (const pause of sorted) {
+    const earlier = isTimeOff(pause) && merged.filter(isTimeOff).pop();
+    if (earlier && daysBetween(earlier.to, pause.from) <= 1)
+      earlier.to = latest(earlier.to, pause.to);
+    else merged.push({ ...pause });
   }
   return merged;
 };
@@ -48,26 +49,30 @@ export const withPause = (pauses, added) => {
  */
 export const resumedPauses = (goal, today) =>
   pausesOf(goal)
-    .map(({ from, to }) => ({ from, to: to ?? addDays(today, -1) }))
+    .map((pause) => ({ ...pause, to: pause.to ?? addDays(today, -1) }))
     .filter(({ from, to }) => from <= to);
 
-/** The goal is set aside from today. That pause takes the place of any time off from today on. */
+/** The change that gives each of `goals` the pauses `pausesFor(goal)`. */
+const changePauses = (goals, pausesFor, now) => {
+  const changed = goals.map((goal) => ({
+    ...goal,
+    pauses: pausesFor(goal),
+    updatedAt: now,
+  }));
+  return { put: { goals: changed } };
+};
+
 export const setAside = (records, { id }, { today, now }) => {
   const goal = requireActiveGoal(records, id);
   if (isSetAside(goal)) return {};
-  const yesterday = addDays(today, -1);
-  const past = pausesOf(goal)
-    .filter(({ from }) => from < today)
-    .map(({ from, to }) => ({ from, to: earliest(to, yesterday) }));
-  const pauses = [...past, { from: today, to: null }];
-  return { put: { goals: [{ ...goal, pauses, updatedAt: now }] } };
+  const pause = { from: today, to: null, kind: "set_aside" };
+  return changePauses([goal], () => withPause(pausesOf(goal), pause), now);
 };
 
 export const resumeGoal = (records, { id }, { today, now }) => {
   const goal = requireActiveGoal(records, id);
   if (!isSetAside(goal)) return {};
-  const pauses = resumedPauses(goal, today);
-  return { put: { goals: [{ ...goal, pauses, updatedAt: now }] } };
+  return changePauses([goal], () => resumedPauses(goal, today), now);
 };
 
 export const timeOffProblems = (days) => {
@@ -81,24 +86,39 @@ export const timeOffProblems = (days) => {
   return problems;
 };
 
-const pausesWithout = (goal, removed) => {
-  const others = pausesOf(goal).filter(
-    ({ from, to }) => from !== removed.from || to !== removed.to,
+/** The goal's time off that already holds every day between `from` and `to`, if any. */
+const timeOffAround = (goal, { from, to }) =>
+  pausesOf(goal).find(
+    (pause) => isTimeOff(pause) && pause.from <= from && to <= pause.to,
   );
-  if (others.length === pausesOf(goal).length)
-    throw new Refusal("changedSince");
-  return others;
-};
 
-/** Gives each of the goals time off between two days. */
+/** Gives time off between two days to each of the goals that does not have it yet. */
 export const addTimeOff = (records, { goalIds, from, to }, { now }) => {
   refuseAny(timeOffProblems({ from, to }));
-  const goals = goalIds.map((id) => {
-    const goal = requireActiveGoal(records, id);
-    const pauses = withPause(pausesOf(goal), { from, to });
-    return { ...goal, pauses, updatedAt: now };
-  });
-  return { put: { goals } };
+  const pause = { from, to, kind: "time_off" };
+  const goals = goalIds
+    .map((id) => requireActiveGoal(records, id))
+    .filter((goal) => !timeOffAround(goal, pause));
+  if (goals.length === 0) throw new Refusal("alreadyTimeOff");
+  return changePauses(goals, (goal) => withPause(pausesOf(goal), pause), now);
+};
+
+const isSamePause = (a, b) =>
+  a.from === b.from && a.to === b.to && a.kind === b.kind;
+
+export const hasPause = (goal, pause) =>
+  pausesOf(goal).some((own) => isSamePause(own, pause));
+
+/** The time off that all of `goals` have, if the new `days` lie within it and are fewer. */
+export const timeOffToShorten = (goals, days) => {
+  const pause = timeOffAround(goals[0], days);
+  if (!pause || (pause.from === days.from && pause.to === days.to)) return null;
+  return goals.every((goal) => hasPause(goal, pause)) ? pause : null;
+};
+
+const pausesWithout = (goal, pause) => {
+  if (!hasPause(goal, pause)) throw new Refusal("changedSince");
+  return pausesOf(goal).filter((own) => !isSamePause(own, pause));
 };
 
 /** The pause of a set-aside goal may stay without a last day, but it cannot begin in the future. */
@@ -108,15 +128,22 @@ export const editedPauseProblems = (pause, { from, to }, today) => {
   return problems.to ? { from: { reason: "futureSetAside" } } : problems;
 };
 
-export const editPause = (records, { id, pause, from, to }, { today, now }) => {
+/** Gives new days to a `pause` that each of the goals has. */
+export const editPause = (records, input, { today, now }) => {
+  const { goalIds, pause, from, to } = input;
   refuseAny(editedPauseProblems(pause, { from, to }, today));
-  const goal = requireGoal(records, id);
-  const pauses = withPause(pausesWithout(goal, pause), { from, to });
-  return { put: { goals: [{ ...goal, pauses, updatedAt: now }] } };
+  const edited = { ...pause, from, to };
+  if (isSamePause(edited, pause)) return {};
+  return changePauses(
+    goalIds.map((id) => requireGoal(records, id)),
+    (goal) => withPause(pausesWithout(goal, pause), edited),
+    now,
+  );
 };
 
-export const removePause = (records, { id, pause }, { now }) => {
-  const goal = requireGoal(records, id);
-  const pauses = pausesWithout(goal, pause);
-  return { put: { goals: [{ ...goal, pauses, updatedAt: now }] } };
-};
+export const removePause = (records, { goalIds, pause }, { now }) =>
+  changePauses(
+    goalIds.map((id) => requireGoal(records, id)),
+    (goal) => pausesWithout(goal, pause),
+    now,
+  );

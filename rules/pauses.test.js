@@ -1,4 +1,11 @@
-import { asideSince, goal, NOW, star, TODAY } from "../testing/records";
+import {
+  asideSince,
+  checkIn,
+  goal,
+  NOW,
+  star,
+  TODAY,
+} from "../testing/records";
 import { completeGoal, reopenGoal } from "./achievements";
 import {
   addTimeOff,
@@ -7,18 +14,24 @@ import {
   resumeGoal,
   setAside,
   timeOffProblems,
+  timeOffToShorten,
   withPause,
 } from "./pauses";
 
 const context = { today: TODAY, now: NOW, newId: () => "new" };
-const june = (from, to) => ({
+const june = (from, to, kind = to ? "time_off" : "set_aside") => ({
   from: `2027-06-${from}`,
   to: to ? `2027-06-${to}` : null,
+  kind,
 });
-const pausesAfter = (rule, fields, input, achievements = []) =>
+const pausesAfter = (rule, fields, input, achievements = [], checkIns = []) =>
   rule(
-    { goals: [goal("a", fields)], achievements },
-    { id: "a", ...input },
+    {
+      goals: [goal("a", fields)],
+      achievements,
+      checkIns: new Map([["a", checkIns]]),
+    },
+    { id: "a", goalIds: ["a"], ...input },
     context,
   ).put.goals[0].pauses;
 
@@ -38,7 +51,24 @@ test.each([
     june("02", "08"),
     [june("01", "09")],
   ],
-  ["running into an open one", [june("05")], june("01", "20"), [june("01")]],
+  [
+    "running into an open one",
+    [june("05")],
+    june("01", "20"),
+    [june("01", "20"), june("05")],
+  ],
+  [
+    "inside an open one",
+    [june("05")],
+    june("07", "08"),
+    [june("05"), june("07", "08")],
+  ],
+  [
+    "either side of another kind",
+    [june("01", "04"), june("02", "03", "completed")],
+    june("05", "06"),
+    [june("01", "06"), june("02", "03", "completed")],
+  ],
 ])("pauses %s", (_name, pauses, added, merged) => {
   expect(withPause(pauses, added)).toEqual(merged);
 });
@@ -46,31 +76,37 @@ test.each([
 test("setting aside begins today, and resuming or completing ends it yesterday", () => {
   expect(pausesAfter(setAside, {})).toEqual([june("10")]);
   expect(pausesAfter(resumeGoal, asideSince("2027-06-09"))).toEqual([
-    june("09", "09"),
+    june("09", "09", "set_aside"),
   ]);
   expect(pausesAfter(completeGoal, asideSince("2027-06-01"))).toEqual([
-    june("01", "09"),
+    june("01", "09", "set_aside"),
   ]);
   expect(pausesAfter(resumeGoal, asideSince(TODAY))).toEqual([]);
 });
 
-test("setting aside during time off still begins today", () => {
+test("setting aside and resuming keep the time off that is under way or booked", () => {
   const pauses = [june("08", "14"), june("20", "25")];
-  expect(pausesAfter(setAside, { pauses })).toEqual([
-    june("08", "09"),
-    june("10"),
-  ]);
+  const aside = pausesAfter(setAside, { pauses });
+  expect(aside).toEqual([june("08", "14"), june("10"), june("20", "25")]);
+  expect(pausesAfter(resumeGoal, { pauses: aside })).toEqual(pauses);
 });
 
 test("reopening records the days that the goal stood completed, and keeps time off that is to come", () => {
-  const reopened = (date) =>
+  const reopened = (date, ...checked) =>
     pausesAfter(
       reopenGoal,
       { status: "completed", pauses: [june("20", "25")] },
       {},
       [star("a", date, { type: "goal_completed" })],
+      checked.map((day) => checkIn("a", day)),
     );
-  expect(reopened("2027-06-02")).toEqual([june("02", "09"), june("20", "25")]);
+  expect(reopened("2027-06-02")).toEqual([
+    june("02", "09", "completed"),
+    june("20", "25"),
+  ]);
+  expect(
+    reopened("2026-01-01", "2027-06-05", "2027-02-01", "2027-06-30")[0],
+  ).toEqual(june("06", "09", "completed"));
   expect(reopened(TODAY)).toEqual([june("20", "25")]);
 });
 
@@ -113,4 +149,26 @@ test.each([
   [{ from: "0027-06-01", to: TODAY }, { from: { reason: "earlyDate" } }],
 ])("time off %j has the problems %j", (days, problems) => {
   expect(timeOffProblems(days)).toEqual(problems);
+});
+
+test("time off that would change nothing is never called saved", () => {
+  const pause = june("14", "27");
+  const records = { goals: [goal("a", { pauses: [pause] })] };
+  expect(() =>
+    addTimeOff(records, { goalIds: ["a"], ...june("14", "19") }, context),
+  ).toThrow("alreadyTimeOff");
+  expect(
+    editPause(records, { goalIds: ["a"], pause, ...pause }, context),
+  ).toEqual({});
+});
+
+test("fewer days within time off that every chosen goal has are taken as shortening it", () => {
+  const pause = june("14", "27");
+  const away = goal("a", { pauses: [pause] });
+  expect([
+    timeOffToShorten([away, away], june("14", "19")),
+    timeOffToShorten([away, goal("b")], june("14", "19")),
+    timeOffToShorten([away], june("14", "28")),
+    timeOffToShorten([away], pause),
+  ]).toEqual([pause, null, null, null]);
 });

@@ -1,55 +1,18 @@
 // A goal's days fall into periods: days, weeks or calendar months. Each period is "met", "missed"
-// or "passed" over. Week and month streaks, the share kept, what is due and the goal's map all come
-// from `periodOn`. Every day in a timeline or a period is a day number (see days.js).
+// or "passed" over. Streaks, the share kept, what is due, the pace and the goal's map all take that
+// verdict from `periodOn`. Every day in a period is a day number (see days.js).
 import {
   dayFromNumber,
-  dayNumber,
   dayNumbersOf,
   firstOfWeek,
   monthOf,
   weekNumber,
 } from "./days";
-import { pausesOf } from "./pauses";
-import { bareRhythm, rhythmsOf } from "./rhythms";
+import { groupBy, sumOf } from "./lists";
+import { overlapping } from "./timeline";
 
-/**
- * What a goal's periods are judged by. `days` are its checked days up to today, and `first` is the
- * earliest of them. `end` is today, or the day on which a completed goal's history ends.
- */
-export const timelineOf = (goal, checkIns, today, weekStart, completedOn) => {
-  const todayNumber = dayNumber(today);
-  const days = new Set();
-  let first = Infinity;
-  let end = completedOn
-    ? Math.min(dayNumber(completedOn), todayNumber)
-    : todayNumber;
-  for (const { date } of checkIns) {
-    const day = dayNumber(date);
-    // A check-in that a wrong clock has put in the future counts for nothing until its day.
-    if (day > todayNumber) continue;
-    days.add(day);
-    if (day < first) first = day;
-    if (day > end) end = day;
-  }
-
-  // The day of a change belongs to both rhythms, so its period is met under either number.
-  const rhythms = rhythmsOf(goal).map((rhythm, index, all) => ({
-    ...bareRhythm(rhythm),
-    first: rhythm.from ? dayNumber(rhythm.from) : -Infinity,
-    last: all[index + 1] ? dayNumber(all[index + 1].from) : Infinity,
-  }));
-  const pauses = pausesOf(goal).map(({ from, to }) => ({
-    first: dayNumber(from),
-    last: to ? dayNumber(to) : Infinity,
-  }));
-  return { days, first: Math.min(first, end), end, weekStart, rhythms, pauses };
-};
-
-export const rhythmAt = ({ rhythms }, day) =>
-  rhythms.find(({ last }) => day < last);
-
-export const isPausedBetween = ({ pauses }, first, last) =>
-  pauses.some((pause) => pause.first <= last && pause.last >= first);
+/** How many days a period weighs in the share kept. */
+const WEIGHTS = { day: 1, week: 7, month: 30 };
 
 const boundsOf = (per, day, weekStart) => {
   if (per === "week") {
@@ -63,41 +26,57 @@ const boundsOf = (per, day, weekStart) => {
   return { first: day, last: day };
 };
 
-const verdictOf = (timeline, per, first, last, count) => {
-  const rhythms = timeline.rhythms.filter(
-    (rhythm) => rhythm.first <= last && rhythm.last >= first,
-  );
-  const isMet = rhythms.some(
-    (rhythm) => rhythm.per === per && count >= (rhythm.times ?? 1),
-  );
-  if (isMet) return "met";
-  const holdsChange = rhythms.length > 1;
-  const isExcused =
-    first <= timeline.first ||
-    last >= timeline.end ||
-    holdsChange ||
-    rhythms[0].per !== per ||
-    isPausedBetween(timeline, first, last);
-  return isExcused ? "passed" : "missed";
+/**
+ * How many check-ins a period needs. One that holds a change of number needs the lower number.
+ * One from a time under another unit needs the number of the rhythm that followed it.
+ */
+const neededIn = ({ rhythms }, per, first, last) => {
+  if (per === "day") return 1;
+  const ofUnit = rhythms.filter((rhythm) => rhythm.per === per);
+  const nearest =
+    ofUnit.find((rhythm) => rhythm.last >= first) ?? ofUnit[ofUnit.length - 1];
+  const judging = [nearest, ...overlapping(ofUnit, first, last)];
+  return Math.min(...judging.map(({ times }) => times));
 };
 
-/** The day, week or month (`per`) that holds `day`: its `first` and `last` days, its `count` of check-ins and its `verdict`. */
+/** Whether a break or a change of rhythm falls between two days. */
+export const isInterrupted = ({ breaks, rhythms }, first, last) =>
+  overlapping(breaks, first, last).length > 0 ||
+  overlapping(rhythms, first, last).length > 1;
+
+const isExcused = (timeline, first, last) =>
+  first <= timeline.first ||
+  last >= timeline.end ||
+  isInterrupted(timeline, first, last);
+
+/**
+ * The day, week or month (`per`) that holds `day`. It has its `first` and `last` days, its `count`
+ * of check-ins, the number `needed`, its `verdict` and, if it is met, the day that it was `metOn`.
+ */
 export const periodOn = (timeline, per, day) => {
   const { first, last } = boundsOf(per, day, timeline.weekStart);
+  const needed = neededIn(timeline, per, first, last);
   let count = 0;
-  for (let each = first; each <= last; each += 1)
-    if (timeline.days.has(each)) count += 1;
-  const verdict = verdictOf(timeline, per, first, last, count);
-  return { first, last, count, verdict };
+  let metOn = null;
+  for (let each = first; each <= last; each += 1) {
+    if (!timeline.days.has(each)) continue;
+    count += 1;
+    if (count === needed) metOn = each;
+  }
+  let verdict = "met";
+  if (count < needed)
+    verdict = isExcused(timeline, first, last) ? "passed" : "missed";
+  return { per, first, last, count, needed, metOn, verdict };
 };
 
-/** The periods that hold a day of the goal's history between `from` and `to`, oldest first. "Any time" has none. */
+export const isMet = ({ verdict }) => verdict === "met";
+export const isMissed = ({ verdict }) => verdict === "missed";
+
+/** The days, weeks or months (`per`) that hold a day between `from` and `to`, oldest first. */
 export const periodsBetween = (timeline, per, from, to) => {
-  if (per === "any") return [];
   const periods = [];
-  const lastDay = Math.min(to, timeline.end);
-  let day = Math.max(from, timeline.first);
-  while (day <= lastDay) {
+  let day = from;
+  while (day <= to) {
     const period = periodOn(timeline, per, day);
     periods.push(period);
     day = period.last + 1;
@@ -105,36 +84,54 @@ export const periodsBetween = (timeline, per, from, to) => {
   return periods;
 };
 
-/**
- * Walks from the period that holds `start` until it reaches a missed one, and returns the met
- * periods on the way. `step` is -1 to walk back in time, or 1 to walk forward.
- */
-export const metPeriodsFrom = (timeline, per, start, step) => {
-  const met = [];
-  let day = start;
-  while (day >= timeline.first && day <= timeline.end) {
-    const period = periodOn(timeline, per, day);
-    if (period.verdict === "missed") break;
-    if (period.verdict === "met") met.push(period);
-    day = step < 0 ? period.first - 1 : period.last + 1;
-  }
-  return met;
+/** The goal's history between two days, each period in the unit of its own time. "Any time" has none. */
+export const historyBetween = (timeline, from, to) => {
+  // Two rhythms can share a week or a month, which is listed only once.
+  const listedUntil = { day: -Infinity, week: -Infinity, month: -Infinity };
+  return timeline.rhythms.flatMap(({ per, first, last }) => {
+    if (per === "any") return [];
+    const periods = periodsBetween(
+      timeline,
+      per,
+      Math.max(from, timeline.first, first, listedUntil[per] + 1),
+      Math.min(to, timeline.end, last - 1),
+    );
+    if (periods.length > 0) listedUntil[per] = periods[periods.length - 1].last;
+    return periods;
+  });
 };
 
-/** How many of `periods` were `met`, out of those that were `judged` and not passed over. */
-export const tallyOf = (periods) => ({
-  met: periods.filter(({ verdict }) => verdict === "met").length,
-  judged: periods.filter(({ verdict }) => verdict !== "passed").length,
-});
+/** For each unit among `periods`, how many were `met`, of those that were `judged` and not passed over. */
+export const talliesOf = (periods) => {
+  const judged = periods.filter(({ verdict }) => verdict !== "passed");
+  return [...groupBy(judged, ({ per }) => per)].map(([per, ofUnit]) => ({
+    per,
+    met: ofUnit.filter(isMet).length,
+    judged: ofUnit.length,
+  }));
+};
 
 /**
- * The tally of a year, or of any span of days, with the unit (`per`) that was in force at its end.
- * A week that lies across an edge of the span belongs to the side that has most of its days.
+ * The tallies of a year, or of any span of days. A week that lies across an edge of the span belongs
+ * to the side that has its middle day, unless the goal's history lies wholly on the other side.
+ * A change of rhythm can cut such a week off outside the span, so the search begins a week earlier
+ * and ends a week later.
  */
-export const tallyBetween = (timeline, from, to) => {
-  const { per } = rhythmAt(timeline, Math.min(to, timeline.end));
-  const periods = periodsBetween(timeline, per, from - 3, to + 3).filter(
-    ({ first, last }) => (first + last) / 2 >= from && (first + last) / 2 <= to,
+export const talliesBetween = (timeline, from, to) =>
+  talliesOf(
+    historyBetween(timeline, from - 7, to + 7).filter(({ first, last }) => {
+      const middle = (first + last) / 2;
+      const day = Math.min(Math.max(middle, timeline.first), timeline.end);
+      return day >= from && day <= to;
+    }),
   );
-  return { per, ...tallyOf(periods) };
+
+/** The percent of periods kept, or null while none is judged. Rounding never hides a miss or a met period. */
+export const keptPercent = (tallies) => {
+  const met = sumOf(tallies, (tally) => tally.met * WEIGHTS[tally.per]);
+  const judged = sumOf(tallies, (tally) => tally.judged * WEIGHTS[tally.per]);
+  if (judged === 0) return null;
+  if (met === 0) return 0;
+  if (met === judged) return 100;
+  return Math.min(99, Math.max(1, Math.round((met * 100) / judged)));
 };

@@ -8,6 +8,9 @@ const ALWAYS_DAILY = [{ from: null, per: "day" }];
 export const rhythmsOf = (goal) =>
   goal.rhythms?.length ? goal.rhythms : ALWAYS_DAILY;
 
+export const hasWeeks = (goal) =>
+  rhythmsOf(goal).some(({ per }) => per === "week");
+
 /** Whether a rhythm asks for a number of days in each week or month. */
 export const hasNumber = ({ per }) => per === "week" || per === "month";
 

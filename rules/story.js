@@ -20,9 +20,11 @@ const noteOf = ({ note }) => note;
 
 /**
  * "Along the way": what happened to a goal, newest first, as { kind, id, date, text, record }.
- * `checkIns` and `subGoals` are the goal's own. A change of rhythm also has the `previous` one.
+ * `checkIns`, `subGoals` and `landmarks` are the goal's own. A change of rhythm also has the
+ * `previous` one.
  */
-export const storyOf = (goal, { achievements, subGoals, checkIns, diary }) => {
+export const storyOf = (goal, records) => {
+  const { achievements, landmarks = [], subGoals, checkIns, diary } = records;
   const own = ownedBy(achievements, goal.id);
   const entries = diary.filter(({ goalIds }) => goalIds.includes(goal.id));
   const rhythms = rhythmsOf(goal);
@@ -33,6 +35,7 @@ export const storyOf = (goal, { achievements, subGoals, checkIns, diary }) => {
       own.filter((achievement) => !isCompletion(achievement)),
       noteOf,
     ),
+    ...eventsOf("landmark", landmarks, () => null),
     ...eventsOf(
       "subGoal",
       finishedSubGoals(subGoals).reverse(),
@@ -42,7 +45,7 @@ export const storyOf = (goal, { achievements, subGoals, checkIns, diary }) => {
     ...eventsOf("entry", entries, ({ text }) => firstLine(text)),
     ...pausesOf(goal).map((record) => ({
       kind: "pause",
-      id: record.from,
+      id: `${record.kind} ${record.from} ${record.to}`,
       date: record.from,
       record,
     })),
@@ -61,13 +64,13 @@ export const storyOf = (goal, { achievements, subGoals, checkIns, diary }) => {
  * completed goal opens on the year in which its history ends, and an active goal on the year of its
  * latest check-in.
  */
-export const historyYears = (goal, { days, first, end }, achievements) => {
+export const historyYears = (goal, { days, first, end }, stars) => {
   let latestDay = end;
   while (latestDay > first && !days.has(latestDay)) latestDay -= 1;
   const dates = [
     dayFromNumber(first),
     dayFromNumber(end),
-    ...achievements.map(({ date }) => date),
+    ...stars.map(({ date }) => date),
   ];
   return {
     min: Math.min(...dates.map(yearOf)),

@@ -4,6 +4,8 @@ import { nextOrder, reordered } from "./lists";
 /** A goal's page folds its finished sub-goals away once there are this many. */
 const FOLDED_FROM = 5;
 
+export const UNTICKED = { done: false, doneAt: null, doneOn: null };
+
 const requireEditable = (records, id) => {
   const subGoal = requireRecord(records.subGoals, id);
   requireActiveGoal(records, subGoal.goalId);
@@ -13,7 +15,8 @@ const requireEditable = (records, id) => {
 const put = (subGoals) => ({ put: { subGoals } });
 
 /** `planned` is a list of { title, done }. */
-export const addSubGoals = (records, { goalId, planned }, { now, newId }) => {
+export const addSubGoals = (records, { goalId, planned }, context) => {
+  const { today, now, newId } = context;
   requireActiveGoal(records, goalId);
   const first = nextOrder(ownedBy(records.subGoals, goalId));
   return put(
@@ -23,6 +26,7 @@ export const addSubGoals = (records, { goalId, planned }, { now, newId }) => {
       title: title.trim(),
       done,
       doneAt: done ? now : null,
+      doneOn: done ? today : null,
       order: first + index,
     })),
   );
@@ -35,13 +39,15 @@ export const renameSubGoal = (records, { id, title }) =>
  * Ticks the sub-goal if the screen had `shown` it unticked, and unticks it otherwise. Ticking what
  * was just unticked brings its date back.
  */
-export const toggleSubGoal = (records, { id }, { now, shown, takenBack }) => {
+export const toggleSubGoal = (records, { id }, context) => {
+  const { today, now, shown, takenBack } = context;
   const done = !requireRecord(shown.subGoals, id).done;
   const subGoal = requireEditable(records, id);
   if (subGoal.done === done) return {};
-  if (!done) return put([{ ...subGoal, done, doneAt: null }]);
+  if (!done) return put([{ ...subGoal, ...UNTICKED }]);
   const earlier = takenBack.subGoals.find((unticked) => unticked.id === id);
-  return put([{ ...subGoal, done, doneAt: earlier?.doneAt ?? now }]);
+  const { doneAt, doneOn } = earlier ?? { doneAt: now, doneOn: today };
+  return put([{ ...subGoal, done, doneAt, doneOn }]);
 };
 
 export const moveSubGoal = (records, { id, targetId }) => {

@@ -39,11 +39,9 @@ export const changedFields = (opened, fields) =>
     ),
   );
 
-/**
- * Throws the first of `problems` as a Refusal. An empty list, or a null first item, throws nothing.
- */
+/** Throws the first of `problems` that is not null, as a Refusal. */
 export const refuseAny = (problems) => {
-  const [problem] = Object.values(problems);
+  const problem = Object.values(problems).find(Boolean);
   if (problem) throw new Refusal(problem.reason, problem.values);
 };
 

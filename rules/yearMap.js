@@ -1,24 +1,29 @@
 // A year's map has a row for each month and a column for each day of the month.
-import { isCompletion } from "./achievements";
 import { dayNumber, dayNumbersOf, monthOf, monthsOf } from "./days";
+import { groupBy } from "./lists";
 
-/** The months of `year` that have begun, and the places of their days up to today. A star takes its day's place. */
-export const mapOf = (year, today, achievements) => {
+/** A day with several stars shows the first of these types that it has. */
+const STAR_TYPES = ["goal_completed", "milestone", "landmark"];
+
+/**
+ * The months of `year` that have begun, and the places of their days up to today. A star takes its
+ * day's place, so each of `starredDays` has a `type` and is not among `days`.
+ */
+export const mapOf = (year, today, stars) => {
   const months = monthsOf(year).filter((month) => month <= monthOf(today));
   const todayNumber = dayNumber(today);
-  const starred = new Set(achievements.map(({ date }) => dayNumber(date)));
-  const days = months.flatMap((month, row) =>
-    dayNumbersOf(month)
-      .map((number, column) => ({ number, row, column }))
-      .filter(({ number }) => number <= todayNumber && !starred.has(number)),
+  const starsByDay = groupBy(stars, ({ date }) => dayNumber(date));
+  const days = [];
+  const starredDays = [];
+  months.forEach((month, row) =>
+    dayNumbersOf(month).forEach((number, column) => {
+      const types = starsByDay.get(number)?.map((star) => star.type);
+      if (types) {
+        const type = STAR_TYPES.find((each) => types.includes(each));
+        starredDays.push({ type, row, column });
+      } else if (number <= todayNumber) days.push({ number, row, column });
+    }),
   );
-  const starredDays = achievements
-    .filter(({ date }) => months.includes(monthOf(date)))
-    .map((achievement) => ({
-      isFinish: isCompletion(achievement),
-      row: months.indexOf(monthOf(achievement.date)),
-      column: Number(achievement.date.slice(8)) - 1,
-    }));
   return { months, days, starredDays };
 };
 

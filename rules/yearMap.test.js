@@ -22,8 +22,8 @@ test("an achievement takes its day's place, unless its month has no row yet", ()
   ]);
   expect(days[0]).toMatchObject({ row: 0, column: 1 });
   expect(starredDays).toEqual([
-    { isFinish: false, row: 0, column: 0 },
-    { isFinish: true, row: 4, column: 30 },
+    { type: "milestone", row: 0, column: 0 },
+    { type: "goal_completed", row: 4, column: 30 },
   ]);
 });
 

@@ -1,10 +1,8 @@
-// Which year's list a goal is on, and starting a goal again in a later year.
-import { addYears, firstDayOfYear, lastDayOfYear, yearOf } from "./days";
-import { checkInsOf, freshGoalFields, ownedBy, requireGoal } from "./goals";
+// Which year's list a goal is on.
+import { firstDayOfYear, yearOf } from "./days";
+import { checkInsOf } from "./goals";
 import { inOrder } from "./lists";
-import { isSetAside, setAside } from "./pauses";
 import { finishedSubGoals, isCompleted } from "./progress";
-import { fromTheStart, rhythmOn } from "./rhythms";
 
 export const NOTHING_TAKEN_BACK = { checkIns: [], subGoals: [] };
 
@@ -76,58 +74,3 @@ export const filterYears = (goals, today, shownYear) =>
 
 export const isTargetOutsideYear = ({ targetDate, year }) =>
   Boolean(targetDate) && yearOf(targetDate) !== year;
-
-/**
- * An earlier year's goal can start again if it has ended or has something to reset, unless this
- * year has a goal with the same title. A running habit just goes on, and keeps its streak.
- */
-export const canStartAgain = (records, goal, today) => {
-  const thisYear = yearOf(today);
-  if (goal.year >= thisYear) return false;
-  const isTitleTaken = records.goals.some(
-    ({ year, title }) =>
-      year === thisYear && title.trim() === goal.title.trim(),
-  );
-  const hasEnded = isCompleted(goal) || isSetAside(goal);
-  const hasProgress =
-    Boolean(goal.count) || ownedBy(records.subGoals, goal.id).length > 0;
-  return !isTitleTaken && (hasEnded || hasProgress);
-};
-
-/** The target date moves by as many years as the goal does, or to 31 December if that day is past. */
-const movedTarget = ({ targetDate, year }, today) => {
-  if (!targetDate) return null;
-  const moved = addYears(targetDate, yearOf(today) - year);
-  return moved < today ? lastDayOfYear(yearOf(today)) : moved;
-};
-
-/** Copies a goal into this year, and sets an active original aside. The copy is the change's first goal. */
-export const startAgain = (records, { id }, context) => {
-  const { today, newId } = context;
-  const old = requireGoal(records, id);
-  if (!canStartAgain(records, old, today)) return {};
-  const copy = {
-    ...old,
-    ...freshGoalFields(records, context),
-    year: yearOf(today),
-    targetDate: movedTarget(old, today),
-    rhythms: fromTheStart(rhythmOn(old, today)),
-    count: old.count ? { ...old.count, before: 0 } : null,
-  };
-  const aside = isCompleted(old) ? {} : setAside(records, { id }, context);
-  return {
-    put: {
-      goals: [copy, ...(aside.put?.goals ?? [])],
-      subGoals: inOrder(ownedBy(records.subGoals, id)).map(
-        (subGoal, order) => ({
-          ...subGoal,
-          id: newId(),
-          goalId: copy.id,
-          done: false,
-          doneAt: null,
-          order,
-        }),
-      ),
-    },
-  };
-};

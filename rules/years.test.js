@@ -9,13 +9,8 @@ import {
 import { completedGoals } from "./achievements";
 import { checkInRows } from "./checkIns";
 import { groupBy } from "./lists";
-import {
-  activeGoals,
-  canStartAgain,
-  dropTarget,
-  filterYears,
-  startAgain,
-} from "./years";
+import { canStartAgain, startAgain } from "./startAgain";
+import { activeGoals, dropTarget, filterYears } from "./years";
 
 const old = (id, fields) => goal(id, { year: 2024, ...fields });
 const records = {
@@ -108,6 +103,24 @@ describe("Start again", () => {
     ["a goal set aside", asideSince("2025-01-01"), true],
     ["a count", { count: { target: 5 } }, true],
     ["sub-goals", { id: "ticked" }, true],
+    [
+      "a count whose target date is to come",
+      { count: { target: 5 }, targetDate: "2027-09-01" },
+      false,
+    ],
+    [
+      "a count whose target date is past",
+      { count: { target: 5 }, targetDate: "2027-06-09" },
+      true,
+    ],
+    [
+      "a weight",
+      {
+        status: "completed",
+        count: { kind: "latest", before: 88, target: 80 },
+      },
+      false,
+    ],
     ["this year's goal", { year: 2027, status: "completed" }, false],
     [
       "a title that this year has",
@@ -130,7 +143,8 @@ describe("Start again", () => {
     });
     const subGoals = [subGoal("a", "one", { done: true, doneAt: NOW })];
     expect(
-      startAgain({ goals: [original], subGoals }, original, context).put,
+      startAgain({ ...records, goals: [original], subGoals }, original, context)
+        .put,
     ).toMatchObject({
       goals: [
         {
@@ -141,7 +155,10 @@ describe("Start again", () => {
           pauses: [],
           count: { target: 50, unit: "km", before: 0 },
         },
-        { id: "a", pauses: [original.pauses[0], { from: TODAY, to: null }] },
+        {
+          id: "a",
+          pauses: [original.pauses[0], { from: "2027-01-01", to: null }],
+        },
       ],
       subGoals: [{ goalId: "new", title: "one", done: false, doneAt: null }],
     });
@@ -151,6 +168,8 @@ describe("Start again", () => {
     ["2024-06-10", TODAY, TODAY],
     ["2024-06-09", TODAY, "2027-12-31"],
     ["2024-02-29", "2027-01-01", "2027-02-28"],
+    ["2027-09-01", TODAY, "2027-09-01"],
+    ["2025-09-01", TODAY, "2027-12-31"],
     [null, TODAY, null],
   ])("moves the target %s, on %s, to %s", (targetDate, today, moved) => {
     const goals = [old("a", { targetDate, status: "completed" })];

@@ -80,11 +80,17 @@ export const CHANGES = {
   ],
   "set aside": [
     () => setAside({ id: "a" }),
-    (it) => set(it.goals[0], { pauses: [{ from: TODAY, to: null }] }),
+    (it) =>
+      set(it.goals[0], {
+        pauses: [{ from: TODAY, to: null, kind: "set_aside" }],
+      }),
   ],
   "time off": [
     () => addTimeOff({ goalIds: ["a"], from: day.date, to: TODAY }),
-    (it) => set(it.goals[0], { pauses: [{ from: day.date, to: TODAY }] }),
+    (it) =>
+      set(it.goals[0], {
+        pauses: [{ from: day.date, to: TODAY, kind: "time_off" }],
+      }),
   ],
   "move completion": [
     () =>
@@ -129,7 +135,7 @@ export const CHANGES = {
   ],
   tick: [
     () => toggleSubGoal({ id: "a/one" }),
-    (it) => set(it.subGoals[0], { done: true, doneAt: NOW }),
+    (it) => set(it.subGoals[0], { done: true, doneAt: NOW, doneOn: TODAY }),
   ],
   "move sub-goal": [
     () => moveSubGoal({ id: "a/one", targetId: "a/two" }),

@@ -19,15 +19,15 @@ import FoldRow from "../ui/FoldRow";
 import { layout } from "../ui/layout";
 import SectionTitle from "../ui/SectionTitle";
 import { useGestures } from "../ui/useGestures";
-import AchievementRow from "./AchievementRow";
 import EmptyHint from "./EmptyHint";
 import MonthLegendRow from "./MonthLegendRow";
 import MonthView from "./MonthView";
+import StarRow from "./StarRow";
 import YearLegendRow from "./YearLegendRow";
 import YearView from "./YearView";
 
 /**
- * A month or a year, then its legend and its achievements, in one list.
+ * A month or a year, then its legend and its stars, in one list.
  * `onShow` dispatches an action and brings its result into view.
  */
 const CalendarBody = ({ listRef, onShow }) => {
@@ -40,7 +40,7 @@ const CalendarBody = ({ listRef, onShow }) => {
   const chosenId = useSelector(selectChosenId);
   const year = yearOf(month);
   const range = isYear ? yearName(year) : month;
-  const { markers, achievements } = useSelector((state) =>
+  const { markers, stars } = useSelector((state) =>
     selectCalendar(state, range),
   );
   const legend = useSelector((state) =>
@@ -84,22 +84,20 @@ const CalendarBody = ({ listRef, onShow }) => {
       onPress={() => setIsLegendOpen(!isLegendOpen)}
     />
   );
-  const heading = achievements.length > 0 && (
+  const heading = stars.length > 0 && (
     <SectionTitle key="heading">
-      {isYear
-        ? say("calendar.achievementsIn", { year })
-        : t("calendar.achievements")}
+      {isYear ? say("stars.inYear", { year }) : t("stars.thisMonth")}
     </SectionTitle>
   );
-  const achievementRows = achievements.map((achievement) => (
-    <AchievementRow
-      key={`achievement ${achievement.id}`}
-      achievement={achievement}
+  const starRows = stars.map((star) => (
+    <StarRow
+      key={`star ${star.id}`}
+      star={star}
       isDated
-      onPress={() => openDay(achievement.date)}
+      onPress={() => openDay(star.date)}
     />
   ));
-  const rows = [...legendRows, foldRow, heading, ...achievementRows];
+  const rows = [...legendRows, foldRow, heading, ...starRows];
   const isEmpty = Object.keys(markers).length === 0 && !chosenId;
 
   return (
@@ -118,7 +116,7 @@ const CalendarBody = ({ listRef, onShow }) => {
               <YearView
                 year={year}
                 markers={markers}
-                achievements={achievements}
+                stars={stars}
                 onOpenMonth={(opened) => onShow(monthOpened(opened))}
               />
             ) : (

@@ -15,7 +15,7 @@ const DayCell = ({ date, marking, onPress }) => {
   const day = date.dateString;
   const isToday = day === today;
   const marker = marking ?? emptyMarker();
-  const { dots, achievementCount, isFinish, pen } = marker;
+  const { dots, achievementCount, landmarkCount, isFinish, pen } = marker;
   const spoken = [
     isToday && t("common.today"),
     format.day(day, "full"),
@@ -23,6 +23,7 @@ const DayCell = ({ date, marking, onPress }) => {
     achievementCount > 0 &&
       t("counts.achievements", { count: achievementCount }),
     isFinish && t("completion.star"),
+    landmarkCount > 0 && t("counts.landmarks", { count: landmarkCount }),
     pen && t("calendar.hasEntry"),
   ];
 

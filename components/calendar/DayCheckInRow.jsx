@@ -2,8 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useSelector } from "react-redux";
 import { selectToday } from "../../redux/selectors/basics";
 import { checkInProblem, removalProblem } from "../../rules/checkIns";
-import { takesAmounts } from "../../rules/count";
-import { isCompleted } from "../../rules/progress";
+import { takesAmounts } from "../../rules/measure";
 import GoalTile from "../goals/GoalTile";
 import { useCheckInDetail } from "../goals/useCheckInDetail";
 import { useCheckIn } from "../goals/useCheckIn";
@@ -30,7 +29,7 @@ const DayCheckInRow = ({ goal, checkIn, date }) => {
       onPress={() => navigation.navigate("GoalDetail", { id: goal.id })}
       controls={
         <>
-          {checkIn && !isCompleted(goal) && (
+          {checkIn && (
             <IconButton
               icon="create-outline"
               size={20}

@@ -11,6 +11,7 @@ const DOTS_IN_A_ROW = 5;
 const GLYPHS = {
   dot: glyphOf("ellipse"),
   star: glyphOf("star"),
+  outline: glyphOf("star-outline"),
   // Ionicons' pencil is a mere stroke at this size.
   pen: glyphOf("edit-2", Feather),
 };
@@ -22,6 +23,7 @@ const fromTheRight = (glyph) => `\u200F\u202E${glyph}\u202C`;
 const MIRRORED_GLYPHS = {
   dot: fromTheRight(GLYPHS.dot),
   star: fromTheRight(GLYPHS.star),
+  outline: fromTheRight(GLYPHS.outline),
   pen: fromTheRight(GLYPHS.pen),
 };
 
@@ -41,7 +43,7 @@ const DayText = ({ number, marker, isToday, isFuture }) => {
   const colors = useTheme();
   const { format, rtl } = useLocale();
   const glyphs = rtl ? MIRRORED_GLYPHS : GLYPHS;
-  const { dots, moreDots, stars, moreStars } = fitMarkers(marker);
+  const { dots, moreDots, stars, moreStars, hasOutline } = fitMarkers(marker);
   const digits = format.digits(number);
   const endsFirstRow = (index) =>
     index === DOTS_IN_A_ROW - 1 && dots.length > DOTS_IN_A_ROW;
@@ -79,7 +81,7 @@ const DayText = ({ number, marker, isToday, isFuture }) => {
         ),
       )}
       {moreDots > 0 && drawMore(moreDots)}
-      {(stars > 0 || marker.pen) && "\n"}
+      {(stars > 0 || hasOutline || marker.pen) && "\n"}
       {Array.from({ length: stars }, (_, index) => (
         <Text
           key={index}
@@ -94,6 +96,14 @@ const DayText = ({ number, marker, isToday, isFuture }) => {
         </Text>
       ))}
       {moreStars > 0 && drawMore(moreStars)}
+      {hasOutline && (
+        <Text
+          testID="marker-landmark"
+          style={[styles.star, { color: colors.star }]}
+        >
+          {glyphs.outline}
+        </Text>
+      )}
       {marker.pen && (
         <Text testID="marker-pen" style={[styles.pen, { color: colors.muted }]}>
           {glyphs.pen}

@@ -4,34 +4,27 @@ import { useLocale } from "../providers/contexts";
 import Figure, { Figures } from "../ui/Figure";
 import { useResultText } from "./useResultText";
 
-const labelOf = ({ kind, per }) => {
-  if (kind === "count") return "count.total";
-  if (kind === "subGoals") return "subGoals.title";
-  return `kept.${per}`;
-};
+const LABELS = { subGoals: "subGoals.title", periods: "kept.title" };
 
 /** A goal that is measured only by its check-ins needs no figure beyond those. */
 const GoalFigure = ({ goal, year }) => {
   const { t } = useLocale();
   const resultText = useResultText();
   const result = useSelector((state) => selectYearResult(state, goal, year));
-  if (result === null || result.kind === "checkIns") return null;
-  // The label already names the periods.
-  const value =
-    result.kind === "periods"
-      ? t("common.outOf", { done: result.done, total: result.total })
-      : resultText(result);
+  if (result === null || (result.kind === "checkIns" && !result.target))
+    return null;
   return (
     <Figure
       testID="year-result"
-      value={value}
-      label={t(labelOf(result))}
+      value={resultText(result)}
+      label={t(LABELS[result.kind] ?? "count.total")}
+      isWide
       color={goal.color}
     />
   );
 };
 
-/** The year's check-ins and achievements, and then its completed goals or the `chosen` goal's own result. */
+/** The year's check-ins and stars, and then its completed goals or the `chosen` goal's own result. */
 const YearFigures = ({ year, totals, chosen, color }) => {
   const { t, format } = useLocale();
   return (
@@ -43,9 +36,9 @@ const YearFigures = ({ year, totals, chosen, color }) => {
         color={color}
       />
       <Figure
-        testID="year-achievements"
-        value={format.number(totals.achievements)}
-        label={t("day.achievements")}
+        testID="year-stars"
+        value={format.number(totals.stars)}
+        label={t("stars.title")}
         color={color}
       />
       {chosen ? (

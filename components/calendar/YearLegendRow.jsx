@@ -10,7 +10,7 @@ import Icon from "../ui/Icon";
 import LegendRow from "./LegendRow";
 import { useResultText } from "./useResultText";
 
-/** A goal's year in its own terms. A goal on that year's Completed list has a star. */
+/** A goal's year in its own terms. A goal that was completed in that year has a star. */
 const YearLegendRow = ({ goal, year, ...row }) => {
   const colors = useTheme();
   const { t } = useLocale();
@@ -29,18 +29,16 @@ const YearLegendRow = ({ goal, year, ...row }) => {
             name="star"
             size={14}
             tone="star"
-            role="img"
-            aria-hidden={false}
-            aria-label={t("completion.star")}
+            label={t("completion.star")}
           />
         )
       }
       figure={resultText(result)}
       bar={
         <View style={styles.bar}>
-          {Boolean(result?.total) && (
+          {result?.percent !== undefined && (
             <ProgressBar
-              percent={Math.min(100, (100 * result.done) / result.total)}
+              percent={result.percent}
               color={goal.color}
               style={{ backgroundColor: colors.hairline }}
             />

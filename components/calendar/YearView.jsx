@@ -17,7 +17,7 @@ import YearFigures from "./YearFigures";
  * A year's figures and its map. When one goal is chosen, the map is the same as on that goal's
  * page.
  */
-const YearView = ({ year, markers, achievements, onOpenMonth }) => {
+const YearView = ({ year, markers, stars, onOpenMonth }) => {
   const dispatch = useDispatch();
   const colors = useTheme();
   const chosen = useSelector(selectChosenGoal);
@@ -37,7 +37,7 @@ const YearView = ({ year, markers, achievements, onOpenMonth }) => {
       <YearMap
         year={year}
         stateOf={effort ? (day) => dayState(effort, day) : shadesOf(markers)}
-        achievements={achievements}
+        stars={stars}
         checkIns={totals.checkIns}
         color={color}
         onOpenMonth={onOpenMonth}

@@ -1,16 +1,26 @@
 import { useLocale } from "../providers/contexts";
 
-/** Gives `resultText(result)`, which words a goal's year as "1,024 km", "21 of 24" or "46 of 49 weeks". */
+/**
+ * Gives `resultText(result)`, which words a goal's year (see rules/yearResults.js) as "1,024 km",
+ * "88 to 81.4 kg", "21 of 24" or "46 of 49 weeks".
+ */
 export const useResultText = () => {
-  const { t, format } = useLocale();
+  const { t, format, listOf } = useLocale();
+  const tallyText = ({ per, met, judged }) =>
+    t(`periodsMet.${per}`, { done: met, count: judged });
+
   return (result) => {
     if (result === null) return format.number(null);
-    const { kind, done, total, unit, per } = result;
-    if (kind === "checkIns") return t("counts.checkIns", { count: done });
-    if (kind === "periods")
-      return t(`periodsMet.${per}`, { done, count: total });
-    return unit
-      ? format.amount(done, unit)
-      : t("common.outOf", { done, total });
+    const { kind, from, total, target, unit, tallies } = result;
+    if (kind === "periods") return listOf(tallies.map(tallyText));
+    if (kind === "sum") return format.amount(total, unit);
+    if (kind === "latest")
+      return t("count.fromTo", {
+        from: format.firstAmount(from, unit),
+        to: format.amount(total, unit),
+      });
+    return target
+      ? t("common.outOf", { done: total, total: target })
+      : t(`counts.${kind}`, { count: total });
   };
 };

@@ -26,15 +26,25 @@ const Marks = ({ spots, shapeAt, radius, ...path }) =>
   );
 
 /**
- * A milestone is a star on a disc of the background's colour, and a completion is a star cut out of
- * a solid disc.
+ * A landmark is a small outlined star. A milestone is a solid star on a disc of the background's
+ * colour, and a completion is a star cut out of a solid disc.
  */
 const MapStars = ({ spots }) => {
   const colors = useTheme();
-  const finishes = spots.filter(({ isFinish }) => isFinish);
-  const milestones = spots.filter(({ isFinish }) => !isFinish);
+  const spotsOf = (type) => spots.filter((spot) => spot.type === type);
+  const finishes = spotsOf("goal_completed");
+  const milestones = spotsOf("milestone");
   return (
     <>
+      <Marks
+        testID="map-landmarks"
+        spots={spotsOf("landmark")}
+        shapeAt={starAt}
+        radius={4.8}
+        fill="none"
+        stroke={colors.star}
+        strokeLinejoin="round"
+      />
       <Marks
         spots={milestones}
         shapeAt={discAt}

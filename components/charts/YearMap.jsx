@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 import { GUTTER, MAX_WIDTH } from "../../constants/theme";
 import { selectToday } from "../../redux/selectors/basics";
 import { firstDayOf } from "../../rules/days";
+import { isLandmark } from "../../rules/landmarks";
 import { mapOf } from "../../rules/yearMap";
 import { useLocale, useTheme } from "../providers/contexts";
 import Label from "../ui/Label";
@@ -20,21 +21,14 @@ const TALL_ROWS = { rowHeight: 24, cellHeight: 19 };
 
 /**
  * A year up to today, with a row of days for each month. `stateOf` gives the state of a day's
- * number, and `achievements` are that year's. With `onOpenMonth`, each row opens its month.
+ * number, and `stars` are that year's. With `onOpenMonth`, each row opens its month.
  */
-const YearMap = ({
-  year,
-  stateOf,
-  achievements,
-  color,
-  checkIns,
-  onOpenMonth,
-}) => {
+const YearMap = ({ year, stateOf, stars, color, checkIns, onOpenMonth }) => {
   const colors = useTheme();
   const { t, format, listOf, rtl } = useLocale();
   const today = useSelector(selectToday);
   const screenWidth = Math.min(useWindowDimensions().width, MAX_WIDTH);
-  const { months, days, starredDays } = mapOf(year, today, achievements);
+  const { months, days, starredDays } = mapOf(year, today, stars);
   if (months.length === 0) return null;
 
   const { rowHeight, cellHeight } = onOpenMonth ? TALL_ROWS : SHORT_ROWS;
@@ -54,16 +48,18 @@ const YearMap = ({
     x: xOf(column),
     y: yOf(row),
   }));
-  const spots = starredDays.map(({ isFinish, row, column }) => ({
-    isFinish,
+  const spots = starredDays.map(({ type, row, column }) => ({
+    type,
     x: xOf(column),
     y: yOf(row),
   }));
   const nameOf = (month, style) => format.day(firstDayOf(month), style);
+  const landmarks = stars.filter(isLandmark).length;
   const summary = listOf([
     format.digits(year),
     t("counts.checkIns", { count: checkIns }),
-    t("counts.achievements", { count: achievements.length }),
+    t("counts.achievements", { count: stars.length - landmarks }),
+    ...(landmarks > 0 ? [t("counts.landmarks", { count: landmarks })] : []),
   ]);
 
   return (

@@ -5,7 +5,7 @@ import {
   selectCompletedGoals,
   selectSubGoals,
 } from "../../redux/selectors/goals";
-import { selectCountMeasure } from "../../redux/selectors/progress";
+import { selectMeasure } from "../../redux/selectors/progress";
 import { finishOf } from "../../rules/achievements";
 import { yearOf } from "../../rules/days";
 import { countDone } from "../../rules/progress";
@@ -29,7 +29,9 @@ const CompletedRow = ({ goal, date }) => {
     countDone(selectSubGoals(state, goal.id)),
   );
   const { bestStreak } = useLifetime(goal);
-  const counted = useSelector((state) => selectCountMeasure(state, goal));
+  const counted = useSelector(
+    (state) => goal.count && selectMeasure(state, goal),
+  );
   const name = useGoalName(goal);
   const early = date ? finishOf(goal, date).early : 0;
   const figures = [

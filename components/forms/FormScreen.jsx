@@ -7,7 +7,7 @@ import Screen from "../ui/Screen";
 import FieldList from "./FieldList";
 
 /** A screen of fields, with Save pinned below them. `form` comes from `useForm`. */
-const FormScreen = ({ title, form, onDelete, children }) => {
+const FormScreen = ({ title, form, onSave, onDelete, children }) => {
   const { t } = useLocale();
 
   return (
@@ -27,7 +27,7 @@ const FormScreen = ({ title, form, onDelete, children }) => {
         <PillButton
           testID="save"
           label={t("common.save")}
-          onPress={form.submit}
+          onPress={onSave ?? form.submit}
           style={layout.fill}
         />
       }

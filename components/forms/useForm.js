@@ -8,7 +8,7 @@ import { useAttempts } from "./useAttempts";
 /**
  * These problems only mean that a field is unfinished, so they do not show before the first Save.
  */
-const UNFINISHED = ["required", "chooseGoal", "invalidDate"];
+const UNFINISHED = ["required", "chooseGoal", "invalidDate", "needsTarget"];
 
 /**
  * A form's values. `field(name)` gives an input its `value` and `onChange`. An edit saves
@@ -31,7 +31,8 @@ export const useFields = (stored) => {
 /**
  * Saves and leaves a form. While any field has `changed`, going back asks "Discard changes?". A
  * form with `onKeep` also offers to keep the changes for later. `leave` closes the form without
- * asking, by calling `exit` or else by going back.
+ * asking, by calling `exit` or else by going back. A form that asks a question before it saves
+ * passes the answer to `submit`, which hands it to `thunkOf`.
  */
 export const useForm = ({
   changed,
@@ -65,7 +66,7 @@ export const useForm = ({
     else navigation.goBack();
   };
 
-  const submit = useSubmit(() => validate() && thunkOf(), {
+  const submit = useSubmit((answer) => validate() && thunkOf(answer), {
     onDone: leave,
     onFailed,
   });

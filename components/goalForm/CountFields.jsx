@@ -1,35 +1,14 @@
 import { StyleSheet, View } from "react-native";
-import { plannedWeekly } from "../../rules/pace";
+import { COUNT_KINDS } from "../../constants/choices";
+import ChipRow from "../forms/ChipRow";
 import Field from "../forms/Field";
 import Input from "../forms/Input";
 import { inputBox } from "../forms/inputStyle";
 import TextField from "../forms/TextField";
 import { useLocale, useTheme } from "../providers/contexts";
-import Label from "../ui/Label";
 
-/** Says what was read from the typed numbers, and how much that is per week. */
-const Reading = ({ count, days }) => {
-  const { t, format } = useLocale();
-  const sentence = (message, number) =>
-    number && t(message, { amount: format.amount(number, count.unit) });
-  const sentences = [
-    sentence("count.readTarget", count.target),
-    sentence("count.readBefore", count.before),
-    sentence("count.weekly", plannedWeekly(count, days)),
-    !count.unit && t("count.noUnit"),
-  ];
-  return (
-    <Label testID="count-reading" kind="detail" tone="muted">
-      {sentences.filter(Boolean).join(" ")}
-    </Label>
-  );
-};
-
-/**
- * A count's target, unit and amount already done. `count` is what was read from them, and `days`
- * are the first and last days of its pace line.
- */
-const CountFields = ({ field, problemOf, count, days }) => {
+/** A count's target, unit, kind and the figure that it starts from. `children` stand below them. */
+const CountFields = ({ field, problemOf, children }) => {
   const colors = useTheme();
   const { t } = useLocale();
   const input = (name) => ({
@@ -41,8 +20,12 @@ const CountFields = ({ field, problemOf, count, days }) => {
     ...field(name),
   });
 
+  const isBegun =
+    field("kind").value === "latest" ||
+    ["target", "unit", "before"].some((name) => field(name).value !== "");
+
   return (
-    <>
+    <View style={styles.fields}>
       <Field
         label={t("count.label")}
         problem={problemOf("target") ?? problemOf("unit")}
@@ -51,9 +34,19 @@ const CountFields = ({ field, problemOf, count, days }) => {
           <Input inputMode="decimal" {...input("target")} />
           <Input autoCapitalize="none" {...input("unit")} />
         </View>
-        {count && <Reading count={count} days={days} />}
       </Field>
-      {field("target").value.trim() !== "" && (
+      <ChipRow
+        isRequired
+        isSpread
+        label={t("count.label")}
+        options={COUNT_KINDS.map((kind) => ({
+          value: kind,
+          testID: `count-${kind}`,
+          label: t(`count.${kind}`),
+        }))}
+        {...field("kind")}
+      />
+      {isBegun && (
         <TextField
           testID="count-before"
           label={t("count.before")}
@@ -62,13 +55,15 @@ const CountFields = ({ field, problemOf, count, days }) => {
           {...field("before")}
         />
       )}
-    </>
+      {children}
+    </View>
   );
 };
 
 export default CountFields;
 
 const styles = StyleSheet.create({
+  fields: { gap: 8 },
   line: { flexDirection: "row", gap: 8 },
   input: { flex: 1, minWidth: 0 },
 });

@@ -6,22 +6,25 @@ import LinkRow from "../ui/LinkRow";
 
 /**
  * Replaces the form with one that is filled in from an example. A form with unsaved changes asks
- * first.
+ * first. The new form keeps the `year` if the user has chosen it (`ownYear`).
  */
-const ExampleLink = () => {
+const ExampleLink = ({ year, ownYear }) => {
   const navigation = useNavigation();
   const ask = useDialog();
   const { t } = useLocale();
-  const examples = useExamples();
+  const examplesFor = useExamples();
   const title = t("examples.choose");
 
   const choose = async () => {
-    const options = Object.entries(examples).map(([value, example]) => ({
-      value,
-      label: example.title,
-    }));
+    const options = Object.entries(examplesFor(year)).map(
+      ([value, example]) => ({
+        value,
+        label: example.title,
+      }),
+    );
     const chosen = await ask(ChoiceDialog, { title, options });
-    if (chosen) navigation.replace("GoalForm", { example: chosen.value });
+    if (chosen)
+      navigation.replace("GoalForm", { example: chosen.value, year: ownYear });
   };
 
   return (

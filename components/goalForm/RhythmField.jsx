@@ -74,9 +74,10 @@ const Weekdays = ({ rhythm, onChange }) => {
   );
 };
 
-/** "How often". Going back to the kind that the form `opened` with brings that whole rhythm back. */
-const RhythmField = ({ value, opened, problem, onChange }) => {
+/** "How often". Going back to the kind that the form opened with brings that whole rhythm back. */
+const RhythmField = ({ value, problem, onChange }) => {
   const { t } = useLocale();
+  const [opened] = useState(value);
   return (
     <Chips
       isRequired

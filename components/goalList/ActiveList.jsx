@@ -12,6 +12,7 @@ import { layout } from "../ui/layout";
 import SectionTitle from "../ui/SectionTitle";
 import SortableList from "../ui/SortableList";
 import GoalCard from "./GoalCard";
+import NextYearRow from "./NextYearRow";
 import NoGoals from "./NoGoals";
 import Notices from "./Notices";
 import SetAsideGoals from "./SetAsideGoals";
@@ -19,6 +20,13 @@ import SetAsideGoals from "./SetAsideGoals";
 // The usual heights of the list's surroundings and of a card. With them, the first pass draws one screenful.
 const BARS_HEIGHT = 220;
 const CARD_HEIGHT = 84;
+
+const ListEnd = () => (
+  <>
+    <SetAsideGoals />
+    <NextYearRow />
+  </>
+);
 
 const ActiveList = () => {
   const dispatch = useDispatch();
@@ -55,7 +63,7 @@ const ActiveList = () => {
       )}
       ListHeaderComponent={Notices}
       ListEmptyComponent={NoGoals}
-      ListFooterComponent={SetAsideGoals}
+      ListFooterComponent={ListEnd}
     />
   );
 };

@@ -13,8 +13,7 @@ import CheckCircle from "../ui/CheckCircle";
 import Label from "../ui/Label";
 import { DragHandle, SortContext } from "../ui/SortableList";
 import Tap from "../ui/Tap";
-import CardEffort from "./CardEffort";
-import CardProgress from "./CardProgress";
+import CardFacts from "./CardFacts";
 import Rescue from "./Rescue";
 
 /** A card's height never depends on today's check, so that no card moves under the finger. */
@@ -55,8 +54,7 @@ const GoalCard = ({ goal }) => {
                 {format.percent(percent)}
               </Label>
             </View>
-            <CardEffort goal={goal} effort={effort} />
-            <CardProgress goal={goal} />
+            <CardFacts goal={goal} effort={effort} />
           </View>
         </Tap>
         <CheckCircle

@@ -15,7 +15,7 @@ const NoGoals = () => {
   const navigation = useNavigation();
   const { t, say } = useLocale();
   const year = useSelector(selectYear);
-  const examples = useExamples();
+  const examplesFor = useExamples();
   const isFirst = useSelector((state) => selectGoals(state).length === 0);
   return (
     <>
@@ -31,7 +31,7 @@ const NoGoals = () => {
       </EmptyState>
       {isFirst && <SectionTitle>{t("goals.examples")}</SectionTitle>}
       {isFirst &&
-        Object.entries(examples).map(([example, goal]) => (
+        Object.entries(examplesFor(year)).map(([example, goal]) => (
           <Row
             titleKind="body"
             key={example}

@@ -40,7 +40,6 @@ const dot = { width: 2, height: 2, marginHorizontal: 2, borderRadius: 1 };
 const styles = StyleSheet.create({
   days: {
     height: 14,
-    marginEnd: 5,
     flexDirection: "row",
     alignItems: "center",
     gap: 2,

@@ -1,19 +1,22 @@
+import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 import { selectToday } from "../../redux/selectors/basics";
 import {
-  selectCountMeasure,
-  selectPaceLine,
+  selectMeasure,
+  selectPace,
   selectPercent,
-  selectSubGoalMeasure,
 } from "../../redux/selectors/progress";
 import { findCheckIn } from "../../rules/checkIns";
 import { daysBetween } from "../../rules/days";
+import { isCountReached, isLatest } from "../../rules/measure";
 import { isSetAside, pauseOn } from "../../rules/pauses";
 import PaceChart from "../charts/PaceChart";
 import ProgressRing from "../charts/ProgressRing";
 import { useCheckInDetail } from "../goals/useCheckInDetail";
 import { useCheckIn } from "../goals/useCheckIn";
+import { useEffort } from "../goals/useEffort";
+import { useWaitingText } from "../goals/useWaitingText";
 import { useLocale } from "../providers/contexts";
 import Figure, { Figures } from "../ui/Figure";
 import Icon from "../ui/Icon";
@@ -24,24 +27,26 @@ import CheckInStrip from "./CheckInStrip";
 import { Resume } from "./GoalMenu";
 import { useFigures } from "./useFigures";
 
-const Ring = ({ goal }) => {
-  const { t } = useLocale();
+const Ring = ({ goal, measure }) => {
+  const { t, format } = useLocale();
   const percent = useSelector((state) => selectPercent(state, goal));
-  const measure = useSelector(
-    (state) =>
-      selectSubGoalMeasure(state, goal) ?? selectCountMeasure(state, goal),
-  );
-  const caption =
-    percent !== null &&
-    measure &&
-    t("common.outOf", { done: measure.total, total: measure.target });
+  const { total, target, unit } = measure;
+  // "84.2 of 80" would say nothing of a weight.
+  const caption = isLatest(measure)
+    ? format.amount(total, unit)
+    : t("common.outOf", { done: total, total: target });
   return (
-    <ProgressRing percent={percent} color={goal.color} caption={caption} />
+    <ProgressRing
+      percent={percent}
+      color={goal.color}
+      caption={percent !== null && caption}
+    />
   );
 };
 
-const LeadingFigures = ({ goal }) => {
-  const { hasRing, leading } = useFigures(goal);
+const LeadingFigures = ({ goal, measure }) => {
+  const { leading } = useFigures(goal);
+  const hasRing = measure !== null;
   const figures = leading.map(({ testID, value, label }) => (
     <Figure
       key={testID}
@@ -55,22 +60,16 @@ const LeadingFigures = ({ goal }) => {
   if (!hasRing) return <Figures>{figures}</Figures>;
   return (
     <View style={styles.beside}>
-      <Ring goal={goal} />
+      <Ring goal={goal} measure={measure} />
       <Figures style={styles.column}>{figures}</Figures>
     </View>
   );
 };
 
-const Pace = ({ goal, today }) => {
-  const line = useSelector((state) => selectPaceLine(state, goal));
-  return (
-    line?.pace && <PaceChart line={line} today={today} color={goal.color} />
-  );
-};
-
-const Target = ({ date }) => {
+/** The target date and, unless a count `isReached`, how far off it is. */
+const Target = ({ date, today, isReached }) => {
   const { t, say } = useLocale();
-  const left = daysBetween(useSelector(selectToday), date);
+  const left = daysBetween(today, date);
   const key = left > 0 ? "goal.daysLeft" : "goal.daysOverdue";
   return (
     <View style={styles.target}>
@@ -78,10 +77,31 @@ const Target = ({ date }) => {
       <Label kind="detail" tone="muted">
         {say("goal.target", { day: date })}
       </Label>
-      <Label kind="detailBold" tone={left < 0 ? "error" : "text"}>
-        {left ? t(key, { count: Math.abs(left) }) : t("goal.dueToday")}
-      </Label>
+      {!isReached && (
+        <Label kind="detailBold" tone={left < 0 ? "error" : "text"}>
+          {left ? t(key, { count: Math.abs(left) }) : t("goal.dueToday")}
+        </Label>
+      )}
     </View>
+  );
+};
+
+/** When the goal starts, or until when it is paused. A pause's words open its edit. */
+const Waiting = ({ goal, today }) => {
+  const navigation = useNavigation();
+  const effort = useEffort(goal);
+  const text = useWaitingText(goal, effort);
+  if (!text) return null;
+  if (effort.start > effort.end)
+    return <Notice icon="calendar-outline">{text}</Notice>;
+  const pause = pauseOn(goal, today);
+  return (
+    <LinkRow
+      testID="paused-until"
+      icon="pause"
+      title={text}
+      onPress={() => navigation.navigate("TimeOffForm", { id: goal.id, pause })}
+    />
   );
 };
 
@@ -113,9 +133,9 @@ const TodaysNote = ({ goal, today }) => {
 
 /** What stands above an active goal's sub-goals. It begins with the goal's `name` where the header has no room for that. */
 const ActiveTop = ({ goal, name }) => {
-  const { say } = useLocale();
   const today = useSelector(selectToday);
-  const pausedUntil = pauseOn(goal, today)?.to;
+  const measure = useSelector((state) => selectMeasure(state, goal));
+  const pace = useSelector((state) => selectPace(state, goal));
   return (
     <View style={styles.top}>
       {name && (
@@ -123,17 +143,26 @@ const ActiveTop = ({ goal, name }) => {
           {name}
         </Label>
       )}
-      <LeadingFigures goal={goal} />
-      <Pace goal={goal} today={today} />
+      <LeadingFigures goal={goal} measure={measure} />
+      {pace && (
+        <PaceChart
+          measure={measure}
+          pace={pace}
+          today={today}
+          color={goal.color}
+        />
+      )}
       {Boolean(goal.description) && (
         <Label tone="muted">{goal.description}</Label>
       )}
-      {goal.targetDate && <Target date={goal.targetDate} />}
-      {pausedUntil && (
-        <Notice icon="pause">
-          {say("timeOff.until", { day: pausedUntil })}
-        </Notice>
+      {goal.targetDate && (
+        <Target
+          date={goal.targetDate}
+          today={today}
+          isReached={isCountReached(goal, measure)}
+        />
       )}
+      <Waiting goal={goal} today={today} />
       <CheckInStrip goal={goal} />
       {isSetAside(goal) ? (
         <Resume goal={goal} />

@@ -9,7 +9,7 @@ import {
 import ConfettiCannon from "react-native-confetti-cannon";
 import { GOAL_COLORS } from "../../constants/choices";
 import { PALETTES } from "../../constants/theme";
-import { CELEBRATION_MS } from "./useCompletion";
+import { CELEBRATION_MS } from "./useCelebration";
 
 const BURST_MS = 350;
 const COLORS = [...Object.values(GOAL_COLORS), PALETTES.dark.star];

@@ -3,9 +3,10 @@ import { useSelector } from "react-redux";
 import { solidOf, TARGET } from "../../constants/theme";
 import { selectToday } from "../../redux/selectors/basics";
 import { selectRecentAmounts } from "../../redux/selectors/checkIns";
-import { hasAmount } from "../../rules/amounts";
+import { hasAmount, shortAmount } from "../../rules/amounts";
 import { windowDays } from "../../rules/checkIns";
 import { dayNumber } from "../../rules/days";
+import { takesAmounts } from "../../rules/measure";
 import { useCheckIn } from "../goals/useCheckIn";
 import { useEffort } from "../goals/useEffort";
 import { useLocale, useTheme } from "../providers/contexts";
@@ -15,10 +16,17 @@ import Tap from "../ui/Tap";
 /** If the word for "Today" is longer than this, its column shows the weekday instead. */
 const COLUMN_CHARS = 5;
 
+const ShortAmount = ({ amount }) => {
+  const { t } = useLocale();
+  const { scale, figure } = shortAmount(amount);
+  return t(`short.${scale}`, { figure });
+};
+
 const StripDay = ({
   date,
   isToday,
   isChecked,
+  hasAmounts,
   amount,
   unit,
   color,
@@ -67,17 +75,16 @@ const StripDay = ({
           {format.digits(Number(date.slice(8)))}
         </Label>
       </View>
-      {unit && (
+      {hasAmounts && (
         <Label
           testID="day-amount"
           kind="tiny"
           tone="muted"
           centered
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
+          allowFontScaling={false}
           style={styles.amount}
         >
-          {showsAmount && format.number(amount)}
+          {showsAmount && <ShortAmount amount={amount} />}
         </Label>
       )}
     </Tap>
@@ -100,7 +107,8 @@ const CheckInStrip = ({ goal }) => {
           isToday={date === today}
           isChecked={days.has(dayNumber(date))}
           amount={amounts.get(date)}
-          unit={goal.count?.unit || null}
+          hasAmounts={takesAmounts(goal)}
+          unit={goal.count?.unit}
           color={color}
           onPress={toggle}
         />

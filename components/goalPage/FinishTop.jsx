@@ -1,23 +1,57 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
+import { useSelector, useStore } from "react-redux";
 import { TARGET } from "../../constants/theme";
 import { selectCompletion, selectSubGoals } from "../../redux/selectors/goals";
-import { selectCountMeasure } from "../../redux/selectors/progress";
+import { selectMeasure } from "../../redux/selectors/progress";
 import { reopenGoal } from "../../redux/thunks/achievements";
 import { finishOf } from "../../rules/achievements";
 import { dayFromNumber } from "../../rules/days";
+import { ownedBy } from "../../rules/goals";
 import { countDone } from "../../rules/progress";
+import { whileUnchanged } from "../../rules/undo";
 import ProgressRing from "../charts/ProgressRing";
+import ConfirmDialog from "../dialogs/ConfirmDialog";
 import { useEffort, useLifetime } from "../goals/useEffort";
 import { useAction } from "../hooks/useAction";
-import { useLocale } from "../providers/contexts";
+import { useDialog, useLocale } from "../providers/contexts";
 import Figure, { Figures } from "../ui/Figure";
 import Icon from "../ui/Icon";
 import Label from "../ui/Label";
 import { layout } from "../ui/layout";
 import PillButton from "../ui/PillButton";
 import Tap from "../ui/Tap";
+
+/** Reopening removes the completion, so it asks first if that has a `note`. */
+const Reopen = ({ goal, note }) => {
+  const store = useStore();
+  const ask = useDialog();
+  const { t } = useLocale();
+  const reopen = useAction(() => reopenGoal(goal), { about: goal.title });
+  const askAboutNote = () =>
+    ask(ConfirmDialog, {
+      title: t("completion.reopenTitle"),
+      subject: note,
+      body: t("completion.reopenBody"),
+      confirm: t("completion.reopen"),
+      isDestructive: true,
+      stillHolds: whileUnchanged(
+        ({ achievements }) => ownedBy(achievements, goal.id),
+        store.getState().records,
+      ),
+    });
+  return (
+    <PillButton
+      testID="reopen"
+      look="quiet"
+      label={t("completion.reopen")}
+      onPress={async () => {
+        if (!note || (await askAboutNote())) reopen();
+      }}
+      style={layout.aside}
+    />
+  );
+};
 
 /** The top of a completed goal's page, which is its celebration. Nothing in it depends on today. */
 const FinishTop = ({ goal, name }) => {
@@ -26,7 +60,6 @@ const FinishTop = ({ goal, name }) => {
   const effort = useEffort(goal);
   // The completion is missing only while the achievements cannot be read.
   const completion = useSelector((state) => selectCompletion(state, goal.id));
-  const reopen = useAction(() => reopenGoal(goal), { about: goal.title });
   const { color } = goal;
   const { took = null, early } = completion
     ? finishOf(goal, completion.date, dayFromNumber(effort.first))
@@ -35,7 +68,9 @@ const FinishTop = ({ goal, name }) => {
     countDone(selectSubGoals(state, goal.id)),
   );
   const { bestStreak } = useLifetime(goal);
-  const counted = useSelector((state) => selectCountMeasure(state, goal));
+  const counted = useSelector(
+    (state) => goal.count && selectMeasure(state, goal),
+  );
 
   return (
     <View style={styles.top}>
@@ -120,13 +155,7 @@ const FinishTop = ({ goal, name }) => {
           }
           style={layout.fill}
         />
-        <PillButton
-          testID="reopen"
-          look="quiet"
-          label={t("completion.reopen")}
-          onPress={reopen}
-          style={layout.aside}
-        />
+        <Reopen goal={goal} note={completion?.note} />
       </View>
       {Boolean(goal.description) && (
         <Label tone="muted">{goal.description}</Label>

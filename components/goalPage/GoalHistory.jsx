@@ -1,10 +1,9 @@
 import { Fragment, useState } from "react";
 import { StyleSheet, Text, View } from "react-native";
-import { shallowEqual, useSelector } from "react-redux";
-import { selectAchievements } from "../../redux/selectors/basics";
+import { useSelector } from "react-redux";
+import { selectGoalStars } from "../../redux/selectors/story";
 import { dayNumbersOf, monthsOf, yearOf } from "../../rules/days";
 import { dayState } from "../../rules/effort";
-import { ownedBy } from "../../rules/goals";
 import { isCompleted } from "../../rules/progress";
 import { historyYears } from "../../rules/story";
 import YearMap from "../charts/YearMap";
@@ -16,12 +15,13 @@ import { layout } from "../ui/layout";
 import SectionTitle from "../ui/SectionTitle";
 import { useFigures } from "./useFigures";
 
-const Phrases = ({ figures }) => {
+/** The figures that have no room at the top of the page. */
+const SmallPrint = ({ goal }) => {
   const { t } = useLocale();
-  if (!figures.length) return null;
+  const { rest } = useFigures(goal);
   return (
-    <Label kind="detail" tone="muted">
-      {figures.map(({ testID, phrase }, index) => (
+    <Label kind="detail" tone="muted" style={styles.smallPrint}>
+      {rest.map(({ testID, phrase }, index) => (
         <Fragment key={testID}>
           {index > 0 && t("counts.separator")}
           <Text testID={testID}>{phrase}</Text>
@@ -31,28 +31,14 @@ const Phrases = ({ figures }) => {
   );
 };
 
-/** The figures that have no room at the top of the page. The day streak has a line of its own. */
-const SmallPrint = ({ goal }) => {
-  const { rest } = useFigures(goal);
-  return (
-    <View style={styles.smallPrint}>
-      <Phrases figures={rest.filter(({ isDayStreak }) => !isDayStreak)} />
-      <Phrases figures={rest.filter(({ isDayStreak }) => isDayStreak)} />
-    </View>
-  );
-};
-
 /** One of the goal's years on a map. */
 const GoalHistory = ({ goal }) => {
   const { t } = useLocale();
   const effort = useEffort(goal);
-  const achievements = useSelector(
-    (state) => ownedBy(selectAchievements(state), goal.id),
-    shallowEqual,
-  );
+  const stars = useSelector((state) => selectGoalStars(state, goal));
   const [picked, setPicked] = useState(null);
 
-  const { min, max, usual } = historyYears(goal, effort, achievements);
+  const { min, max, usual } = historyYears(goal, effort, stars);
   const year = picked ?? usual;
   const checked = monthsOf(year)
     .flatMap(dayNumbersOf)
@@ -74,7 +60,7 @@ const GoalHistory = ({ goal }) => {
       <YearMap
         year={year}
         stateOf={(day) => dayState(effort, day)}
-        achievements={achievements.filter(({ date }) => yearOf(date) === year)}
+        stars={stars.filter(({ date }) => yearOf(date) === year)}
         checkIns={effort.checkIns === null ? null : checked.length}
         color={goal.color}
       />

@@ -5,7 +5,7 @@ import { resumeGoal, setAside } from "../../redux/thunks/pauses";
 import { yearOf } from "../../rules/days";
 import { isSetAside, setAsideSince } from "../../rules/pauses";
 import { isCompleted } from "../../rules/progress";
-import { canStartAgain } from "../../rules/years";
+import { canStartAgain } from "../../rules/startAgain";
 import { useEffort } from "../goals/useEffort";
 import { useAction } from "../hooks/useAction";
 import { useLocale } from "../providers/contexts";
@@ -94,7 +94,7 @@ const GoalMenu = ({ goal }) => {
       !isSetAside(goal) && {
         testID: "time-off",
         icon: "pause-outline",
-        title: t("timeOff.title"),
+        title: t("pauseKinds.time_off"),
         onPress: () => navigation.navigate("TimeOffForm", { id }),
       },
     !isCompleted(goal) && { ...aside, isAction: true },

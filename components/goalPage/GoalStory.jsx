@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useSelector } from "react-redux";
-import { selectStory } from "../../redux/selectors/checkIns";
 import { selectCompletionDay } from "../../redux/selectors/goals";
+import { selectStory } from "../../redux/selectors/story";
 import { useDiary } from "../diary/useDiary";
 import { useLocale } from "../providers/contexts";
 import FoldRow from "../ui/FoldRow";

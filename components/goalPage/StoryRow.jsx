@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { hasAmount } from "../../rules/amounts";
 import EventRow from "../goals/EventRow";
+import { useMarkLandmark } from "../goals/useMarkLandmark";
 import { useRhythmText } from "../goals/useRhythmText";
 import { useLocale } from "../providers/contexts";
 
@@ -36,12 +37,24 @@ const RecordRow = ({
   );
 };
 
+const LandmarkRow = ({ event: { record: landmark }, ...row }) => {
+  const { say } = useLocale();
+  const mark = useMarkLandmark();
+  return (
+    <EventRow
+      title={say(landmark.message, landmark.values)}
+      onPress={() => mark(landmark)}
+      {...row}
+    />
+  );
+};
+
 const PauseRow = ({ goal, event: { record: pause }, dayText, ...row }) => {
   const navigation = useNavigation();
   const { t } = useLocale();
   return (
     <EventRow
-      title={t(pause.to ? "timeOff.title" : "aside.done")}
+      title={t(`pauseKinds.${pause.kind}`)}
       detail={
         pause.to &&
         t("timeOff.range", { from: dayText(pause.from), to: dayText(pause.to) })
@@ -77,6 +90,7 @@ const StoryRow = ({ goal, event, nearTo }) => {
     kind: event.kind,
     date: dayText(event.date),
   };
+  if (event.kind === "landmark") return <LandmarkRow {...row} />;
   if (event.kind === "rhythm") return <RhythmRow {...row} />;
   if (event.kind === "pause")
     return <PauseRow goal={goal} dayText={dayText} {...row} />;

@@ -1,127 +1,110 @@
 // A goal's figures, most important first. The first few stand at the top of its page, each as a
 // `value` over a `label`. Of the rest, those with a `phrase` show in small print above the map.
 import { useSelector } from "react-redux";
-import { selectSubGoals } from "../../redux/selectors/goals";
-import {
-  selectCountMeasure,
-  selectPaceLine,
-} from "../../redux/selectors/progress";
+import { selectMeasure, selectPace } from "../../redux/selectors/progress";
+import { isCountReached } from "../../rules/measure";
+import { isMet } from "../../rules/periods";
 import { useEffort, useLifetime } from "../goals/useEffort";
-import { usePaceText } from "../goals/usePaceText";
+import { useMeasureText } from "../goals/useMeasureText";
 import { useRhythmText } from "../goals/useRhythmText";
 import { useLocale } from "../providers/contexts";
 
-/** The pace, and the total of a count where the ring shows sub-goals instead. */
-const useProgressFigures = (goal, hasSubGoals) => {
+/** A reached count says so in place of its pace. */
+const usePaceFigures = (goal, measure) => {
   const { t, format } = useLocale();
-  const paceText = usePaceText();
-  const counted = useSelector((state) => selectCountMeasure(state, goal));
-  const line = useSelector((state) => selectPaceLine(state, goal));
+  const { leadText } = useMeasureText();
+  const pace = useSelector((state) => selectPace(state, goal));
+  const withAmount = (message, number) =>
+    t(message, { amount: format.amount(number, measure.unit) });
 
-  const figures = [];
-  if (counted && hasSubGoals) {
-    figures.push({
-      testID: "page-total",
-      value: format.amount(counted.total, counted.unit),
-      label: t("count.total"),
-    });
+  if (isCountReached(goal, measure)) {
+    const label = format.amount(measure.target, measure.unit);
+    return [{ testID: "page-pace", value: t("pace.reached"), label }];
   }
-  if (line?.pace) {
-    const { lead, left, weekly } = line.pace;
-    const { unit } = line.measure;
-    let label = t("pace.reached");
-    if (weekly)
-      label = t("pace.weekly", { amount: format.amount(weekly, unit) });
-    else if (left)
-      label = t("pace.left", { amount: format.amount(left, unit) });
-    figures.push({ testID: "page-pace", value: paceText(lead, unit), label });
-  }
-  return figures;
+  if (!pace || measure.isReached) return [];
+  const { lead, advice } = pace;
+  const label = advice
+    ? withAmount(`advice.${advice.per}`, advice.amount)
+    : withAmount("pace.left", measure.left);
+  return [{ testID: "page-pace", value: leadText(lead, measure.unit), label }];
 };
 
-const useEffortFigures = (goal) => {
-  const { t, format } = useLocale();
+/** The current and the best streak, and the present week or month. "Any time" has none of them. */
+const useStreakFigures = (effort, { bestStreak, isNewBest }) => {
+  const { t } = useLocale();
   const rhythmText = useRhythmText();
-  const { rhythm, unit, streak, dayStreak, thisPeriod, checkIns, hasPeriods } =
-    useEffort(goal);
-  const { bestStreak, bestDayStreak, isNewBest, keptPercent } =
-    useLifetime(goal);
-  const { per } = rhythm;
+  const { rhythm, unit, streak, thisPeriod } = effort;
+  if (!unit) return [];
 
-  const dayFigures = [
+  const current = t(`common.${unit}`, { count: streak });
+  const best = t(`common.${unit}`, { count: bestStreak });
+  const bestFigure = {
+    testID: thisPeriod ? "best-period-streak" : "best-streak",
+    value: best,
+    label: t("goal.bestStreak"),
+    phrase: t("streak.best", { length: best }),
+  };
+  if (!thisPeriod) {
+    const label = t(isNewBest ? "streak.newBest" : "goal.currentStreak");
+    return [{ testID: "current-streak", value: current, label }, bestFigure];
+  }
+
+  const isBest = streak === bestStreak;
+  let label = t(isBest && streak ? "streak.yourBest" : "streak.inARow");
+  if (isNewBest) label = t("streak.newBest");
+
+  const { per, count, needed } = thisPeriod;
+  let value = t("common.outOf", { done: count, total: needed });
+  if (count === 0 && needed === 1) value = t("completion.notYet");
+  if (isMet(thisPeriod)) value = t("common.done");
+  return [
+    { testID: "period-streak", value: current, label },
     {
-      testID: "current-streak",
-      isDayStreak: true,
-      value: t("common.days", { count: dayStreak }),
-      label: t("goal.currentStreak"),
-      phrase: t("streak.ofDays", { total: dayStreak }),
+      testID: "period-count",
+      value,
+      label: rhythm.weekdays ? rhythmText(rhythm) : t(`periodName.${per}`),
     },
-    {
-      testID: "best-streak",
-      isDayStreak: true,
-      value: t("common.days", { count: bestDayStreak }),
-      label: t(isNewBest ? "streak.newBest" : "goal.bestStreak"),
-      phrase: t(thisPeriod ? "streak.best" : "streak.bestOfDays", {
-        total: bestDayStreak,
-      }),
-    },
+    ...(isBest ? [] : [bestFigure]),
   ];
+};
+
+/** A goal has no share kept until one of its periods is judged. While check-ins cannot be read, the share shows as unknown. */
+const useHistoryFigures = ({ checkIns }, { keptPercent }) => {
+  const { t, format } = useLocale();
   const total = {
     testID: "total-check-ins",
     value: format.number(checkIns),
     label: t("day.checkIns"),
     phrase: t("counts.checkIns", { count: checkIns }),
   };
-  if (!hasPeriods) return [...dayFigures, total];
-
+  if (keptPercent === null && checkIns !== null) return [total];
   const percent = format.percent(keptPercent);
   const kept = {
     testID: "kept-percent",
     value: percent,
-    label: t(`kept.${per}`),
-    phrase: keptPercent !== null && t(`shareKept.${per}`, { percent }),
+    label: t("kept.title"),
+    phrase: t("kept.share", { percent }),
   };
-  if (!thisPeriod) return [...dayFigures, kept, total];
-
-  const figure = t("common.outOf", thisPeriod);
-  return [
-    {
-      testID: "period-streak",
-      value: t(`common.${unit}`, { count: streak }),
-      label: t(isNewBest ? "streak.newBest" : "streak.inARow"),
-      phrase: t(`inARow.${unit}`, { count: streak }),
-    },
-    {
-      testID: "period-count",
-      value: figure,
-      label: rhythm.weekdays ? rhythmText(rhythm) : t(`periodName.${per}`),
-      phrase: t(`thisPeriod.${per}`, { figure }),
-    },
-    kept,
-    total,
-    {
-      testID: "best-period-streak",
-      phrase:
-        bestStreak !== streak &&
-        `${t("goal.bestStreak")}: ${t(`common.${unit}`, { count: bestStreak })}`,
-    },
-    ...dayFigures,
-  ];
+  return [kept, total];
 };
 
-/** A goal with sub-goals or a count leads with the ring, which leaves room for two figures instead of three. */
+/** A goal with a measure leads with the ring, which leaves room for two figures instead of three. */
 export const useFigures = (goal) => {
-  const hasSubGoals = useSelector(
-    (state) => selectSubGoals(state, goal.id).length > 0,
-  );
-  const progress = useProgressFigures(goal, hasSubGoals);
-  const effort = useEffortFigures(goal);
-  const figures = [...progress, ...effort];
-  const hasRing = hasSubGoals || Boolean(goal.count);
-  const room = hasRing ? 2 : 3;
+  const measure = useSelector((state) => selectMeasure(state, goal));
+  const effort = useEffort(goal);
+  const lifetime = useLifetime(goal);
+  const figures = [
+    ...usePaceFigures(goal, measure),
+    ...useStreakFigures(effort, lifetime),
+    ...useHistoryFigures(effort, lifetime),
+  ];
+  const room = measure ? 2 : 3;
   return {
-    hasRing,
     leading: figures.slice(0, room),
-    rest: figures.slice(room).filter(({ phrase }) => phrase),
+    // The small print begins with the check-ins.
+    rest: figures
+      .slice(room)
+      .filter(({ phrase }) => phrase)
+      .reverse(),
   };
 };

@@ -1,13 +1,11 @@
 import { useSelector } from "react-redux";
 import { selectToday } from "../../redux/selectors/basics";
-import { selectYear } from "../../redux/selectors/goals";
 import { examplesFor } from "../../rules/examples";
 import { useLocale } from "../providers/contexts";
 
-/** The example goals by name, for the year that the filter shows. */
+/** Gives a function that takes a year, and gives that year's example goals by name. */
 export const useExamples = () => {
   const { t } = useLocale();
   const today = useSelector(selectToday);
-  const year = useSelector(selectYear);
-  return examplesFor(year, today, (key) => t(`examples.${key}`));
+  return (year) => examplesFor(year, today, (key) => t(`examples.${key}`));
 };

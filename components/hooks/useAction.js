@@ -56,8 +56,8 @@ export const useAction = (thunkOf, { about, onDone, onFailed } = {}) => {
 /** A form's Save: a double tap saves once. */
 export const useSubmit = (thunkOf, { onFailed, ...options }) => {
   const isSent = useRef(false);
-  const once = () => {
-    const thunk = !isSent.current && thunkOf();
+  const once = (...args) => {
+    const thunk = !isSent.current && thunkOf(...args);
     if (thunk) isSent.current = true;
     return thunk;
   };

@@ -8,10 +8,12 @@ import ChoiceDialog from "../dialogs/ChoiceDialog";
 import { useAction } from "../hooks/useAction";
 import { useDialog, useLocale } from "../providers/contexts";
 import { useReminderRow } from "../reminder/useReminderRow";
+import { useChooseWeekStart } from "./useChooseWeekStart";
 
 /** The Settings rows for the theme, the language, the first weekday and, on a phone, the reminder. */
 export const usePreferenceRows = () => {
   const change = useAction(changeSettings);
+  const chooseWeekStart = useChooseWeekStart();
   const ask = useDialog();
   const { t, format } = useLocale();
   const settings = useSelector(selectSettings);
@@ -52,7 +54,9 @@ export const usePreferenceRows = () => {
     const title = t(`settings.${name}`);
     const onPress = async () => {
       const chosen = await ask(ChoiceDialog, { title, options, value });
-      if (chosen) change({ [name]: chosen.value });
+      if (!chosen) return;
+      if (name === "weekStart") chooseWeekStart(chosen.value);
+      else change({ [name]: chosen.value });
     };
     return {
       testID: `setting-${name}`,

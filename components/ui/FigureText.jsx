@@ -8,7 +8,7 @@ const PLACE = "\uFFFC";
  * A sentence (`message` and its `values`) whose {{figure}} is bold, to go inside a Label. It is no
  * Label itself, because a browser would then give it a direction apart from the text around it.
  */
-const FigureText = ({ message, values, figure, testID }) => {
+const FigureText = ({ message, values, testID }) => {
   const colors = useTheme();
   const { t } = useLocale();
   const [before, ...after] = t(message, { ...values, figure: PLACE }).split(
@@ -17,7 +17,9 @@ const FigureText = ({ message, values, figure, testID }) => {
   return (
     <Text testID={testID}>
       {before}
-      <Text style={[styles.figure, { color: colors.text }]}>{figure}</Text>
+      <Text style={[styles.figure, { color: colors.text }]}>
+        {values.figure}
+      </Text>
       {after.join("")}
     </Text>
   );

@@ -11,14 +11,24 @@ export const ICON_FONTS = { ...Ionicons.font, ...Feather.font };
 export const glyphOf = (name, family = Ionicons) =>
   String.fromCodePoint(family.glyphMap[name]);
 
-/** An icon is hidden from screen readers unless told otherwise. An arrow mirrors with the layout. */
-const Icon = ({ name, size = 22, tone = "text", color, style, ...rest }) => {
+/** An icon is hidden from screen readers unless it has a `label`. An arrow mirrors with the layout. */
+const Icon = ({
+  name,
+  size = 22,
+  tone = "text",
+  color,
+  label,
+  style,
+  ...rest
+}) => {
   const colors = useTheme();
   const { rtl } = useLocale();
   const isMirrored = rtl && /back|forward|undo|play/.test(name);
   return (
     <Text
-      aria-hidden
+      aria-hidden={!label}
+      aria-label={label}
+      role={label && "img"}
       allowFontScaling={false}
       selectable={false}
       style={[

@@ -4,20 +4,20 @@ import { useTheme } from "../providers/contexts";
 import Icon from "./Icon";
 
 /**
- * An icon in `color`, or in the palette's `tone`, on a wash of the same colour. A tile that
- * `isSolid` is filled with that colour, and its icon has the background's.
+ * An icon in `color`, or in the palette's `tone`, on a wash of the same colour. With the `look`
+ * "solid" the tile is filled with that colour, and with "bare" it has no fill. A screen reader says
+ * the `label`, if there is one.
  */
-const Tile = ({ icon, tone, color, isSolid, children }) => {
+const Tile = ({ icon, tone, color, look, label, children }) => {
   const colors = useTheme();
   const ink = color ?? colors[tone];
+  const isSolid = look === "solid";
+  const fill = { backgroundColor: isSolid ? ink : washOf(ink, colors) };
   return (
-    <View
-      style={[
-        styles.tile,
-        { backgroundColor: isSolid ? ink : washOf(ink, colors) },
-      ]}
-    >
-      {children ?? <Icon name={icon} color={isSolid ? colors.ground : ink} />}
+    <View style={[styles.tile, look !== "bare" && fill]}>
+      {children ?? (
+        <Icon name={icon} label={label} color={isSolid ? colors.ground : ink} />
+      )}
     </View>
   );
 };

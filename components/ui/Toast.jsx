@@ -14,26 +14,20 @@ const LONG_MS = 9000;
 const Toast = ({ toast, onAct, onEnd }) => {
   const colors = useTheme();
   const { t, say, listOf } = useLocale();
-  const { about, isError, undo, offer, retry } = toast;
-  const text = say(toast.message, toast.values);
-  // A milestone that the goal already has is not offered again. Only its note identifies it, and
-  // the translated text to compare with that note is first known here.
-  const isNeedless = Boolean(offer?.textsTaken?.includes(text));
-  const spoken = listOf(about ? [about, text] : [text]);
+  const { about, isError, undo, offer, retry, moreLines = [] } = toast;
+  const lines = [toast, ...moreLines].map(({ message, values }) =>
+    say(message, values),
+  );
+  const spoken = listOf(about ? [about, ...lines] : lines);
   const action =
     offer?.label ?? (undo && "common.undo") ?? (retry && "common.retry");
   const duration = action || isError ? LONG_MS : BRIEF_MS;
 
   useEffect(() => {
-    if (isNeedless) {
-      onEnd(toast);
-      return undefined;
-    }
     AccessibilityInfo.announceForAccessibility(spoken);
     const timer = setTimeout(() => onEnd(toast), duration);
     return () => clearTimeout(timer);
-  }, [isNeedless, spoken, duration, onEnd, toast]);
-  if (isNeedless) return null;
+  }, [spoken, duration, onEnd, toast]);
 
   return (
     <View
@@ -53,15 +47,12 @@ const Toast = ({ toast, onAct, onEnd }) => {
             </Label>
           )}
           <Label tone="ground" style={styles.text}>
-            {text}
+            {lines.join("\n")}
           </Label>
         </View>
       </Tap>
       {action && (
-        <Tap
-          onPress={() => onAct(offer?.thunkOf(text) ?? undo)}
-          style={styles.action}
-        >
+        <Tap onPress={() => onAct(offer?.thunk ?? undo)} style={styles.action}>
           <Label kind="strong" tone="banner">
             {say(action, offer?.values)}
           </Label>

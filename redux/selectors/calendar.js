@@ -1,13 +1,14 @@
 // A `range` is the name of a year or a month: see rules/markers.js.
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
+import { isCompletion } from "../../rules/achievements";
 import { monthOf, yearName, yearOf } from "../../rules/days";
 import { checkInsOf } from "../../rules/goals";
 import {
-  achievementsIn,
   activityIn,
   calendarOf,
   countDots,
   monthLegend,
+  recordsIn,
 } from "../../rules/markers";
 import { finishedSubGoals } from "../../rules/progress";
 import { yearLegend, yearResult } from "../../rules/yearResults";
@@ -22,7 +23,8 @@ import {
 } from "./basics";
 import { selectEffort } from "./checkIns";
 import { selectDiary } from "./diary";
-import { selectCompletedGoals, selectGoal, selectSubGoals } from "./goals";
+import { selectCompletionDay, selectGoal, selectSubGoals } from "./goals";
+import { selectLandmarks } from "./story";
 
 export const selectMonth = (state) =>
   state.calendar.month ?? monthOf(state.today);
@@ -35,29 +37,43 @@ export const selectChosenGoal = (state) =>
 
 export const selectChosenId = (state) => selectChosenGoal(state)?.id;
 
+const selectTicks = createSelector([selectAllSubGoals], finishedSubGoals);
+
 const selectActivity = createSelector(
   [
     selectGoals,
     selectCheckIns,
     selectAchievements,
+    selectTicks,
     selectArgument,
     selectToday,
   ],
-  (goals, checkIns, achievements, range, today) =>
-    activityIn({ goals, checkIns, achievements }, range, today),
+  (goals, checkIns, achievements, ticks, range, today) =>
+    activityIn({ goals, checkIns, achievements, ticks }, range, today),
 );
 
-/** Takes a range, and gives its `markers` and `achievements`. */
+const joined = weakMapMemoize((...lists) => lists.flat());
+
+/** A landmark falls on the day of a check-in or a tick, so the goals that have neither in the range are left out. */
+const selectLandmarksNear = (state, range) => {
+  const lists = selectActivity(state, range)
+    .filter(({ checkIns, hasTicks }) => checkIns.length > 0 || hasTicks)
+    .map(({ goal }) => selectLandmarks(state, goal));
+  return joined(...lists);
+};
+
+/** Takes a range, and gives its achievements and landmarks, newest first. Within a day, achievements come first. */
+export const selectStars = createSelector(
+  [selectAchievements, selectLandmarksNear, selectArgument],
+  (achievements, landmarks, range) =>
+    recordsIn([...achievements, ...landmarks], range),
+);
+
+/** Takes a range, and gives its `markers` and `stars`. */
 export const selectCalendar = createSelector(
-  [
-    selectAchievements,
-    selectDiary,
-    selectActivity,
-    selectArgument,
-    selectChosenId,
-  ],
-  (achievements, diary, activity, range, chosenId) =>
-    calendarOf({ achievements, diary }, activity, range, chosenId),
+  [selectStars, selectDiary, selectActivity, selectArgument, selectChosenId],
+  (stars, diary, activity, range, chosenId) =>
+    calendarOf({ stars, diary }, activity, range, chosenId),
 );
 
 /** Takes a month. */
@@ -76,33 +92,30 @@ export const selectMonthLegend = createSelector(
 
 /** Takes a year's name. */
 export const selectYearLegend = createSelector(
-  [
-    selectActivity,
-    selectAllSubGoals,
-    (_state, range) => yearOf(range),
-    selectChosenId,
-  ],
+  [selectActivity, (_state, range) => yearOf(range), selectChosenId],
   yearLegend,
 );
 
-/** Takes a year. Its completed goals are those of that year's Completed list. */
+/** Takes a year. A completion counts in the year of its star. */
 export const selectYearTotals = createSelector(
   [
     (state, year) => selectCalendar(state, yearName(year)),
-    selectCompletedGoals,
     (state) => selectIsDamaged(state, "checkIns"),
     (state) => selectIsDamaged(state, "achievements"),
     (state) => selectIsDamaged(state, "goals"),
   ],
-  (calendar, completed, lacksCheckIns, lacksAchievements, lacksGoals) => ({
-    checkIns: lacksCheckIns || lacksGoals ? null : countDots(calendar.markers),
-    achievements: lacksAchievements ? null : calendar.achievements.length,
-    completed: lacksGoals ? null : completed.length,
+  ({ markers, stars }, lacksCheckIns, lacksAchievements, lacksGoals) => ({
+    checkIns: lacksCheckIns || lacksGoals ? null : countDots(markers),
+    stars:
+      lacksAchievements || lacksCheckIns || lacksGoals ? null : stars.length,
+    completed: lacksAchievements ? null : stars.filter(isCompletion).length,
   }),
 );
 
-export const selectIsCompletedIn = (state, goalId, year) =>
-  selectCompletedGoals(state, year).some(({ goal }) => goal.id === goalId);
+export const selectIsCompletedIn = (state, goalId, year) => {
+  const day = selectCompletionDay(state, goalId);
+  return day !== undefined && yearOf(day) === year;
+};
 
 const yearResults = weakMapMemoize(yearResult);
 
@@ -120,13 +133,7 @@ export const selectYearResult = (state, goal, year) => {
   return selectIsDamaged(state, source) ? null : result;
 };
 
-export const selectAchievementsOn = createSelector(
-  [selectAchievements, selectArgument],
-  achievementsIn,
-);
-
 export const selectSubGoalsFinishedOn = createSelector(
-  [selectAllSubGoals, selectArgument],
-  (subGoals, day) =>
-    finishedSubGoals(subGoals).filter(({ date }) => date === day),
+  [selectTicks, selectArgument],
+  recordsIn,
 );

@@ -6,9 +6,7 @@ import { dayFromNumber } from "../../rules/days";
 import { dueToday, effortOf, lifetimeOf } from "../../rules/effort";
 import { checkInsOf } from "../../rules/goals";
 import { newestFirst } from "../../rules/lists";
-import { storyOf } from "../../rules/story";
 import {
-  selectAchievements,
   selectArgument,
   selectGoalRecords,
   selectIsDamaged,
@@ -16,12 +14,7 @@ import {
   selectToday,
   selectWeekStart,
 } from "./basics";
-import { selectDiary } from "./diary";
-import {
-  selectCompletionDay,
-  selectTodaysGoals,
-  selectSubGoals,
-} from "./goals";
+import { selectCompletionDay, selectTodaysGoals } from "./goals";
 
 const efforts = weakMapMemoize(effortOf);
 const lifetimes = weakMapMemoize(lifetimeOf);
@@ -29,14 +22,12 @@ const lifetimes = weakMapMemoize(lifetimeOf);
 const withoutFigures = weakMapMemoize((effort) => ({
   ...effort,
   checkIns: null,
-  dayStreak: null,
   streak: null,
   rescue: 0,
-  thisPeriod: effort.thisPeriod && { ...effort.thisPeriod, done: null },
+  thisPeriod: effort.thisPeriod && { ...effort.thisPeriod, count: null },
 }));
 
 const UNKNOWN_LIFETIME = {
-  bestDayStreak: null,
   bestStreak: null,
   isNewBest: false,
   keptPercent: null,
@@ -86,29 +77,6 @@ const recentAmounts = weakMapMemoize((checkIns, today) => {
 /** The amounts of the days that are still open to check-ins, by day. */
 export const selectRecentAmounts = (state, goalId) =>
   recentAmounts(checkInsOf(state.records, goalId), state.today);
-
-/** Takes a goal. Diary entries join its story once the diary has been read. */
-export const selectStory = createSelector(
-  [
-    selectArgument,
-    selectAchievements,
-    (state, goal) => selectSubGoals(state, goal.id),
-    (state, goal) => checkInsOf(state.records, goal.id),
-    selectDiary,
-    selectToday,
-  ],
-  (goal, achievements, subGoals, allCheckIns, diary, today) => {
-    const checkIns = allCheckIns.filter(
-      ({ date, note }) => note && date <= today,
-    );
-    return storyOf(goal, {
-      achievements,
-      subGoals,
-      checkIns,
-      diary: diary ?? [],
-    });
-  },
-);
 
 export const selectCheckInRows = createSelector(
   [selectGoalRecords, selectArgument, selectToday, selectTakenBack],

@@ -8,6 +8,7 @@ import { yearOf } from "../../rules/days";
 import { sharedTitles } from "../../rules/goals";
 import { groupBy, indexById, inOrder } from "../../rules/lists";
 import { isSetAside } from "../../rules/pauses";
+import { isCompleted } from "../../rules/progress";
 import { activeGoals, filterYears } from "../../rules/years";
 import {
   selectAchievements,
@@ -65,12 +66,22 @@ const withoutSetAside = weakMapMemoize((goals) =>
 const selectActiveGoals = (state) =>
   selectActiveGoalsOf(state, selectYear(state));
 
-export const selectRunningGoals = (state) =>
-  withoutSetAside(selectActiveGoals(state));
+/** A year's Active list, without the goals that are set aside. The year is the filter's by default. */
+export const selectRunningGoals = (state, year = selectYear(state)) =>
+  withoutSetAside(selectActiveGoalsOf(state, year));
 
 /** The goals that can be due today, whatever year the filter shows. */
 export const selectTodaysGoals = (state) =>
-  withoutSetAside(selectActiveGoalsOf(state, yearOf(state.today)));
+  selectRunningGoals(state, yearOf(state.today));
+
+/** How many goals wait in next year, while the list shows this year. */
+export const selectWaitingCount = (state) => {
+  const thisYear = yearOf(state.today);
+  if (selectYear(state) !== thisYear) return 0;
+  return selectGoals(state).filter(
+    (goal) => goal.year === thisYear + 1 && !isCompleted(goal),
+  ).length;
+};
 
 export const selectSetAsideGoals = createSelector(
   [selectActiveGoals],

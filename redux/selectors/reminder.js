@@ -1,11 +1,11 @@
-import { firstDayOfYear, yearOf } from "../../rules/days";
+import { yearOf } from "../../rules/days";
 import {
   isCancellingDue,
   planReminders,
   reminderTimeOf,
 } from "../../rules/reminders";
 import { selectEffort } from "./checkIns";
-import { selectTodaysGoals } from "./goals";
+import { selectRunningGoals } from "./goals";
 
 /** The reminder's time of day. It is null while the reminder is off, and until the store is open. */
 export const selectReminderTime = ({ records }) =>
@@ -17,14 +17,11 @@ export const selectIsCancellingDue = ({ records }) =>
 export const selectReminderProblem = (state) => state.reminder.problem;
 
 /** A plan made in December reaches into January, when the new year's goals are on the list. */
-export const selectReminderPlan = (state, { now, timeZone }) => {
-  const { today } = state;
-  const newYearsDay = firstDayOfYear(yearOf(today) + 1);
-  const stateAtNewYear = { ...state, today: newYearsDay };
-  const effortsOn = (day) => {
-    const goals = selectTodaysGoals(day < newYearsDay ? state : stateAtNewYear);
-    return goals.map((goal) => selectEffort(state, goal));
-  };
+export const selectReminderPlan = (state, present) => {
+  const effortsOn = (day) =>
+    selectRunningGoals(state, yearOf(day)).map((goal) =>
+      selectEffort(state, goal),
+    );
   const time = selectReminderTime(state);
-  return planReminders(effortsOn, { today, now, time, timeZone });
+  return planReminders(effortsOn, { ...present, today: state.today, time });
 };

@@ -10,10 +10,6 @@ const initialState = {
   /** The id of the goal that the list has yet to scroll to. */
   revealedId: null,
   /**
-   * The id of the goal that the user has agreed to complete, until the goal's page completes it.
-   */
-  completingId: null,
-  /**
    * The check-ins that were unchecked today and the sub-goals that were unticked, as they were
    * before, newest first. They keep their rows on screen, and a second tap brings them back.
    */
@@ -37,9 +33,6 @@ export const viewSlice = createSlice({
     },
     goalRevealed(view, { payload: id }) {
       view.revealedId = id;
-    },
-    completionAgreed(view, { payload: id }) {
-      view.completingId = id;
     },
     diarySearched(view, { payload }) {
       view.query = payload;
@@ -74,7 +67,6 @@ export const {
   yearFiltered,
   statusFiltered,
   goalRevealed,
-  completionAgreed,
   diarySearched,
   busyChanged,
   viewReset,

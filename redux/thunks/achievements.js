@@ -5,12 +5,15 @@ import { isSetAside } from "../../rules/pauses";
 import { perform } from "./perform";
 
 export const completeGoal = ({ id }) => {
-  const after = (_, { before, haptics, titleOf, withUndo }) => {
+  const after = ({ put }, { before, haptics, titleOf, withUndo }) => {
     haptics.success();
     const message = isSetAside(requireGoal(before, id))
       ? "completion.celebrationResumed"
       : "completion.celebration";
-    return { toast: withUndo({ message, about: titleOf(id) }) };
+    return {
+      toast: withUndo({ message, about: titleOf(id) }),
+      completionId: put.achievements[0].id,
+    };
   };
   return perform(rules.completeGoal, { id }, { after });
 };
@@ -27,13 +30,13 @@ export const reopenGoal = ({ id }) => {
   return perform(rules.reopenGoal, { id }, { after });
 };
 
-export const saveAchievement = (input, stillHolds) => {
+export const saveAchievement = (input) => {
   const after = ({ put }, { haptics, titleOf }) => {
     haptics.success();
     const about = titleOf(put.achievements[0].goalId);
     return { toast: { message: "milestone.saved", about } };
   };
-  return perform(rules.saveAchievement, input, { stillHolds, after });
+  return perform(rules.saveAchievement, input, { after });
 };
 
 export const deleteAchievement = (input) =>

@@ -1,8 +1,8 @@
 import { yearOf } from "../../rules/days";
 import { unlinkedEntries } from "../../rules/diary";
 import * as rules from "../../rules/goals";
+import { startAgain as copyIntoThisYear } from "../../rules/startAgain";
 import { addSubGoals } from "../../rules/subGoals";
-import * as years from "../../rules/years";
 import { selectListedGoalIds } from "../selectors/goals";
 import { goalRevealed, statusFiltered, yearFiltered } from "../slices/view";
 import { perform } from "./perform";
@@ -78,7 +78,7 @@ export const startAgain = ({ id }) => {
     const toast = { message: "again.done", values: { year }, about: title };
     return { toast: services.withUndo(toast) };
   };
-  return perform(years.startAgain, { id }, { after });
+  return perform(copyIntoThisYear, { id }, { after });
 };
 
 export const moveGoal = (input) => perform(rules.moveGoal, input);

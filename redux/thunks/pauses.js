@@ -1,34 +1,41 @@
 import * as rules from "../../rules/pauses";
-import { selectGoal } from "../selectors/goals";
 import { perform } from "./perform";
 
-/** Every change of a goal's pauses says what it did in a toast, and offers Undo. */
-const changingPauses = (rule, message) => (input) => {
+/** Every change of pauses says what it did in a toast, and offers Undo. */
+const changePauses = (rule, input, message) => {
   const after = ({ put: { goals } }, { withUndo }) => {
+    const several = {
+      message: "counts.goals",
+      values: { count: goals.length },
+    };
     const toast =
       goals.length === 1
         ? { message, about: goals[0].title }
-        : { message: "timeOff.savedFor", values: { count: goals.length } };
+        : { message, moreLines: [several] };
     return { toast: withUndo(toast) };
   };
   return perform(rule, input, { after });
 };
 
-export const setAside =
-  ({ id }) =>
-  (dispatch, getState) => {
-    const goal = selectGoal(getState(), id);
-    const replacesTimeOff =
-      goal && rules.hasTimeOffAhead(goal, getState().today);
-    const message = replacesTimeOff ? "aside.replacesTimeOff" : "aside.done";
-    return dispatch(changingPauses(rules.setAside, message)({ id }));
-  };
+export const setAside = ({ id }) =>
+  changePauses(rules.setAside, { id }, "aside.done");
 
-export const resumeGoal = changingPauses(rules.resumeGoal, "aside.resumed");
-export const addTimeOff = changingPauses(rules.addTimeOff, "timeOff.saved");
-export const editPause = changingPauses(rules.editPause, "timeOff.saved");
+export const resumeGoal = ({ id }) =>
+  changePauses(rules.resumeGoal, { id }, "aside.resumed");
+
+export const addTimeOff = (input) =>
+  changePauses(rules.addTimeOff, input, "timeOff.saved");
+
+export const editPause = (input) => {
+  const message = rules.isTimeOff(input.pause)
+    ? "timeOff.saved"
+    : "pause.saved";
+  return changePauses(rules.editPause, input, message);
+};
 
 export const removePause = (input) => {
-  const message = input.pause.to ? "timeOff.removed" : "aside.resumed";
-  return changingPauses(rules.removePause, message)(input);
+  let message = "pause.removed";
+  if (rules.isTimeOff(input.pause)) message = "timeOff.removed";
+  if (!input.pause.to) message = "aside.resumed";
+  return changePauses(rules.removePause, input, message);
 };

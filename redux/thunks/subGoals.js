@@ -1,4 +1,5 @@
-import { areSubGoalsDone } from "../../rules/finish";
+import { requireRecord } from "../../rules/goals";
+import { newFinishReason } from "../../rules/news";
 import * as rules from "../../rules/subGoals";
 import { planTyped } from "../../rules/typedLists";
 import { refuseAny } from "../../rules/validation";
@@ -8,6 +9,7 @@ import {
   tickTakenBack,
 } from "../slices/view";
 import { perform } from "./perform";
+import { progressOutcome } from "./progressOutcome";
 
 /**
  * Adding several at once offers Undo. The outcome's `addedId` is the id of the last sub-goal added.
@@ -48,38 +50,34 @@ export const renameSubGoal = (input) => perform(rules.renameSubGoal, input);
 
 export const moveSubGoal = (input) => perform(rules.moveSubGoal, input);
 
-const finishedBySubGoals = ({ records }, goalId) =>
-  areSubGoalsDone(records, goalId) && "subGoals";
-
-export const toggleSubGoal =
-  ({ id }) =>
-  (dispatch) => {
-    // The view learns of an untick before it is saved, so that the goal's card never leaves the list.
-    const toggle = (records, input, context) => {
-      const stored = records.subGoals.find((subGoal) => subGoal.id === id);
-      if (stored?.done) dispatch(tickTakenBack(stored));
-      return rules.toggleSubGoal(records, input, context);
-    };
-    const after = ({ put }, { getState, haptics, titleOf, withUndo }) => {
-      const [{ goalId, title, done }] = put.subGoals;
-      haptics.tick();
-      if (done) return { finished: finishedBySubGoals(getState(), goalId) };
-      return {
-        toast: withUndo({
-          message: "subGoals.unticked",
-          values: { title },
-          about: titleOf(goalId),
-        }),
-      };
-    };
-    return dispatch(perform(toggle, { id }, { after }));
+export const toggleSubGoal = ({ id }) => {
+  // The view learns of an untick before it is saved, so that the goal's card never leaves the list.
+  const beforeSaving = (_change, { dispatch, before }) => {
+    const stored = requireRecord(before.subGoals, id);
+    if (stored.done) dispatch(tickTakenBack(stored));
   };
+  const after = ({ put }, tools) => {
+    const { context, haptics, titleOf, withUndo } = tools;
+    const [{ goalId, title, done }] = put.subGoals;
+    haptics.tick();
+    if (done)
+      return progressOutcome({ goalId, date: context.today }, [], tools);
+    return {
+      toast: withUndo({
+        message: "subGoals.unticked",
+        values: { title },
+        about: titleOf(goalId),
+      }),
+    };
+  };
+  return perform(rules.toggleSubGoal, { id }, { beforeSaving, after });
+};
 
 export const deleteSubGoal = (input) => {
-  const after = ({ remove }, { getState, titleOf, withUndo }) => {
+  const after = ({ remove }, { before, saved, context, titleOf, withUndo }) => {
     const [{ goalId, title, done }] = remove.subGoals;
     return {
-      finished: !done && finishedBySubGoals(getState(), goalId),
+      finished: !done && newFinishReason(before, saved, goalId, context.today),
       toast: withUndo({
         message: "subGoals.deleted",
         values: { title },

@@ -1,0 +1,91 @@
+import { StyleSheet, View } from "react-native";
+import Field from "../forms/Field";
+import Input from "../forms/Input";
+import { inputBox } from "../forms/inputStyle";
+import { useLocale, useTheme } from "../providers/contexts";
+import Label from "../ui/Label";
+import { layout } from "../ui/layout";
+
+const AmountField = ({ label, unit, problem, ...input }) => {
+  const colors = useTheme();
+  const { listOf } = useLocale();
+  return (
+    <View style={layout.fill}>
+      <Field label={label} problem={problem}>
+        <View style={[inputBox(colors, problem), styles.box]}>
+          <Input
+            inputMode="decimal"
+            returnKeyType="done"
+            label={unit ? listOf([label, unit]) : label}
+            aria-invalid={Boolean(problem)}
+            style={styles.input}
+            {...input}
+          />
+          {unit && (
+            <Label
+              kind="detail"
+              tone="muted"
+              numberOfLines={1}
+              style={styles.unit}
+            >
+              {unit}
+            </Label>
+          )}
+        </View>
+      </Field>
+    </View>
+  );
+};
+
+/**
+ * A day's `amount` and, where the day `canBeAddedTo`, a second field for what is `added`. Only an
+ * empty field takes the focus, because iOS would add what is typed to the digits already there.
+ */
+const AmountFields = ({ field, problems, canBeAddedTo, ...shared }) => {
+  const { t } = useLocale();
+  const amount = { ...shared, ...field("amount"), problem: problems.amount };
+  return (
+    <View style={styles.fields}>
+      {canBeAddedTo ? (
+        <>
+          <AmountField
+            testID="amount-so-far"
+            label={t("count.soFar")}
+            {...amount}
+          />
+          <AmountField
+            autoFocus
+            testID="amount-input"
+            label={t("common.add")}
+            problem={problems.added}
+            {...shared}
+            {...field("added")}
+          />
+        </>
+      ) : (
+        <AmountField
+          autoFocus={amount.value === ""}
+          testID="amount-input"
+          label={t("count.amount")}
+          {...amount}
+        />
+      )}
+    </View>
+  );
+};
+
+export default AmountFields;
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: "row", gap: 8 },
+  box: { paddingHorizontal: 0, flexDirection: "row", alignItems: "center" },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    borderRadius: 10,
+    paddingHorizontal: 12,
+    fontSize: 20,
+    fontWeight: "700",
+  },
+  unit: { maxWidth: "35%", marginStart: 4, marginEnd: 10 },
+});
