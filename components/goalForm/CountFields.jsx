@@ -63,7 +63,7 @@ const CountFields = ({ field, problemOf, children }) => {
 export default CountFields;
 
 const styles = StyleSheet.create({
-  fields: { gap: 8 },
+  fields: { gap: 10 },
   line: { flexDirection: "row", gap: 8 },
   input: { flex: 1, minWidth: 0 },
 });

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    columnGap: 8,
+    columnGap: 12,
     rowGap: 4,
   },
   streak: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: 3 },

@@ -17,7 +17,7 @@ const CHARACTER_WIDTH = 5.8;
 const Pace = ({ text, isGood }) => {
   const { leadText } = useMeasureText();
   const { fontScale } = useWindowDimensions();
-  const room = leadText(-100).length;
+  const room = leadText(-10).length;
   const minWidth = room * CHARACTER_WIDTH * Math.min(fontScale, 1.5);
   return (
     <Label

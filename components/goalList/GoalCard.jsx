@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { use } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSelector } from "react-redux";
 import { selectPercent } from "../../redux/selectors/progress";
 import ProgressBar from "../charts/ProgressBar";
@@ -16,12 +16,16 @@ import Tap from "../ui/Tap";
 import CardFacts from "./CardFacts";
 import Rescue from "./Rescue";
 
+/** On a narrower screen a card has no icon, so that its facts keep to two lines. */
+const WIDTH_FOR_ICON = 360;
+
 /** A card's height never depends on today's check, so that no card moves under the finger. */
 const GoalCard = ({ goal }) => {
   const navigation = useNavigation();
   const colors = useTheme();
   const { t, format } = useLocale();
   const { drag } = use(SortContext);
+  const { width } = useWindowDimensions();
   const effort = useEffort(goal);
   const percent = useSelector((state) => selectPercent(state, goal));
   const title = useGoalName(goal);
@@ -40,7 +44,7 @@ const GoalCard = ({ goal }) => {
           onLongPress={drag}
           style={styles.body}
         >
-          <GoalTile goal={goal} />
+          {width >= WIDTH_FOR_ICON && <GoalTile goal={goal} />}
           <View style={styles.texts}>
             <View style={styles.heading}>
               <Label kind="title" numberOfLines={2} style={styles.title}>

@@ -12,24 +12,25 @@ const AmountField = ({ label, unit, problem, ...input }) => {
   return (
     <View style={layout.fill}>
       <Field label={label} problem={problem}>
-        <View style={[inputBox(colors, problem), styles.box]}>
+        <View style={styles.box}>
           <Input
             inputMode="decimal"
             returnKeyType="done"
             label={unit ? listOf([label, unit]) : label}
             aria-invalid={Boolean(problem)}
-            style={styles.input}
+            style={[
+              inputBox(colors, problem),
+              styles.input,
+              unit && styles.beforeUnit,
+            ]}
             {...input}
           />
           {unit && (
-            <Label
-              kind="detail"
-              tone="muted"
-              numberOfLines={1}
-              style={styles.unit}
-            >
-              {unit}
-            </Label>
+            <View style={styles.unit}>
+              <Label kind="detail" tone="muted" numberOfLines={1}>
+                {unit}
+              </Label>
+            </View>
           )}
         </View>
       </Field>
@@ -78,14 +79,13 @@ export default AmountFields;
 
 const styles = StyleSheet.create({
   fields: { flexDirection: "row", gap: 8 },
-  box: { paddingHorizontal: 0, flexDirection: "row", alignItems: "center" },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    borderRadius: 10,
-    paddingHorizontal: 12,
-    fontSize: 20,
-    fontWeight: "700",
+  box: { justifyContent: "center" },
+  input: { width: "100%", fontSize: 20, fontWeight: "700" },
+  beforeUnit: { paddingEnd: "34%" },
+  unit: {
+    position: "absolute",
+    end: 10,
+    maxWidth: "30%",
+    pointerEvents: "none",
   },
-  unit: { maxWidth: "35%", marginStart: 4, marginEnd: 10 },
 });
