@@ -14,6 +14,7 @@ const ES_MODULES = [
 ];
 
 // Inside Jest's sandbox every use of a global is a slow call, unless the global is listed here.
+// Symbol cannot be listed, because react-native-svg has a class of that name.
 const sandboxInjectedGlobals = [
   "Array",
   "Error",
@@ -23,16 +24,14 @@ const sandboxInjectedGlobals = [
   "Object",
   "Set",
   "String",
-  "Symbol",
 ];
 
-const phone = (platform, { isEager = true } = {}) => ({
+const phone = (platform) => ({
   sandboxInjectedGlobals,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ["<rootDir>/{app,components}/**/*.test.jsx"],
-  // The caller is the preset's own, plus the React Compiler as in the app's builds. With `isEager`,
-  // imports are compiled before the tests begin, so a cold cache cannot make a test time out.
+  testMatch: ["<rootDir>/{app,components}/**/*.test.{js,jsx}"],
+  // The caller is the preset's own, plus the React Compiler and Hermes as in the app's builds.
   transform: {
     "\\.[jt]sx?$": [
       "babel-jest",
@@ -42,7 +41,7 @@ const phone = (platform, { isEager = true } = {}) => ({
           bundler: "metro",
           platform,
           supportsReactCompiler: true,
-          isEager,
+          engine: "hermes",
         },
       },
     ],
@@ -54,7 +53,8 @@ const phone = (platform, { isEager = true } = {}) => ({
 });
 
 module.exports = {
-  testTimeout: 120_000,
+  // The app is compiled as a test first uses each part, which takes minutes with a cold cache.
+  testTimeout: 15 * 60_000,
   projects: [
     {
       displayName: "logic",
@@ -76,12 +76,11 @@ module.exports = {
         "<rootDir>/{rules,storage,redux,locales,constants,plugins}/**/*.test.js",
       ],
     },
-    phone("ios"),
     phone("android"),
     {
-      ...phone("android", { isEager: false }),
-      displayName: "start-up",
-      testMatch: ["<rootDir>/app/startUp.test.js"],
+      ...phone("ios"),
+      // Of the shared scenarios, iOS runs only the acceptance checks.
+      testPathIgnorePatterns: ["/app/(basics|depths|additions)\\.test"],
     },
   ],
 };

@@ -86,6 +86,20 @@ test("on a wide screen, every layer of a dialog has one width, and iOS's date pi
   ]);
 });
 
+test("the system's date picker answers a form, and a dialog", async () => {
+  await user.start({ data: { diary: [entry("2027-06-01", "Swam")] } });
+  await user.tap("tab-diary");
+  await user.tap("add-entry");
+  await user.pickDate("diary-date", "2027-06-01");
+  await user.reads("diary-text", "Swam");
+  await user.tap("move-entry");
+  await user.pickDate("move-date", "2027-05-20");
+  await user.tap("move");
+  await user.hasStored(({ diary }) =>
+    expect(diary).toMatchObject([{ date: "2027-05-20", text: "Swam" }]),
+  );
+});
+
 test("going from a goal to a note's day and to that goal again never reorders the native stack", async () => {
   const checkIns = [checkIn("Run", "2027-06-08", { note: "Windy" })];
   await user.start({ data: { goals: [goal("Run")], checkIns } });

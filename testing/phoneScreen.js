@@ -1,14 +1,23 @@
 // Finding things on the screen that a phone preset has drawn.
-import { act, screen, waitFor, within } from "@testing-library/react-native";
+import { act, screen, within } from "@testing-library/react-native";
 
-export const eventually = (assertion) =>
-  waitFor(assertion, {
-    timeout: 30_000,
-    interval: 20,
-    onTimeout: (error) => error,
-  });
+const PATIENCE_MS = 30_000;
+const STEP_MS = 50;
+
+/** The app's timers are fake. Its time passes only here, a step at a time, and costs no real time. */
 export const finishPendingWork = () =>
-  act(() => new Promise((resolve) => setTimeout(resolve, 10)));
+  act(() => jest.advanceTimersByTimeAsync(STEP_MS));
+
+export const eventually = async (assertion) => {
+  for (let waited = 0; waited < PATIENCE_MS; waited += STEP_MS) {
+    try {
+      return await assertion();
+    } catch {
+      await finishPendingWork();
+    }
+  }
+  return assertion();
+};
 
 export const isHost = (node) => typeof node.type === "string";
 export const ancestors = (node) =>

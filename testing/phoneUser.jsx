@@ -1,5 +1,4 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { readdirSync } from "node:fs";
 import { Platform, StyleSheet } from "react-native";
 import { State } from "react-native-gesture-handler";
 import {
@@ -20,26 +19,14 @@ import {
 } from "./phoneScreen";
 import { userOf } from "./user";
 
-// The app loads these late. They are compiled here, so that a cold cache cannot make a test time out.
-require("../components/ui/gestures");
-for (const file of readdirSync("app", { recursive: true }))
-  if (file.endsWith(".jsx") && !file.includes(".test."))
-    require(`../app/${file}`);
-
-/** Only the date is faked. These keep running in real time. */
+/** React and Jest schedule and measure their own work with these, so they are not faked. */
 const REAL = [
-  "setTimeout",
-  "clearTimeout",
-  "setInterval",
-  "clearInterval",
   "setImmediate",
   "clearImmediate",
   "nextTick",
   "queueMicrotask",
   "performance",
   "hrtime",
-  "requestAnimationFrame",
-  "cancelAnimationFrame",
 ];
 
 const fire = async (query, ...event) => {
@@ -88,7 +75,7 @@ export const phoneUser = () => {
     errors = jest.spyOn(console, "error").mockImplementation(() => {});
   });
   afterEach(() => {
-    // Timers and saves run on their own here, as on a phone, and not inside act().
+    // Saves run on their own here, as on a phone, and not inside act().
     const logged = errors.mock.calls.filter(
       ([message]) =>
         !/not wrapped in act|not configured to support act/.test(message),
@@ -102,11 +89,7 @@ export const phoneUser = () => {
     platform: Platform.OS,
     eventually,
     async launch({ now, expectsErrors, ...state }) {
-      jest.useFakeTimers({
-        now: new Date(now),
-        doNotFake: REAL,
-        advanceTimers: true,
-      });
+      jest.useFakeTimers({ now: new Date(now), doNotFake: REAL });
       isStrict = !expectsErrors;
       isReloadDue = false;
       Object.assign(device, state);

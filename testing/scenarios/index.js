@@ -20,8 +20,8 @@ const suiteOf = (groups) => (user) =>
   describe.each(Object.keys(groups))("%s", (name) => groups[name](user));
 
 // The scenarios are split into suites that can run side by side.
+export const acceptance = suiteOf({ acceptanceChecks });
 export const basics = suiteOf({
-  acceptanceChecks,
   fieldCases,
   diaryCases,
   diaryFlows,

@@ -1,0 +1,4 @@
+import { phoneUser } from "../testing/phoneUser";
+import { acceptance } from "../testing/scenarios";
+
+acceptance(phoneUser());

@@ -1,0 +1,4 @@
+import { acceptance } from "../testing/scenarios";
+import { browserUser } from "./browserUser";
+
+acceptance(browserUser());
