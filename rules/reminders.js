@@ -38,8 +38,9 @@ const countStillDue = (efforts, day) =>
     .length;
 
 /**
- * The reminders still to come, as the records stand. Each is { day, time, instant, count }, where
- * `count` goals are due and unchecked. `effortsOn(day)` gives the efforts of that day's Active list.
+ * The reminders from today on, as the records stand. Each is { day, time, instant, count, hasPassed },
+ * where `count` goals are due and unchecked. Today's stays in the plan after its time, since it may
+ * be late or lie in the tray. `effortsOn(day)` gives the efforts of that day's Active list.
  */
 export const planReminders = (effortsOn, { today, now, time, timeZone }) => {
   const plan = [];
@@ -48,7 +49,8 @@ export const planReminders = (effortsOn, { today, now, time, timeZone }) => {
     const count = countStillDue(effortsOn(day), dayNumber(day));
     if (count === 0) continue;
     const instant = instantOf(day, time, timeZone);
-    if (instant > Date.parse(now)) plan.push({ day, time, instant, count });
+    const hasPassed = instant <= Date.parse(now);
+    plan.push({ day, time, instant, count, hasPassed });
   }
   return plan;
 };

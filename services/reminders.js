@@ -3,17 +3,32 @@ import { Linking, Platform } from "react-native";
 import { deviceTimeZone } from "./deviceLocale";
 import { logFault } from "./log";
 
-const CHANNEL_ID = "reminder";
+const CHANNEL_ID = "daily-reminder";
+// The channel of version 1.2.0 shows no banner, and Android lets no app raise a channel that exists.
+const OLD_CHANNEL_ID = "reminder";
 
 const loadLibrary = () => import("expo-notifications");
 
-/** Creates or renames Android's channel, and resolves with it. iOS and Android 7 have none. */
+/** If the user had silenced the old channel or turned it off, the new channel keeps that choice. */
+const replaceOldChannel = async (library, name) => {
+  const { DEFAULT, HIGH } = library.AndroidImportance;
+  const old = await library.getNotificationChannelAsync(OLD_CHANNEL_ID);
+  const channel = await library.setNotificationChannelAsync(CHANNEL_ID, {
+    name,
+    importance: old && old.importance < DEFAULT ? old.importance : HIGH,
+    enableVibrate: true,
+  });
+  await library.deleteNotificationChannelAsync(OLD_CHANNEL_ID);
+  return channel;
+};
+
+/**
+ * Creates or renames Android's channel, and resolves with it. iOS and Android 7 have none. Expo Go
+ * rejects every call about channels, and the library then uses its own, which also shows a banner.
+ */
 const saveChannel = async (library, name) => {
   if (Platform.OS !== "android") return null;
-  return library.setNotificationChannelAsync(CHANNEL_ID, {
-    name,
-    importance: library.AndroidImportance.DEFAULT,
-  });
+  return replaceOldChannel(library, name).catch(() => null);
 };
 
 /**
@@ -28,15 +43,26 @@ const triggerOf = ({ day, time, instant }) => {
   return { type: "calendar", year, month, day: dayOfMonth, hour, minute };
 };
 
-/** A request replaces an earlier one with its identifier, so no day sounds twice. */
+const identifierOf = ({ instant }) => `reminder-${instant}`;
+
+/** A request replaces an earlier one with its identifier, so no reminder sounds twice. */
 const requestOf = (reminder) => ({
-  identifier: `reminder-${reminder.day}`,
+  identifier: identifierOf(reminder),
   content: { title: reminder.title, body: reminder.body, sound: true },
   trigger: triggerOf(reminder),
 });
 
-const identifiersOf = (requests) =>
-  new Set(requests.map(({ identifier }) => identifier));
+/** Removes every reminder but the `wanted` ones, whether it is still to come or lies in the tray. */
+const removeOthers = async (library, wanted, listed) => {
+  for (const identifier of listed) {
+    if (!wanted.includes(identifier))
+      await library.cancelScheduledNotificationAsync(identifier);
+  }
+  for (const { request } of await library.getPresentedNotificationsAsync()) {
+    if (!wanted.includes(request.identifier))
+      await library.dismissNotificationAsync(request.identifier);
+  }
+};
 
 export const reminders = {
   timeZone: deviceTimeZone,
@@ -44,8 +70,8 @@ export const reminders = {
   /** Shows the system's question, if the system still allows asking. */
   async askPermission(channelName) {
     const library = await loadLibrary();
-    // Android asks only once a channel exists, and reports "denied" before it has ever asked.
     await saveChannel(library, channelName);
+    // Android reports "denied" before it has ever asked.
     const { status, canAskAgain } = await library.getPermissionsAsync();
     if (status === "granted" || !canAskAgain) return;
     await library.requestPermissionsAsync({
@@ -82,19 +108,17 @@ export const reminders = {
     const sent = new Map();
     return async (plan) => {
       const library = await loadLibrary();
-      const requests = plan.map(requestOf);
-      const wanted = identifiersOf(requests);
-      const listed = identifiersOf(
-        await library.getAllScheduledNotificationsAsync(),
-      );
-      for (const identifier of listed) {
-        if (!wanted.has(identifier))
-          await library.cancelScheduledNotificationAsync(identifier);
-      }
-      for (const request of requests) {
+      const scheduled = await library.getAllScheduledNotificationsAsync();
+      const listed = scheduled.map(({ identifier }) => identifier);
+      await removeOthers(library, plan.map(identifierOf), listed);
+
+      // Android may yet deliver a reminder whose time has passed, but drops one that is sent again.
+      const coming = plan.filter(({ hasPassed }) => !hasPassed);
+      for (const request of coming.map(requestOf)) {
         const { identifier } = request;
         const json = JSON.stringify(request);
-        if (listed.has(identifier) && sent.get(identifier) === json) continue;
+        if (listed.includes(identifier) && sent.get(identifier) === json)
+          continue;
         await library.scheduleNotificationAsync(request);
         sent.set(identifier, json);
       }

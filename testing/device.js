@@ -11,6 +11,7 @@ export const resetDevice = (platform, state) =>
     language: "en-US",
     scheme: "light",
     firstWeekday: null,
+    uses24hourClock: false,
     reduceMotion: false,
     isRtlForced: false,
 
@@ -42,9 +43,13 @@ export const resetDevice = (platform, state) =>
       answer: "granted",
       timesAsked: 0,
       channels: new Map(),
+      /** Every call about channels fails with this error, as in Android's Expo Go. */
+      channelError: null,
       /** The requests that the system lists, by identifier. */
       scheduled: new Map(),
       timesScheduled: 0,
+      /** The requests that were delivered and still show, by identifier. */
+      tray: new Map(),
       /** Scheduling and cancelling wait for this promise, and fail with `error` if there is one. */
       delay: null,
       error: null,

@@ -7,14 +7,32 @@ const IOS_LIMIT = 64;
 
 const isIos = Platform.OS === "ios";
 
-export const AndroidImportance = { NONE: 2, DEFAULT: 5 };
+export const AndroidImportance = { NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6 };
 
-/** A channel that exists takes a new name, but keeps the importance that the user gave it. */
-export const setNotificationChannelAsync = async (id, { name, importance }) => {
+const reachChannels = () => {
+  const { channels, channelError } = device.notifications;
+  if (channelError) throw channelError;
+  return channels;
+};
+
+/** A channel that exists takes a new name, but keeps its importance and its vibration. */
+export const setNotificationChannelAsync = async (id, { name, ...options }) => {
   if (isIos) return null;
-  const { channels } = device.notifications;
-  channels.set(id, { importance, ...channels.get(id), name });
+  const channels = reachChannels();
+  channels.set(id, {
+    enableVibrate: false,
+    ...options,
+    ...channels.get(id),
+    name,
+  });
   return channels.get(id);
+};
+
+export const getNotificationChannelAsync = async (id) =>
+  reachChannels().get(id) ?? null;
+
+export const deleteNotificationChannelAsync = async (id) => {
+  reachChannels().delete(id);
 };
 
 export const getPermissionsAsync = async () => {
@@ -27,10 +45,9 @@ export const getPermissionsAsync = async () => {
   };
 };
 
-/** Android shows its question only once the app has a channel. */
 export const requestPermissionsAsync = async () => {
   const system = device.notifications;
-  if (system.permission === "unasked" && (isIos || system.channels.size > 0)) {
+  if (system.permission === "unasked") {
     system.timesAsked += 1;
     system.permission = system.answer;
   }
@@ -68,6 +85,14 @@ export const cancelScheduledNotificationAsync = async (identifier) => {
 export const getAllScheduledNotificationsAsync = async () => [
   ...device.notifications.scheduled.values(),
 ];
+
+export const getPresentedNotificationsAsync = async () =>
+  [...device.notifications.tray.values()].map((request) => ({ request }));
+
+export const dismissNotificationAsync = async (identifier) => {
+  const system = await reachSystem();
+  system.tray.delete(identifier);
+};
 
 /** A tap from before the listener was added, such as the one that started the app, is not repeated. */
 export const addNotificationResponseReceivedListener = (listener) => {

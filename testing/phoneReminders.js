@@ -28,6 +28,27 @@ export const expectRemindersAt = (times) =>
     expect(comingReminders().map(({ at }) => at)).toEqual(times),
   );
 
+/**
+ * Moves the clock to `time`, and delivers each reminder whose time has come. Until a test calls
+ * this, such a reminder stays listed, as a late alarm does on Android.
+ */
+export const deliverRemindersAt = (time) => {
+  jest.setSystemTime(new Date(time));
+  const { scheduled, tray } = device.notifications;
+  const now = clockAt({ type: "date", date: time });
+  for (const [identifier, request] of scheduled) {
+    if (request.isAlarmLost || clockAt(request.trigger) > now) continue;
+    scheduled.delete(identifier);
+    tray.set(identifier, request);
+  }
+};
+
+/** The local times for which the reminders in the tray were set. */
+export const timesInTray = () =>
+  [...device.notifications.tray.values()].map(({ trigger }) =>
+    clockAt(trigger),
+  );
+
 /** Android drops the alarms of an app that is force-stopped, but the library still lists them. */
 export const forceStop = () => {
   if (Platform.OS !== "android") return;
