@@ -7,6 +7,7 @@ import {
   pickTime,
   setReminder,
 } from "../testing/phoneReminders";
+import { one } from "../testing/phoneScreen";
 import { phoneUser } from "../testing/phoneUser";
 import { checkInRun, goal, NOW } from "../testing/records";
 
@@ -42,6 +43,24 @@ test("the library is loaded and permission asked only once a time is chosen", as
     timesAsked: 1,
   });
 });
+
+test.each([
+  ["English", "h23", /^Around 20:00,/, "en-US-u-hc-h23"],
+  ["English", "h12", /^Around 8:00\sPM,/, "en-US-u-hc-h12"],
+  ["Deutsch", "h12", / 8:00\sPM/, "de-US-u-hc-h12"],
+])(
+  "in %s the time follows a phone whose clock is %s",
+  async (language, cycle, row, pickerLocale) => {
+    device.uses24hourClock = cycle === "h23";
+    await user.choose("language", language);
+    await setReminder(user, "20:00");
+    await user.sees(row);
+    // Android's picker reads the phone's switch itself.
+    if (Platform.OS === "android") return;
+    await user.tap("setting-reminder");
+    expect((await one({ id: "time-picker" })).props.locale).toBe(pickerLocale);
+  },
+);
 
 test("turning it off cancels every reminder, in a full store too", async () => {
   await setReminder(user, "20:00");

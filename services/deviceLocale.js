@@ -15,6 +15,10 @@ export const useDeviceWeekStart = () => {
 
 export const deviceTimeZone = () => getCalendars()[0].timeZone;
 
+/** The phone's 12- or 24-hour switch, as Intl names it. */
+export const deviceHourCycle = () =>
+  getCalendars()[0].uses24hourClock ? "h23" : "h12";
+
 /**
  * Hermes caches the time zone and React Native never resets it (facebook/hermes issue 1751), so
  * after a flight `Date` stays in the old zone. So the day comes from the system's own zone. `Date`

@@ -27,7 +27,11 @@ jest.mock("@react-native-async-storage/async-storage", () => {
 
 jest.mock("expo-localization", () => {
   const getCalendars = () => [
-    { timeZone: mockDevice.zone, firstWeekday: mockDevice.firstWeekday },
+    {
+      timeZone: mockDevice.zone,
+      firstWeekday: mockDevice.firstWeekday,
+      uses24hourClock: mockDevice.uses24hourClock,
+    },
   ];
   return {
     getCalendars,

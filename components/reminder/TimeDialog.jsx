@@ -1,10 +1,11 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
 import { StyleSheet, View } from "react-native";
+import { deviceHourCycle } from "../../services/deviceLocale";
 import PickerDialog from "../forms/PickerDialog";
 import { useLocale, useTheme } from "../providers/contexts";
 import { timePickerProps } from "./timePicker";
 
-/** iOS's time picker. It answers with a time of day. */
+/** iOS's time picker. It answers with a time of day, and takes its 12 or 24 hours from its locale. */
 const TimeDialog = ({ title, time, onClose }) => {
   const colors = useTheme();
   const { tag } = useLocale();
@@ -15,7 +16,7 @@ const TimeDialog = ({ title, time, onClose }) => {
           <DateTimePicker
             testID="time-picker"
             display="spinner"
-            locale={tag}
+            locale={`${tag}-u-hc-${deviceHourCycle()}`}
             themeVariant={colors.scheme}
             {...timePickerProps(picked, setPicked)}
           />

@@ -1,3 +1,5 @@
+import { deviceHourCycle } from "../../services/deviceLocale";
+
 // The system's picker and Intl work with dates. Here they work in UTC, so that no time zone shifts the time.
 const asDate = (time) => new Date(`2000-01-01T${time}Z`);
 
@@ -8,7 +10,10 @@ export const timePickerProps = (time, onPick) => ({
   onValueChange: (_event, date) => onPick(date.toISOString().slice(11, 16)),
 });
 
-export const formatTime = (time, tag) => {
-  const options = { hour: "numeric", minute: "2-digit", timeZone: "UTC" };
-  return new Intl.DateTimeFormat(tag, options).format(asDate(time));
-};
+export const formatTime = (time, tag) =>
+  new Intl.DateTimeFormat(tag, {
+    hour: "numeric",
+    minute: "2-digit",
+    hourCycle: deviceHourCycle(),
+    timeZone: "UTC",
+  }).format(asDate(time));
