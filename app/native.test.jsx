@@ -60,6 +60,14 @@ test("a form's error reaches the screen reader, and the year filter is a button 
   ]);
 });
 
+test("the Done bar of iOS's number keypad takes the app's own word", async () => {
+  const goals = [goal("Run", { count: { target: 100, unit: "km" } })];
+  await user.start({ data: { goals }, language: "de-DE" });
+  await user.tap("goal-check");
+  const { props } = await one({ id: "amount-input" });
+  expect(props.inputAccessoryViewButtonLabel).toBe("Fertig");
+});
+
 test("on a wide screen, every layer of a dialog has one width, and iOS's date picker fits it", async () => {
   await user.start();
   await user.tap("add-goal");

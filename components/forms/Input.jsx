@@ -8,13 +8,14 @@ import { recordInputPress } from "./useRevealInput";
  */
 const Input = ({ label, value, onChange, style, ...rest }) => {
   const colors = useTheme();
-  const { rtl } = useLocale();
+  const { t, rtl } = useLocale();
   return (
     <TextInput
       aria-label={label}
       value={value}
       onChangeText={onChange}
       onPressIn={recordInputPress}
+      inputAccessoryViewButtonLabel={t("common.done")}
       placeholderTextColor={colors.muted}
       style={[
         styles.input,
