@@ -3,9 +3,12 @@ import { MAX_AT_ONCE, MAX_LENGTH } from "../constants/limits";
 import { readNumber } from "./numbers";
 import { fieldProblems, tidyText } from "./validation";
 
-const BULLET = /^[-*+•◦▪–]\s+/;
-const NUMBER = /^(\p{Nd}+)[.)]\s+/u;
-const CHECKBOX = /^(?:[-*+•]\s+)?\[([ xX])\]\s+/;
+const BULLET = /^[•◦▪▫●○■‣⁃·]\uFE0F?\s*/;
+// A title can itself begin with one of these signs, as "-5 kg" does, so a space must follow it.
+const DASH = /^[-*+–—](\s+|$)/;
+const NUMBER = /^(\p{Nd}+)[.)](\s+|$)/u;
+const CHECKBOX = /^(?:[-*+]\s+)?(\[[ xX]\](?=\s|$)|[☐□⬜☑☒✅✓✔])\uFE0F?\s*/;
+const TICK = /[xX☑☒✅✓✔]/;
 
 /**
  * Whether the lines are numbered in sequence, or all with 1. Dates such as "1. Mai" and "3.
@@ -23,26 +26,34 @@ const isNumbered = (titles) => {
   );
 };
 
-/**
- * One item for each line with text. Bullets or numbers are dropped if every line has one, and a
- * checkbox becomes the tick.
- */
-const itemsOf = (text) => {
-  const lines = text
+/** The lines that have text, each with its number. */
+const linesOf = (text) =>
+  text
     .split(/\r\n|[\n\r\u2028\u2029]/)
     .map((line, index) => ({ title: tidyText(line), line: index + 1 }))
     .filter(({ title }) => title);
+
+const isMarked = (title) =>
+  [BULLET, DASH, CHECKBOX].some((mark) => mark.test(title));
+
+/**
+ * One item for each line that has more than a list's marks. Bullets are dropped, and a checkbox
+ * becomes the tick. Dashes and numbers are dropped only if every line is marked.
+ */
+const itemsOf = (text) => {
+  const lines = linesOf(text);
   const titles = lines.map(({ title }) => title);
   let listMark = "";
-  if (titles.every((title) => BULLET.test(title))) listMark = BULLET;
+  if (titles.every(isMarked)) listMark = DASH;
   if (isNumbered(titles)) listMark = NUMBER;
 
-  return lines.map(({ title, line }) => {
-    const unmarked = title.replace(listMark, "");
-    const box = unmarked.match(CHECKBOX)?.[1];
-    const done = box === "x" || box === "X";
-    return { title: unmarked.replace(CHECKBOX, ""), done, line };
-  });
+  return lines
+    .map(({ title, line }) => {
+      const unmarked = title.replace(listMark, "").replace(BULLET, "");
+      const done = TICK.test(unmarked.match(CHECKBOX)?.[1] ?? "");
+      return { title: tidyText(unmarked.replace(CHECKBOX, "")), done, line };
+    })
+    .filter(({ title }) => title);
 };
 
 const refused = (field, reason, values) => ({
@@ -71,8 +82,7 @@ const planOf = (items) => {
  * typed, and several lines are read as a list.
  */
 export const planTyped = (text) => {
-  const items = itemsOf(text);
-  if (items.length !== 1) return planOf(items);
+  if (linesOf(text).length !== 1) return planOf(itemsOf(text));
   const problem = fieldProblems("subGoals", { title: text }).title;
   if (problem) return refused("text", problem.reason, problem.values);
   return planOf([{ title: text.trim(), done: false }]);

@@ -16,6 +16,18 @@ test.each([
   ["1. Mai\n3. Oktober", "", ["1. Mai", "3. Oktober"]],
   ["1.5 km\n2.5 km", "", ["1.5 km", "2.5 km"]],
   ["- 5 kg\nRun", "", ["- 5 kg", "Run"]],
+  ...[
+    "- Dune\n- Emma\n- ",
+    "• Dune\n• Emma\n•",
+    "1. Dune\n2. Emma\n3.",
+    "- [ ] Dune\n- [ ] Emma\n- [ ]",
+    "● Dune\n\t○ Emma",
+    "•Dune\n•Emma",
+    "▪\uFE0F Dune\n- Emma",
+  ].map((text) => [text, "", ["Dune", "Emma"]]),
+  ["☐ Dune\n☑ Emma\n☑\uFE0FKim\n☐", "", ["Dune", "Emma ✓", "Kim ✓"]],
+  ["Books\n• Dune", "", ["Books", "Dune"]],
+  ["-5 kg\n-10 kg", "", ["-5 kg", "-10 kg"]],
   ...[" 2 ", "٢", "۲", "२", "２"].map((count) => [
     "Book",
     count,
@@ -51,6 +63,7 @@ test.each([
 test.each([
   ["Shoes\n5k\r\nRace\n", ["Shoes", "5k", "Race"]],
   [" - 5 kg ", ["- 5 kg"]],
+  ["- Dune\n- ", ["Dune"]],
   ["1. Mai\n", ["1. Mai"]],
 ])("the Add sub-goal box makes %j into %j", (text, titles) => {
   expect(titlesOf(planTyped(text))).toEqual(titles);
