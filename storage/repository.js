@@ -1,5 +1,6 @@
 // The one way in to the stored records. docs/storage.md defines the words that this folder uses
 // (collection, page, root, commit, reserve, damaged and fault) and gives the reasons for them.
+import { unlinkedEntries } from "../rules/diary";
 import { Refusal } from "../rules/refusal";
 import { COLLECTIONS } from "../rules/shapes";
 import { refuseUnknownFields } from "../rules/validation";
@@ -55,6 +56,29 @@ export const createRepository = (
       return change;
     });
 
+  /**
+   * Removes the diary's links to deleted goals. Each time the store is too full, this tries again
+   * with half as many entries at once. A failure is only logged, since the screens ignore such links.
+   */
+  const clearDeadLinks = async () => {
+    let size = Infinity;
+    let entries = [];
+    const unlinkSome = ({ diary, goals }) => {
+      entries = unlinkedEntries(diary, goals);
+      size = Math.min(size, entries.length);
+      return { put: { diary: entries.slice(0, size) } };
+    };
+    for (;;) {
+      try {
+        await batch(unlinkSome, ["diary"]);
+        if (size === entries.length) return;
+      } catch (error) {
+        if (error.reason !== "storeFull" || size === 1) return log(error);
+        size = Math.ceil(size / 2);
+      }
+    }
+  };
+
   const withId = (name, id) =>
     recordsIn(name).filter((record) => record.id === id);
 
@@ -71,6 +95,7 @@ export const createRepository = (
     put: (name, record) => batch(() => ({ put: { [name]: [record] } })),
     remove: (name, id) =>
       batch(() => ({ remove: { [name]: withId(name, id) } }), [name]),
+    clearDeadLinks,
 
     listAll: () => enqueue(COLLECTIONS, () => listAll(session)),
     unlock: (context) => enqueue(COLLECTIONS, () => unlock(session, context)),
