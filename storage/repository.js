@@ -3,7 +3,8 @@
 import { unlinkedEntries } from "../rules/diary";
 import { Refusal } from "../rules/refusal";
 import { COLLECTIONS } from "../rules/shapes";
-import { refuseUnknownFields } from "../rules/validation";
+import { refuseUnknownFields, requireValid } from "../rules/validation";
+import { refuseClashes } from "./clashes";
 import { MIGRATIONS } from "./migrations";
 import { editPages, recordsOf } from "./pages";
 import { createSession } from "./session";
@@ -41,9 +42,13 @@ export const createRepository = (
 
     const edited = {};
     for (const name of names) {
-      refuseUnknownFields(name, put[name] ?? [], () => recordsIn(name));
-      edited[name] = editPages(name, pagesOf(name), put[name], remove[name]);
+      const records = put[name] ?? [];
+      requireValid({ put: { [name]: records } });
+      refuseUnknownFields(name, records, () => recordsIn(name));
+      edited[name] = editPages(name, pagesOf(name), records, remove[name]);
     }
+    const recordsAfter = (name) => recordsOf(edited[name] ?? pagesOf(name));
+    refuseClashes(put, recordsIn, recordsAfter);
     await session.commit(edited);
   };
 
