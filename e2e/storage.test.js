@@ -115,7 +115,7 @@ test("an entry that another tab has changed is not written over", async () => {
   await other.getByTestId("save").click();
   await user.hasStored(({ diary }) => expect(diary[0].text).toBe("Theirs"));
   await user.tap("save");
-  await user.reads("toast", /changed in another tab/);
+  await user.reads("toast", /changed since you opened it/);
   await user.reads("diary-text", "Theirs\n\nMine");
   expect((await user.stored()).diary[0].text).toBe("Theirs");
 });

@@ -2,7 +2,7 @@ import { isDateTime } from "../rules/days";
 import { checkedRecords } from "../rules/integrity";
 import { Refusal, refusalOf } from "../rules/refusal";
 import { knownFields, RECORD_LISTS } from "../rules/shapes";
-import { opensMoreThan } from "./brackets";
+import { objectAt, opensMoreThan } from "./brackets";
 import { latestVersion, migrate, MIGRATIONS } from "./migrations";
 
 const FORMAT = "resolution-backup";
@@ -29,19 +29,28 @@ export const writeBackup = (records, exportedAt, migrations = MIGRATIONS) => {
 
 const decode = (bytes) => {
   try {
-    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
+    // With `stream`, a file that ends within a character is cut short, and not wrongly encoded.
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes, {
+      stream: true,
+    });
   } catch (error) {
     throw refusalOf(error, "backupNotText");
   }
 };
 
+const isCutShort = (text) => /^\s*\{/.test(text) && objectAt(text, 0) === "";
+
 const parse = (text) => {
+  if (text.trim() === "") throw new Refusal("backupEmpty");
   if (opensMoreThan(MAX_ARRAYS_AND_OBJECTS, text))
     throw new Refusal("backupTooMany", { max: MAX_ARRAYS_AND_OBJECTS });
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw refusalOf(error, "backupNotJson");
+    throw refusalOf(
+      error,
+      isCutShort(text) ? "backupCutShort" : "backupNotJson",
+    );
   }
 };
 

@@ -90,7 +90,10 @@ test("a file that an editor has saved again reads the same", () => {
 });
 
 test.each([
-  ["an empty file", "", { reason: "backupNotJson" }],
+  ["an empty file", "", { reason: "backupEmpty" }],
+  ["a blank file", "\uFEFF\r\n", { reason: "backupEmpty" }],
+  ["a shopping list", "milk, eggs", { reason: "backupNotJson" }],
+  ["a stray comma", '{"goals":[],}', { reason: "backupNotJson" }],
   [
     "a legacy encoding",
     Buffer.from(JSON.stringify(backupOf(DATA)), "latin1"),
@@ -185,6 +188,12 @@ test.each([
   ],
 ])("%s is refused with its cause", (_name, file, refusal) => {
   expect(outcomeOf(file)).toMatchObject(refusal);
+});
+
+test("a file that ends at any byte, even within a character, is cut short", () => {
+  const file = Buffer.from(JSON.stringify(backupOf(DATA)));
+  for (let end = 1; end < file.length; end += 1)
+    expect(outcomeOf(file.subarray(0, end)).reason).toBe("backupCutShort");
 });
 
 test.each(["[", "[],", '{"a":'])(

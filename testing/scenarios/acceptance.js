@@ -168,7 +168,7 @@ export const acceptanceChecks = (user) => {
     await user.restore("milk, eggs, bread", "text/plain");
     await user.reads(
       "restore-error",
-      /Invalid backup file\s+It is not valid JSON/,
+      /Invalid backup file\s+It is not a backup, or its text is damaged/,
     );
     expect(await user.stored()).toEqual(before);
   });
