@@ -8,6 +8,19 @@ export const clock = {
   now: () => new Date().toISOString(),
   today: () => dayOnDevice(new Date()),
 
+  /** The local time, as "HH:MM:SS". Like the day, it follows the system's zone if Intl knows that zone. */
+  timeOfDay() {
+    const now = new Date();
+    try {
+      return now.toLocaleTimeString("en-GB", {
+        timeZone: deviceTimeZone(),
+        hourCycle: "h23",
+      });
+    } catch {
+      return now.toTimeString().slice(0, 8);
+    }
+  },
+
   isSmallHours: () =>
     Date.now() < instantOf(clock.today(), "04:00", deviceTimeZone()),
 

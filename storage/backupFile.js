@@ -11,7 +11,9 @@ const FORMAT = "resolution-backup";
 // use up the memory. A full Android store has fewer than two million records.
 const MAX_ARRAYS_AND_OBJECTS = 3_000_000;
 
-export const backupName = (today) => `${FORMAT}-${today}.json`;
+/** The name has the time, so that one backup never takes the place of another from the same day. */
+export const backupName = (today, time) =>
+  `${FORMAT}-${today}-${time.replace(/\D/g, "")}.json`;
 
 /** Damaged text goes under `unreadable`, for a person to read. Restore ignores it. */
 export const writeBackup = (records, exportedAt, migrations = MIGRATIONS) => {

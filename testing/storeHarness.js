@@ -18,6 +18,7 @@ export const openApp = async (
     log,
     clock: {
       today: () => world.today,
+      timeOfDay: () => "12:00:00",
       isSmallHours: () => Boolean(world.isSmallHours),
       now: () => `${world.today}T12:00:00.000Z`,
     },

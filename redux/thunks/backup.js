@@ -42,7 +42,7 @@ const recoveryContext =
 
 const shareBackup =
   (stored, context) =>
-  async (_dispatch, getState, { files }) => {
+  async (_dispatch, getState, { clock, files }) => {
     const settings = {
       ...stored.settings,
       lastBackupAt: context.now,
@@ -50,9 +50,10 @@ const shareBackup =
     };
     const records = { ...restorableRecords(stored, context), settings };
     const text = writeBackup(records, context.now);
+    const name = backupName(context.today, clock.timeOfDay());
     let size;
     try {
-      size = await files.share(backupName(context.today), text);
+      size = await files.share(name, text);
     } catch (error) {
       throw refusalOf(error, "backupFailed");
     }

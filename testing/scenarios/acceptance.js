@@ -144,7 +144,7 @@ export const acceptanceChecks = (user) => {
     });
     await user.tap("tab-settings");
     const { name, text } = await user.takeBackup();
-    expect(name).toBe("resolution-backup-2027-06-10.json");
+    expect(name).toMatch(/^resolution-backup-2027-06-10-12\d{4}\.json$/);
     await user.reads("toast", /Backup file created/);
     await user.sees("Last backup file made Jun 10, 2027");
     await user.tap("tab-goals");

@@ -52,6 +52,17 @@ export const restoreFlows = (user, data) => {
     await user.hasStored((stored) => expect(stored).toEqual(before));
   });
 
+  test("a backup's name has the local day and time", async () => {
+    await user.start({
+      data,
+      now: "2027-06-10T18:40:00Z",
+      zone: "Asia/Kolkata",
+    });
+    await user.tap("tab-settings");
+    const { name } = await user.takeBackup();
+    expect(name).toMatch(/^resolution-backup-2027-06-11-001\d{3}\.json$/);
+  });
+
   test("a refusal names the record as a person would", async () => {
     await user.start();
     const checkIns = [checkIn("Swim", TODAY, { createdAt: "noon" })];
