@@ -11,7 +11,12 @@ import {
 } from "../testing/storeChecks";
 import { openApp } from "../testing/storeHarness";
 import { damage, PLATFORMS } from "../testing/storeStandIn";
-import { discardDamagedText, replaceAllData, unlock } from "./thunks/backup";
+import {
+  discardDamagedText,
+  replaceAllData,
+  undoRestore,
+  unlock,
+} from "./thunks/backup";
 import { deleteEntry } from "./thunks/diary";
 
 skipWaits();
@@ -71,11 +76,9 @@ describe.each(PLATFORMS)("on %s", (platform) => {
     await app.dispatch(unlock(WORDS));
     expect((await readBack(disk)).diary).toHaveLength(99);
     await expectTextInBackup();
-    const { toast } = await app.dispatch(
-      replaceAllData({ records: OTHER }, WORDS),
-    );
+    await app.dispatch(replaceAllData({ records: OTHER }, WORDS));
     await expectTextInBackup();
-    await app.dispatch(toast.undo);
+    await app.dispatch(undoRestore(WORDS));
     await expectTextInBackup();
     await app.dispatch(
       replaceAllData({ records: OTHER }, WORDS, { erasesFirst: true }),

@@ -5,7 +5,11 @@ import { backupFrom, WORDS } from "../testing/storeChecks";
 import { openApp } from "../testing/storeHarness";
 import { damage } from "../testing/storeStandIn";
 import { selectLastRestore } from "./slices/restores";
-import { replaceAllData } from "./thunks/backup";
+import {
+  replaceAllData,
+  undoRestore,
+  whileAllUnchanged,
+} from "./thunks/backup";
 
 skipWaits();
 
@@ -16,25 +20,24 @@ test("a restored file counts as the last backup, and Undo brings back everything
   const disk = await storeWith(DATA);
   const app = await openApp(disk);
   const exportedAt = "2027-01-02T03:04:05Z";
-  const { toast } = await app.run(
-    replaceAllData({ records: OTHER, exportedAt }, WORDS),
-  );
+  await app.run(replaceAllData({ records: OTHER, exportedAt }, WORDS));
   expect(app.getState().records.settings.lastBackupAt).toBe(exportedAt);
   await backupFrom(app);
-  await app.run(toast.undo);
+  await app.run(undoRestore(WORDS));
   expect(plainRead(disk)).toBe(plainForm(DATA));
 });
 
 test.each(Object.keys(CHANGES))(
-  "after %s, the toast's Undo of a restore erases nothing",
+  "after %s, an Undo of a restore that was agreed earlier erases nothing",
   async (name) => {
     const disk = await storeWith({});
     const app = await openApp(disk);
-    const { toast } = await app.run(restore(DATA));
+    await app.run(restore(DATA));
+    const stillHolds = whileAllUnchanged(app.getState().records);
     await app.run(CHANGES[name][0]());
     const changed = plainRead(disk);
-    expect(toast.stillHolds(app.getState().records)).toBe(false);
-    expect((await app.run(toast.undo)).error.reason).toBe("changedSince");
+    const { error } = await app.run(undoRestore(WORDS, { stillHolds }));
+    expect(error.reason).toBe("changedSince");
     expect(plainRead(disk)).toBe(changed);
     expect(selectLastRestore(app.getState())).toBeDefined();
   },
@@ -43,11 +46,11 @@ test.each(Object.keys(CHANGES))(
 test("two wrong restores in a row are undone one after the other", async () => {
   const disk = await storeWith(OTHER);
   const app = await openApp(disk);
-  const first = await app.run(restore(DATA));
-  const second = await app.run(restore(records()));
-  await app.run(second.toast.undo);
+  await app.run(restore(DATA));
+  await app.run(restore(records()));
+  await app.run(undoRestore(WORDS));
   expect(plainRead(disk)).toBe(plainForm(DATA));
-  await app.run(first.toast.undo);
+  await app.run(undoRestore(WORDS));
   expect(plainRead(disk)).toBe(plainForm(OTHER));
   expect(selectLastRestore(app.getState())).toBeUndefined();
 });
@@ -55,10 +58,10 @@ test("two wrong restores in a row are undone one after the other", async () => {
 test("an Undo that could not be saved can be tried again", async () => {
   const disk = await storeWith(DATA);
   const app = await openApp(disk);
-  const { toast } = await app.run(restore(OTHER));
+  await app.run(restore(OTHER));
   disk.failAt(0, "reject");
-  expect((await app.run(toast.undo)).error.reason).toBe("saveFailed");
-  await app.run(toast.undo);
+  expect((await app.run(undoRestore(WORDS))).error.reason).toBe("saveFailed");
+  await app.run(undoRestore(WORDS));
   expect(plainRead(disk)).toBe(plainForm(DATA));
 });
 
@@ -70,9 +73,9 @@ describe("what belongs to the device", () => {
     const disk = await storeWith(DATA);
     const app = await openApp(disk);
     await app.repository.put("local", draft);
-    const { toast } = await app.run(restore(OTHER));
+    await app.run(restore(OTHER));
     await app.repository.put("local", reminder);
-    await app.dispatch(toast.undo);
+    await app.dispatch(undoRestore(WORDS));
     await app.dispatch(restore(OTHER, { erasesFirst: true }));
     expect((await readBack(disk)).local).toEqual([draft, reminder]);
   });

@@ -133,6 +133,10 @@ export const invalidRecords = (lists) => {
   return invalid;
 };
 
+/** Whether there is any record, or any damaged text, to put in a backup. */
+export const hasRecords = (lists) =>
+  [...RECORD_LISTS, "unreadable"].some((list) => lists[list].length > 0);
+
 const lostGoalIds = (lists) => {
   const goals = indexById(lists.goals);
   const lost = new Set();

@@ -49,7 +49,7 @@ export const useBackup = (onMade) => {
 
 /**
  * Returns a function that asks before erasing data, and resolves with whether the user
- * confirmed. After "Back up first" it asks again.
+ * confirmed. A question that `offersBackup` is asked again after "Back up first".
  */
 export const useEraseQuestion = () => {
   const ask = useDialog();
@@ -60,8 +60,9 @@ export const useEraseQuestion = () => {
     label: t("restore.backUpFirst"),
     answer: "backUp",
   };
-  return async (question) => {
-    const dialog = { ...question, isDestructive: true, thirdChoice };
+  return async ({ offersBackup = true, ...question }) => {
+    const dialog = { ...question, isDestructive: true };
+    if (offersBackup) dialog.thirdChoice = thirdChoice;
     let answer = await ask(ConfirmDialog, dialog);
     while (answer === "backUp") {
       await makeBackup();

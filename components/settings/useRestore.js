@@ -7,6 +7,7 @@ import {
   whileAllUnchanged,
 } from "../../redux/thunks/backup";
 import { localDayOf } from "../../rules/days";
+import { hasRecords } from "../../rules/integrity";
 import ConfirmDialog from "../dialogs/ConfirmDialog";
 import { useAction } from "../hooks/useAction";
 import { useRecoveryWords } from "../hooks/useRecoveryWords";
@@ -17,12 +18,13 @@ import { useBackup, useEraseQuestion, useRecordCounts } from "./useBackup";
  * Returns a function that replaces all data with the thunk `thunkOf(options)`. If the store has no
  * room for the old and the new data at once, it offers a backup and then asks to erase first.
  */
-const useReplace = (thunkOf) => {
+const useReplace = (thunkOf, onDone) => {
   const ask = useDialog();
   const toasts = useToasts();
   const { t } = useLocale();
-  const eraseAndReplace = useAction((options) =>
-    thunkOf({ ...options, erasesFirst: true }),
+  const eraseAndReplace = useAction(
+    (options) => thunkOf({ ...options, erasesFirst: true }),
+    { onDone },
   );
 
   const backUpThenErase = useBackup(async (options) => {
@@ -48,7 +50,39 @@ const useReplace = (thunkOf) => {
     if (isWanted) backUpThenErase(options);
   };
 
-  return useAction(thunkOf, { onFailed });
+  return useAction(thunkOf, { onDone, onFailed });
+};
+
+/** Returns the function that undoes the last restore. It always asks, with the counts on both sides. */
+export const useUndoRestore = () => {
+  const store = useStore();
+  const { t } = useLocale();
+  const words = useRecoveryWords();
+  const countsOf = useRecordCounts();
+  const askToErase = useEraseQuestion();
+  const undo = useReplace((options) => undoRestore(words, options));
+
+  return async () => {
+    const replaced = selectLastRestore(store.getState());
+    if (!replaced) return;
+    const { records } = store.getState();
+    const stored = {
+      ...records,
+      checkIns: [...records.checkIns.values()].flat(),
+    };
+    const stillHolds = whileAllUnchanged(records);
+    const isConfirmed = await askToErase({
+      title: t("restore.undoTitle"),
+      body: [
+        t("restore.undoBody", { counts: countsOf(replaced) }),
+        t("restore.replaces", { counts: countsOf(stored) }),
+      ].join("\n\n"),
+      confirm: t("restore.undo"),
+      offersBackup: hasRecords(stored),
+      stillHolds,
+    });
+    if (isConfirmed) undo({ stillHolds });
+  };
 };
 
 /**
@@ -58,12 +92,20 @@ const useReplace = (thunkOf) => {
 export const useRestore = (onRefused) => {
   const dispatch = useDispatch();
   const store = useStore();
+  const toasts = useToasts();
   const { t, say } = useLocale();
   const words = useRecoveryWords();
   const countsOf = useRecordCounts();
   const askToErase = useEraseQuestion();
-  const replace = useReplace(({ backup, ...options }) =>
-    replaceAllData(backup, words, options),
+  const askToUndo = useUndoRestore();
+
+  const onRestored = () => {
+    const stillHolds = whileAllUnchanged(store.getState().records);
+    toasts.show({ message: "restore.done", undo: askToUndo, stillHolds });
+  };
+  const replace = useReplace(
+    ({ backup, ...options }) => replaceAllData(backup, words, options),
+    onRestored,
   );
 
   return async () => {
@@ -82,35 +124,9 @@ export const useRestore = (onRefused) => {
         t("restore.replaces", { counts: countsOf(stored) }),
       ].join("\n\n"),
       confirm: t("restore.replace"),
+      offersBackup: hasRecords(stored),
       stillHolds,
     });
     if (isConfirmed) replace({ backup, stillHolds });
-  };
-};
-
-/** Returns the function that undoes the last restore. It asks first if that would erase later changes. */
-export const useUndoRestore = () => {
-  const store = useStore();
-  const { t } = useLocale();
-  const words = useRecoveryWords();
-  const countsOf = useRecordCounts();
-  const askToErase = useEraseQuestion();
-  const undo = useReplace((options) => undoRestore(words, options));
-
-  return async () => {
-    const { records } = store.getState();
-    const { replaced, restored } = selectLastRestore(store.getState());
-    const stillHolds = whileAllUnchanged(records);
-    const hasLaterChanges = !stillHolds(restored);
-    if (hasLaterChanges) {
-      const isConfirmed = await askToErase({
-        title: t("restore.undoTitle"),
-        body: t("restore.undoBody", { counts: countsOf(replaced) }),
-        confirm: t("restore.undo"),
-        stillHolds,
-      });
-      if (!isConfirmed) return;
-    }
-    undo({ stillHolds });
   };
 };

@@ -1,9 +1,6 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-/**
- * The restores that can still be undone, oldest first. They are kept until the app closes. Each
- * has the records that it `replaced`, and the snapshot of those that it `restored`.
- */
+/** The records that each Restore replaced, oldest first. They are kept until the app closes. */
 export const restoresSlice = createSlice({
   name: "restores",
   initialState: [],

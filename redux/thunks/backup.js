@@ -1,6 +1,6 @@
 // Backup, Restore and Unlock. `words.recoveredTitle` is the translated title of a goal that takes
 // the place of a lost one. `stillHolds` is the test of the question that led here (see rules/undo.js).
-import { restorableRecords } from "../../rules/integrity";
+import { hasRecords, restorableRecords } from "../../rules/integrity";
 import { Refusal, refusalOf } from "../../rules/refusal";
 import { RECORD_LISTS } from "../../rules/shapes";
 import { whileUnchanged } from "../../rules/undo";
@@ -69,10 +69,7 @@ export const backUp =
     const context = dispatch(recoveryContext(words));
     const stored = await whileBusy(dispatch, repository.listAll);
     const { fault } = getState().records;
-    const isEmpty = [...RECORD_LISTS, "unreadable"].every(
-      (list) => stored[list].length === 0,
-    );
-    if (fault && isEmpty) throw new Refusal(fault);
+    if (fault && !hasRecords(stored)) throw new Refusal(fault);
     if (stored.damaged.length > 0 && !(await confirmPartial(stored)))
       return undefined;
 
@@ -138,13 +135,13 @@ const replaceStore =
 
 /** Brings back what the last restore replaced. */
 export const undoRestore =
-  (words, { stillHolds, erasesFirst }) =>
+  (words, { stillHolds, erasesFirst } = {}) =>
   async (dispatch, getState) => {
-    const restore = selectLastRestore(getState());
-    if (!restore || getState().view.isBusy) return undefined;
+    const replaced = selectLastRestore(getState());
+    if (!replaced || getState().view.isBusy) return undefined;
     const context = dispatch(recoveryContext(words));
     await dispatch(
-      replaceStore(restorableRecords(restore.replaced, context), {
+      replaceStore(restorableRecords(replaced, context), {
         stillHolds,
         erasesFirst,
         isUndo: true,
@@ -156,7 +153,7 @@ export const undoRestore =
 
 export const replaceAllData =
   ({ records, exportedAt }, words, { stillHolds, erasesFirst } = {}) =>
-  async (dispatch, getState) => {
+  async (dispatch) => {
     // The file is itself the latest backup of what it holds.
     const lastBackupAt = exportedAt ?? records.settings.lastBackupAt;
     const data = {
@@ -166,16 +163,7 @@ export const replaceAllData =
     const replaced = await dispatch(
       replaceStore(data, { stillHolds, erasesFirst }),
     );
-    const restored = getState().records;
-    dispatch(restoreMade({ replaced, restored }));
-    // Undoing this restore would also have to erase first. The toast offers no Undo, because only
-    // the row in Settings asks before it erases.
-    if (erasesFirst) return { toast: { message: "restore.done" } };
-    const untilChanged = whileAllUnchanged(restored);
-    const undo = undoRestore(words, { stillHolds: untilChanged });
-    return {
-      toast: { message: "restore.done", undo, stillHolds: untilChanged },
-    };
+    dispatch(restoreMade(replaced));
   };
 
 export const unlock =

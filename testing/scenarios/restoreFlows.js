@@ -14,7 +14,14 @@ export const restoreFlows = (user, data) => {
     );
     await user.tap("replace-all");
     await user.sees("Last backup file made Mar 4, 2026");
+    await user.tap("tab-goals");
     await user.tapText("Undo");
+    await user.reads(
+      "dialog",
+      /back to 1 goal, 2 entries.*now in the app: 0 goals/s,
+    );
+    await user.counts("back-up-first", 0);
+    await user.tap("confirm");
     await user.hasStored((stored) => expect(stored).toEqual(before));
     await user.counts("undo-restore", 0);
   });
@@ -27,8 +34,37 @@ export const restoreFlows = (user, data) => {
     await user.tap("replace-all");
     await user.reads("toast", /Backup restored/);
     await user.tap("undo-restore");
+    await user.tap("confirm");
     await user.reads("toast", "Restore undone");
     expect((await user.stored()).diary).toEqual(data.diary);
+  });
+
+  test("an empty app offers no backup, and each Undo of a restore asks before it erases", async () => {
+    await user.start();
+    await user.restore(swimming);
+    await user.reads("dialog", /now in the app: 0 goals/);
+    await user.counts("back-up-first", 0);
+    await user.tap("replace-all");
+    await user.reads("toast", /Backup restored/);
+    await user.tapText("Backup restored");
+    await user.restore(backupOf(data));
+    await user.tap("replace-all");
+    await user.tapText("Backup restored");
+
+    await user.tap("undo-restore");
+    await user.reads(
+      "dialog",
+      /back to 1 goal, 0 entries.*now in the app: 1 goal, 2 entries/s,
+    );
+    await user.tap("confirm");
+    await user.tapText("Restore undone");
+    await user.tap("undo-restore");
+    await user.reads(
+      "dialog",
+      /back to 0 goals.*now in the app: 1 goal, 0 entries/s,
+    );
+    await user.tapText("Cancel");
+    expect((await user.stored()).goals).toEqual(swimming.goals);
   });
 
   test("after later work the toast's Undo of a restore goes, and the row asks first", async () => {
@@ -44,7 +80,10 @@ export const restoreFlows = (user, data) => {
 
     await user.tap("tab-settings");
     await user.tap("undo-restore");
-    await user.reads("dialog", /changed since the restore.*1 goal, 2 entries/s);
+    await user.reads(
+      "dialog",
+      /back to 1 goal, 2 entries.*now in the app:.*1 check-in/s,
+    );
     await user.tapText("Cancel");
     expect((await user.stored()).checkIns).toMatchObject([{ goalId: "Swim" }]);
     await user.tap("undo-restore");
