@@ -3,7 +3,13 @@ import { addDays } from "../rules/days";
 import { editorOn, rebased, withDate } from "../rules/drafts";
 import { entry, readBack, storeWith, TODAY } from "../testing/records";
 import { openApp } from "../testing/storeHarness";
-import { deleteEntry, keepDraft, moveEntry, saveEntry } from "./thunks/diary";
+import {
+  deleteEntry,
+  keepDraft,
+  keepDrafts,
+  moveEntry,
+  saveEntry,
+} from "./thunks/diary";
 import { openRecords } from "./thunks/lifecycle";
 
 const KINDS =
@@ -41,8 +47,8 @@ test("no saved or kept text is lost unless the user saw it and replaced it", () 
           for (const word of wordsOf(editor.fields.text)) seen.add(word);
         };
         const forgetSeen = () => seen.forEach((word) => kept.delete(word));
-        const pause = async (dates) => {
-          await app.run(keepDraft({ dates, editor }));
+        const pause = async (dates, left) => {
+          await app.run(keepDrafts({ dates, editors: [left, editor] }));
           forgetSeen();
           for (const word of seen)
             if (!wordsOf(editor.fields.text).includes(word)) replaced.add(word);
@@ -84,7 +90,7 @@ test("no saved or kept text is lost unless the user saw it and replaced it", () 
             show({ ...editor, fields: { ...fields, text: word } });
           if (kind === "pause") await pause([fields.date]);
           if (kind === "date" && day !== fields.date) {
-            const { next, leavesChanges } = withDate(
+            const { next, left, leavesChanges } = withDate(
               records(),
               editor,
               day,
@@ -94,7 +100,7 @@ test("no saved or kept text is lost unless the user saw it and replaced it", () 
             if (leavesChanges) forgetSeen();
             if (next.fields.text !== fields.text) seen = new Set();
             show(next);
-            await pause([fields.date, day]);
+            await pause([fields.date, day], left);
           }
           if (kind === "save") await finish(saveEntry(editor), fields.date);
           if (kind === "move" && editor.opened.text)

@@ -17,6 +17,12 @@ const dayOfDraft = ({ entryId, fields }, diary, today) => {
   return isDay(fields.date) ? fields.date : today;
 };
 
+/** A draft that storage refused is newer than its day's stored one, so it comes first. */
+export const withUnstoredDrafts = ({ diary, local }, unstored) => ({
+  diary,
+  local: [...unstored, ...local],
+});
+
 /** Every draft, with its `date`. */
 export const draftsOf = ({ local, diary }, today) =>
   local
@@ -46,7 +52,10 @@ export const rebased = (diary, { opened, fields }) => {
   return { opened: stored, fields: { ...stored, ...changed }, isMerged };
 };
 
-/** The editor for a day. It holds the day's draft, or else its entry, or else nothing. */
+/**
+ * The editor for a day. It holds the day's draft, or else its entry, or else nothing. An editor
+ * that opens from a draft remembers that draft's fields as `kept`.
+ */
 export const editorOn = (records, date, today) => {
   const [draft] = draftsOn(records, date, today);
   const stored = fieldsOn(records.diary, date);
@@ -54,7 +63,8 @@ export const editorOn = (records, date, today) => {
   // A draft from format 1 has no `opened`.
   const opened = draft.opened ?? (draft.entryId ? stored : fieldsOn([], date));
   const fields = { ...draft.fields, date };
-  return { ...rebased(records.diary, { opened, fields }), isFromDraft: true };
+  const editor = rebased(records.diary, { opened, fields });
+  return { ...editor, kept: editor.fields };
 };
 
 /** Links a goal on the user's behalf. That alone is not a change to keep or to ask about. */
@@ -68,36 +78,41 @@ export const withLinkedGoal = (editor, goalId) => {
 };
 
 /**
- * Gives the `next` editor after the user chooses another date. What was typed for a new entry comes
- * along to a day with no entry and no draft. Otherwise the chosen day opens, and `leavesChanges`
- * says whether unsaved changes stay behind.
+ * Gives the `next` editor after the user chooses another date. What was typed for a new entry since
+ * the editor opened comes along to a day with no entry and no draft. A draft that was kept earlier
+ * stays on its own day, as the editor `left`. If the typing cannot come along, `leavesChanges` is
+ * true, and the user must be asked about it.
  */
 export const withDate = (records, editor, date, today) => {
+  const { opened, fields, kept = opened, isUntouched } = editor;
   const chosen = editorOn(records, date, today);
-  const isNewEntry = editor.opened.text === "";
-  const isFreeDay = chosen.opened.text === "" && !chosen.isFromDraft;
-  if (!isNewEntry || !isFreeDay)
-    return { next: chosen, leavesChanges: hasChanges(editor) };
-  const next = {
-    opened: chosen.opened,
-    fields: { ...editor.fields, date },
-    isUntouched: editor.isUntouched,
-  };
-  return { next, leavesChanges: false };
+  const left = { opened, fields: kept };
+  const isNewEntry = opened.text === "";
+  const isFreeDay = chosen.opened.text === "" && !chosen.kept;
+
+  if (isNewEntry && isFreeDay && fields.text.startsWith(kept.text)) {
+    const text = fields.text.slice(kept.text.length).trimStart();
+    const typed = { ...chosen.fields, ...changedFields(kept, fields), text };
+    const next = { opened: chosen.opened, fields: typed, isUntouched };
+    return { next, left, leavesChanges: false };
+  }
+  if (hasChanges({ opened: kept, fields, isUntouched }))
+    return { next: chosen, leavesChanges: true };
+  return { next: chosen, left, leavesChanges: false };
 };
 
-/** The drafts to keep for `editor`: one if it has changes, and otherwise none. */
-export const draftsFor = (editor, newId) => {
-  if (!editor || !hasChanges(editor)) return [];
-  return [{ id: newId(), opened: editor.opened, fields: editor.fields }];
-};
+/** A draft for each of `editors` that has changes. */
+export const draftsFor = (editors, newId) =>
+  editors
+    .filter((editor) => editor && hasChanges(editor))
+    .map(({ opened, fields }) => ({ id: newId(), opened, fields }));
 
-/** The change that removes the drafts of `dates`, and stores a draft of `editor` if it has changes. */
+/** The change that removes the drafts of `dates`, and stores those of `editors`. */
 export const replaceDrafts = (
   records,
-  { dates, editor },
+  { dates, editors },
   { today, newId },
 ) => ({
-  put: { local: draftsFor(editor, newId) },
+  put: { local: draftsFor(editors, newId) },
   remove: { local: dates.flatMap((date) => draftsOn(records, date, today)) },
 });

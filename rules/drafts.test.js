@@ -83,6 +83,29 @@ test.each([
   });
 });
 
+test.each([
+  ["Kept", "", "Kept", false],
+  ["Kept\nTyped", "Typed", "Kept", false],
+  ["Rewritten", "", undefined, true],
+])(
+  "when a kept draft now reads %j, a free day gets %j",
+  (text, carried, stays, isAsked) => {
+    const records = { diary: [], local: [draftOf("Kept")] };
+    const editor = {
+      ...editorOn(records, TODAY, TODAY),
+      fields: fieldsOf(text),
+    };
+    const { next, left, leavesChanges } = withDate(
+      records,
+      editor,
+      OTHER_DAY,
+      TODAY,
+    );
+    expect(next.fields).toEqual(fieldsOf(carried, OTHER_DAY));
+    expect([left?.fields.text, leavesChanges]).toEqual([stays, isAsked]);
+  },
+);
+
 test("a goal that the app linked is no change on any date, and hides none", () => {
   const linked = withLinkedGoal(editorOf("", ""), "Run");
   const { next } = withDate({ diary: [], local: [] }, linked, OTHER_DAY, TODAY);
@@ -96,7 +119,7 @@ test("a draft replaces its own day's alone, and an erased one leaves none", () =
   const keep = (editor) =>
     replaceDrafts(
       { diary: [], local },
-      { dates: [TODAY], editor },
+      { dates: [TODAY], editors: [editor] },
       { today: TODAY, newId: () => "New" },
     );
   const remove = { local: [{ ...local[0], date: TODAY }] };

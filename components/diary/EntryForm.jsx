@@ -120,7 +120,7 @@ const EntryForm = ({ date, goalId }) => {
           />
         )}
       </View>
-      {(editor.isMerged || editor.isFromDraft) && (
+      {(editor.isMerged || editor.kept) && (
         <Notice>
           {t(editor.isMerged ? "diary.bothTexts" : "diary.draftRestored")}
         </Notice>

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useStore } from "react-redux";
 import { selectToday } from "../../redux/selectors/basics";
 import { selectEditorRecords } from "../../redux/selectors/diary";
-import { keepDraft } from "../../redux/thunks/diary";
+import { keepDraft, keepDrafts } from "../../redux/thunks/diary";
 import {
   editorOn,
   rebased,
@@ -46,7 +46,12 @@ export const useEditor = (date, goalId) => {
     if (chosen === day) return;
     const records = selectEditorRecords(store.getState());
     const today = selectToday(store.getState());
-    const { next, leavesChanges } = withDate(records, editor, chosen, today);
+    const { next, left, leavesChanges } = withDate(
+      records,
+      editor,
+      chosen,
+      today,
+    );
     const answer = leavesChanges ? await askToDiscard({ canKeep: true }) : true;
     if (!answer) return;
     setEditor(next);
@@ -54,7 +59,9 @@ export const useEditor = (date, goalId) => {
       keepForLater();
     } else {
       keeper.skip(editor);
-      store.dispatch(keepDraft({ dates: [day, chosen], editor: next }));
+      store.dispatch(
+        keepDrafts({ dates: [day, chosen], editors: [left, next] }),
+      );
     }
   };
 
@@ -79,7 +86,8 @@ export const useEditor = (date, goalId) => {
      */
     carryOn: () => {
       keeper.restart();
-      setEditor(rebased(store.getState().records.diary, editor));
+      const { diary } = store.getState().records;
+      setEditor({ ...rebased(diary, editor), kept: editor.kept });
     },
   };
 };

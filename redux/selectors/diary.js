@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { linkableGoals } from "../../rules/diary";
-import { draftsOf } from "../../rules/drafts";
+import { draftsOf, withUnstoredDrafts } from "../../rules/drafts";
 import { newestFirst } from "../../rules/lists";
 import { selectArgument, selectGoalRecords, selectToday } from "./basics";
 
@@ -20,10 +20,10 @@ export const selectUnstoredDrafts = (state) => state.unstoredDrafts;
 export const selectIsDraftUnstored = (state, date) =>
   selectUnstoredDrafts(state).some(({ fields }) => fields.date === date);
 
-/** The records that the editor opens from. An unstored draft is newer than its day's stored one, so it comes first. */
+/** The records that the editor opens from. */
 export const selectEditorRecords = createSelector(
   [selectDiary, selectUnstoredDrafts, (state) => state.records.local],
-  (diary, unstored, local) => ({ diary, local: [...unstored, ...local] }),
+  (diary, unstored, local) => withUnstoredDrafts({ diary, local }, unstored),
 );
 
 /** One draft for each day that has any, newest day first. */

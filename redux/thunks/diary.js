@@ -1,7 +1,13 @@
 import * as rules from "../../rules/diary";
-import { draftsFor, draftsOn, replaceDrafts } from "../../rules/drafts";
+import {
+  draftsFor,
+  draftsOf,
+  draftsOn,
+  replaceDrafts,
+  withUnstoredDrafts,
+} from "../../rules/drafts";
 import { searchEntries } from "../../rules/search";
-import { selectDrafts } from "../selectors/diary";
+import { selectUnstoredDrafts } from "../selectors/diary";
 import { unstoredDraftsReplaced } from "../slices/unstoredDrafts";
 import { diarySearched } from "../slices/view";
 import { perform } from "./perform";
@@ -39,27 +45,34 @@ export const deleteEntry = ({ date }) =>
 
 export const moveEntry = (editor, to) => (dispatch, getState) => {
   const move = (records, input, context) => {
-    const drafts = selectDrafts({ ...getState(), records });
+    const unstored = selectUnstoredDrafts(getState());
+    const drafts = draftsOf(
+      withUnstoredDrafts(records, unstored),
+      context.today,
+    );
     return rules.moveEntry({ ...records, drafts }, input, context);
   };
   return dispatch(changeEntry(editor.fields.date, move, { editor, to }));
 };
 
 /**
- * Removes the drafts of `dates`, and keeps a draft of `editor` if it has changes.
- * Resolves with whether storage took the change. If it did not, the draft is kept in memory.
+ * Removes the drafts of `dates`, and keeps a draft of each of `editors` that has changes.
+ * Resolves with whether storage took the change. If it did not, the drafts are kept in memory.
  */
-export const keepDraft =
-  ({ dates, editor }) =>
+export const keepDrafts =
+  ({ dates, editors }) =>
   async (dispatch, _getState, { log, newId }) => {
     try {
-      await dispatch(perform(replaceDrafts, { dates, editor }, { needs }));
+      await dispatch(perform(replaceDrafts, { dates, editors }, { needs }));
       dispatch(unstoredDraftsReplaced({ dates }));
       return true;
     } catch (error) {
       log(error.cause ?? error);
-      const drafts = draftsFor(editor, newId);
+      const drafts = draftsFor(editors, newId);
       dispatch(unstoredDraftsReplaced({ dates, drafts }));
       return false;
     }
   };
+
+export const keepDraft = ({ dates, editor }) =>
+  keepDrafts({ dates, editors: [editor] });

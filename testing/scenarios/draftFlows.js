@@ -41,6 +41,22 @@ export const draftFlows = (user) => {
     await hasDrafts(user, "Saved, and more");
   });
 
+  test("a kept draft stays on its day, and only what is typed after it comes to another date", async () => {
+    await user.start();
+    await writeToday(user, "Kept");
+    await leaveForLater(user);
+    await user.tap("add-entry");
+    await user.pickDate("diary-date", "2027-06-09");
+    await user.reads("diary-text", "");
+    await user.pickDate("diary-date", TODAY);
+    await user.reads("diary-text", "Kept");
+    await user.type("diary-text", "Kept\nNew");
+    await user.pickDate("diary-date", "2027-06-08");
+    await user.reads("diary-text", "New");
+    await leaveForLater(user);
+    await user.reads("draft-row", /Jun 10, 2027\s*Kept$/, /Jun 8, 2027\s*New$/);
+  });
+
   test("typing that never pauses is kept", async () => {
     await user.start();
     let text = "a";
