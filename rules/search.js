@@ -25,13 +25,13 @@ const searchForm = (text) =>
 /** Each entry's text in its search form, worked out at the entry's first search. */
 const forms = new WeakMap();
 
-/** The entries that hold every word of `query`, in any order. */
-export const searchEntries = (entries, query) => {
+/** Returns a test of whether an entry holds every word of `query`, in any order. */
+export const searchFor = (query) => {
   const words = searchForm(query).match(/\S+/g);
-  if (!words) return entries;
-  return entries.filter((entry) => {
+  return (entry) => {
+    if (!words) return true;
     if (!forms.has(entry)) forms.set(entry, searchForm(entry.text));
     const text = forms.get(entry);
     return words.every((word) => text.includes(word));
-  });
+  };
 };

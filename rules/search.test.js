@@ -1,6 +1,6 @@
-import { searchEntries } from "./search";
+import { searchFor } from "./search";
 
-const finds = (text, query) => searchEntries([{ text }], query).length === 1;
+const finds = (text, query) => searchFor(query)({ text });
 
 test.each([
   ["Straße", "STRASSE"],

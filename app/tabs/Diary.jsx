@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect, useRef } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import DraftRow from "../../components/diary/DraftRow";
@@ -17,7 +18,7 @@ import { GUTTER } from "../../constants/theme";
 import { selectDrafts, selectEntries } from "../../redux/selectors/diary";
 import { diarySearched } from "../../redux/slices/view";
 import { firstLine } from "../../rules/diary";
-import { searchEntries } from "../../rules/search";
+import { searchFor } from "../../rules/search";
 
 const EntryRow = ({ entry: { date, mood, text } }) => {
   const navigation = useNavigation();
@@ -44,17 +45,29 @@ const Diary = ({ navigation }) => {
   const drafts = useSelector(selectDrafts);
   const query = useSelector((state) => state.view.query);
   const entries = useSelector(selectEntries);
-  const found = searchEntries(entries ?? [], query);
+  const isFound = searchFor(query);
+  const foundEntries = (entries ?? []).filter(isFound);
+  const foundDrafts = (drafts ?? []).filter(({ fields }) => isFound(fields));
 
-  const nothing = diary?.length ? (
-    <EmptyState icon="search-outline" title={t("diary.noMatches")} />
-  ) : (
-    <EmptyState
-      icon="book-outline"
-      title={t("diary.empty")}
-      hint={t("diary.emptyHint")}
-    />
-  );
+  const list = useRef(null);
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  let nothing = null;
+  if (!diary) {
+    nothing = <Loading />;
+  } else if (query.trim() === "") {
+    nothing = (
+      <EmptyState
+        icon="book-outline"
+        title={t("diary.empty")}
+        hint={t("diary.emptyHint")}
+      />
+    );
+  } else if (foundDrafts.length === 0) {
+    nothing = <EmptyState icon="search-outline" title={t("diary.noMatches")} />;
+  }
 
   return (
     <Screen
@@ -79,7 +92,8 @@ const Diary = ({ navigation }) => {
         style={[inputBox(colors), styles.search]}
       />
       <FlatList
-        data={found}
+        ref={list}
+        data={foundEntries}
         keyExtractor={({ id }) => id}
         renderItem={renderEntry}
         windowSize={3}
@@ -87,12 +101,12 @@ const Diary = ({ navigation }) => {
         contentContainerStyle={layout.page}
         ListHeaderComponent={
           <>
-            {drafts?.map((draft) => (
+            {foundDrafts.map((draft) => (
               <DraftRow key={draft.date} draft={draft} />
             ))}
           </>
         }
-        ListEmptyComponent={diary ? nothing : <Loading />}
+        ListEmptyComponent={nothing}
       />
     </Screen>
   );

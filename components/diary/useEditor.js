@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useStore } from "react-redux";
 import { selectToday } from "../../redux/selectors/basics";
 import { selectEditorRecords } from "../../redux/selectors/diary";
-import { keepDraft, keepDrafts } from "../../redux/thunks/diary";
+import { keepDraft, keepDrafts, revealInList } from "../../redux/thunks/diary";
 import {
   editorOn,
   rebased,
@@ -38,6 +38,7 @@ export const useEditor = (date, goalId) => {
     }));
 
   const keepForLater = async () => {
+    store.dispatch(revealInList(editor.fields));
     const isStored = await store.dispatch(keepDraft({ dates: [day], editor }));
     if (!isStored) toasts.fail({ reason: "draftUnstored" });
   };

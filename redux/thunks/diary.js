@@ -6,7 +6,7 @@ import {
   replaceDrafts,
   withUnstoredDrafts,
 } from "../../rules/drafts";
-import { searchEntries } from "../../rules/search";
+import { searchFor } from "../../rules/search";
 import { selectUnstoredDrafts } from "../selectors/diary";
 import { unstoredDraftsReplaced } from "../slices/unstoredDrafts";
 import { diarySearched } from "../slices/view";
@@ -14,10 +14,10 @@ import { perform } from "./perform";
 
 const needs = ["diary"];
 
-/** Clears a search that would hide the entry just saved. */
-const revealInList = (saved, { dispatch, getState }) => {
-  if (searchEntries(saved, getState().view.query).length === 0)
-    dispatch(diarySearched(""));
+/** Clears a search that would hide the entry just saved, or the draft just kept. */
+export const revealInList = (entry) => (dispatch, getState) => {
+  const isFound = searchFor(getState().view.query);
+  if (!isFound(entry)) dispatch(diarySearched(""));
 };
 
 /**
@@ -30,9 +30,9 @@ const changeEntry = (date, rule, input) => {
     const local = draftsOn(records, date, context.today);
     return { put, remove: { ...remove, local } };
   };
-  const after = ({ put }, tools) => {
-    tools.dispatch(unstoredDraftsReplaced({ dates: [date] }));
-    if (put) revealInList(put.diary, tools);
+  const after = ({ put }, { dispatch }) => {
+    dispatch(unstoredDraftsReplaced({ dates: [date] }));
+    if (put) dispatch(revealInList(put.diary[0]));
   };
   return perform(ruleWithDraft, input, { needs, after });
 };

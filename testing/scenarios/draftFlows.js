@@ -57,6 +57,20 @@ export const draftFlows = (user) => {
     await user.reads("draft-row", /Jun 10, 2027\s*Kept$/, /Jun 8, 2027\s*New$/);
   });
 
+  test("a search shows only the drafts that match, and never hides one just kept", async () => {
+    await user.start({ data: { diary: [entry("2027-06-01", "The lake")] } });
+    await writeToday(user, "A long run");
+    await leaveForLater(user);
+    await user.type("diary-search", "RUN");
+    await user.counts("diary-row", 0);
+    await user.reads("draft-row", /A long run/);
+    await user.type("diary-search", "lake");
+    await user.counts("draft-row", 0);
+    await user.tap("add-entry");
+    await leaveForLater(user);
+    await user.reads("draft-row", /A long run/);
+  });
+
   test("typing that never pauses is kept", async () => {
     await user.start();
     let text = "a";
