@@ -1,6 +1,6 @@
 // What must be in view on a small phone, and not scrolled away or under a toast.
 import { addDays } from "../rules/days";
-import { entry, TODAY } from "../testing/records";
+import { backupOf, entry, goal, TODAY } from "../testing/records";
 import { browserUser } from "./browserUser";
 
 const user = browserUser();
@@ -27,4 +27,28 @@ test("a search shows its newest match, however far the diary was scrolled", asyn
   await user.eventually(async () =>
     expect(await isInView({ text: "Run 0" })).toBe(true),
   );
+});
+
+test("a toast leaves Restore's buttons clear", async () => {
+  await user.start({ data: { goals: [goal("Run")] }, pageOptions });
+  await user.restore(backupOf());
+  await user.takeBackup(null, "back-up-first");
+  await user.reads("toast", /Backup file created/);
+  await user.counts("dialog", 1);
+  expect(await isInView({ text: "Cancel" })).toBe(true);
+  for (const id of ["back-up-first", "replace-all", "toast"])
+    expect([id, await isInView({ id })]).toEqual([id, true]);
+});
+
+test("a toast leaves the reason for a refused Save clear", async () => {
+  await user.start({ pageOptions });
+  await user.restore(backupOf());
+  await user.tap("replace-all");
+  await user.reads("toast", /Backup restored/);
+  await user.tap("tab-diary");
+  await user.tap("add-entry");
+  await user.type("diary-text", "word ".repeat(1001));
+  await user.tap("save");
+  expect(await isInView({ text: /^Too long/ })).toBe(true);
+  expect(await isInView({ id: "toast" })).toBe(true);
 });

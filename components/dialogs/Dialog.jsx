@@ -8,7 +8,7 @@ import {
   View,
 } from "react-native";
 import { Modal } from "react-native-paper";
-import { useLocale, useTheme } from "../providers/contexts";
+import { useClearOfToasts, useLocale, useTheme } from "../providers/contexts";
 import Label from "../ui/Label";
 import PillButton from "../ui/PillButton";
 import { admitsTap } from "../ui/taps";
@@ -36,6 +36,7 @@ const Dialog = ({
   const { t } = useLocale();
   const box = useRef(null);
   const heading = useRef(null);
+  useClearOfToasts();
   // On iOS, Paper gives `width` to one view and `maxWidth` to another inside it.
   const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * MARGIN);
 

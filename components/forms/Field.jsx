@@ -1,6 +1,6 @@
 import { use, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import { useLocale } from "../providers/contexts";
+import { useClearOfToasts, useLocale } from "../providers/contexts";
 import Label from "../ui/Label";
 import Notice from "../ui/Notice";
 import { FieldListContext } from "./FieldList";
@@ -11,6 +11,7 @@ const Field = ({ label, problem, warning, children }) => {
   const { attempts, problemViews } = use(FieldListContext);
   const box = useRef(null);
   const hasProblem = Boolean(problem);
+  useClearOfToasts(hasProblem);
 
   useEffect(() => {
     if (!hasProblem) return undefined;

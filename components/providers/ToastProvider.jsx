@@ -15,7 +15,7 @@ import { ToastContext, useLocale } from "./contexts";
  * ({ label, thunkOf }) or `retry`. An Undo or an offer waits under newer toasts for as long as its
  * `stillHolds` test passes, so two deletes in a row can both be taken back.
  */
-const createToasts = (setStack) => {
+const createToasts = (setStack, setAvoided) => {
   let count = 0;
   const keepOnly = (test) =>
     setStack((stack) => (stack.every(test) ? stack : stack.filter(test)));
@@ -44,20 +44,27 @@ const createToasts = (setStack) => {
     withdraw: (owner) => keepOnly((toast) => toast.owner !== owner),
     dismiss: (dismissed) => keepOnly((toast) => toast !== dismissed),
     clear: () => keepOnly(() => false),
+    /** Keeps the toasts at the top of the screen, until the function that it returns is called. */
+    moveToTop() {
+      setAvoided((avoided) => avoided + 1);
+      return () => setAvoided((avoided) => avoided - 1);
+    },
   };
 };
 
-const Latest = ({ toast, toasts }) => {
-  const { bottom } = useSafeAreaInsets();
+const Latest = ({ toast, toasts, isAtTop }) => {
+  const { top, bottom } = useSafeAreaInsets();
   const run = useAction((thunk) => thunk);
   const act = (thunk) => {
     toasts.dismiss(toast);
     return thunk ? run(thunk) : toast.retry();
   };
-  // The toast floats clear of the tab bar and of pinned buttons.
-  const height = bottom + TAB_BAR_HEIGHT + 2 * GUTTER;
+  // At the bottom, the toast floats clear of the tab bar and of pinned buttons.
+  const edge = isAtTop
+    ? { top: top + GUTTER / 2 }
+    : { bottom: bottom + TAB_BAR_HEIGHT + 2 * GUTTER };
   return (
-    <View role="status" style={[styles.place, { bottom: height }]}>
+    <View role="status" style={[styles.place, edge]}>
       {toast && (
         <Toast
           key={toast.key}
@@ -72,7 +79,9 @@ const Latest = ({ toast, toasts }) => {
 
 const ToastProvider = ({ children }) => {
   const [stack, setStack] = useState([]);
-  const [toasts] = useState(() => createToasts(setStack));
+  // `avoided` counts the things on screen that a toast must not cover.
+  const [avoided, setAvoided] = useState(0);
+  const [toasts] = useState(() => createToasts(setStack, setAvoided));
   useRecordsListener(toasts.dropStale);
   const damage = useSelector(selectDamage);
   const { isStandIn } = useLocale();
@@ -88,7 +97,7 @@ const ToastProvider = ({ children }) => {
   return (
     <ToastContext value={toasts}>
       {children}
-      <Latest toast={stack[0]} toasts={toasts} />
+      <Latest toast={stack[0]} toasts={toasts} isAtTop={avoided > 0} />
     </ToastContext>
   );
 };

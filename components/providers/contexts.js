@@ -18,6 +18,18 @@ export const useLocale = () => use(LocaleContext);
 export const useToasts = () => use(ToastContext);
 
 /**
+ * A dialog's buttons and a field's problem can lie where a toast usually floats. While
+ * `isShowing`, toasts stand at the top of the screen instead.
+ */
+export const useClearOfToasts = (isShowing = true) => {
+  const toasts = useToasts();
+  useEffect(
+    () => (isShowing ? toasts.moveToTop() : undefined),
+    [isShowing, toasts],
+  );
+};
+
+/**
  * `ask(Dialog, props)` shows a dialog and resolves with what it passes to `onClose`.
  * The dialog closes, unanswered, if the component that asked goes away, or if the records
  * stop passing `props.stillHolds` (see rules/undo.js).
