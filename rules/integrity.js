@@ -88,7 +88,7 @@ const titleOf = (record, goals) => {
 };
 
 /** The refusal names the record by its `number` in its `list`, and by its `title` and `day` where it has them. */
-const recordRefusal = ({ reason, field, list, index }, lists) => {
+export const recordRefusal = ({ reason, field, list, index }, lists) => {
   const record = lists[list][index] ?? {};
   return new Refusal(reason, {
     list,

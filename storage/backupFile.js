@@ -1,3 +1,4 @@
+import { checkedDrafts } from "../rules/backupDrafts";
 import { isDateTime } from "../rules/days";
 import { checkedRecords } from "../rules/integrity";
 import { Refusal, refusalOf } from "../rules/refusal";
@@ -20,6 +21,7 @@ export const writeBackup = (records, exportedAt, migrations = MIGRATIONS) => {
   const schemaVersion = latestVersion(migrations);
   const file = { format: FORMAT, schemaVersion, exportedAt };
   for (const list of RECORD_LISTS) file[list] = records[list];
+  file.drafts = records.drafts ?? [];
   file.settings = knownFields("settings", records.settings);
   if (records.unreadable?.length)
     file.unreadable = records.unreadable.map(({ part, text }) => ({
@@ -57,9 +59,9 @@ const parse = (text) => {
 };
 
 /**
- * Returns a file's { records, exportedAt }, or throws a Refusal that names the cause. It takes
- * bytes, because on Android the file library's own text reading silently turns invalid bytes into
- * "�".
+ * Returns a file's { records, drafts, exportedAt }, or throws a Refusal that names the cause. It
+ * takes bytes, because on Android the file library's own text reading silently turns invalid bytes
+ * into "�".
  */
 export const readBackup = (bytes, newId, migrations = MIGRATIONS) => {
   const file = parse(decode(bytes));
@@ -76,8 +78,13 @@ export const readBackup = (bytes, newId, migrations = MIGRATIONS) => {
       throw new Refusal("backupPart", { where: list });
     data[list] = migrate(list, file[list], migrations, version);
   }
+  const records = checkedRecords(data, newId);
+  const drafts = file.drafts ?? [];
+  if (!Array.isArray(drafts))
+    throw new Refusal("backupPart", { where: "drafts" });
   return {
-    records: checkedRecords(data, newId),
+    records,
+    drafts: checkedDrafts(drafts, records.goals),
     exportedAt: isDateTime(file.exportedAt) ? file.exportedAt : null,
   };
 };

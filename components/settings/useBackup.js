@@ -11,12 +11,13 @@ const COUNTED_LISTS = [...new Set(["goals", "diary", ...RECORD_LISTS])];
 /** Returns a function that says how many records of each kind a set of records has. */
 export const useRecordCounts = () => {
   const { t, listOf } = useLocale();
-  return (records) =>
-    listOf(
-      COUNTED_LISTS.map((list) =>
-        t(`counts.${list}`, { count: records[list].length }),
-      ),
+  return (records) => {
+    const lists = [...COUNTED_LISTS];
+    if (records.drafts?.length) lists.push("drafts");
+    return listOf(
+      lists.map((list) => t(`counts.${list}`, { count: records[list].length })),
     );
+  };
 };
 
 /**

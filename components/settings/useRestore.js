@@ -99,9 +99,10 @@ export const useRestore = (onRefused) => {
   const askToErase = useEraseQuestion();
   const askToUndo = useUndoRestore();
 
-  const onRestored = () => {
+  const onRestored = ({ areDraftsStored }) => {
     const stillHolds = whileAllUnchanged(store.getState().records);
     toasts.show({ message: "restore.done", undo: askToUndo, stillHolds });
+    if (!areDraftsStored) toasts.fail({ reason: "draftUnstored" });
   };
   const replace = useReplace(
     ({ backup, ...options }) => replaceAllData(backup, words, options),

@@ -1,17 +1,21 @@
 // Backup, Restore and Unlock. `words.recoveredTitle` is the translated title of a goal that takes
 // the place of a lost one. `stillHolds` is the test of the question that led here (see rules/undo.js).
+import { draftsToBackUp } from "../../rules/backupDrafts";
+import { withUnstoredDrafts } from "../../rules/drafts";
 import { hasRecords, restorableRecords } from "../../rules/integrity";
 import { Refusal, refusalOf } from "../../rules/refusal";
 import { RECORD_LISTS } from "../../rules/shapes";
 import { whileUnchanged } from "../../rules/undo";
 import { backupName, readBackup, writeBackup } from "../../storage/backupFile";
 import { selectWeekStart } from "../selectors/basics";
+import { selectUnstoredDrafts } from "../selectors/diary";
 import {
   restoreMade,
   restoreUndone,
   selectLastRestore,
 } from "../slices/restores";
 import { busyChanged, viewReset } from "../slices/view";
+import { restoreDrafts } from "./diary";
 import { perform, readToday } from "./perform";
 import { changeSettings } from "./settings";
 
@@ -67,9 +71,16 @@ export const backUp =
   async (dispatch, getState, { repository, log }) => {
     if (getState().view.isBusy) return undefined;
     const context = dispatch(recoveryContext(words));
-    const stored = await whileBusy(dispatch, repository.listAll);
+    const lists = await whileBusy(dispatch, repository.listAll);
+    const drafts = draftsToBackUp(
+      withUnstoredDrafts(lists, selectUnstoredDrafts(getState())),
+      lists.goals,
+      context.today,
+    );
+    const stored = { ...lists, drafts };
     const { fault } = getState().records;
-    if (fault && !hasRecords(stored)) throw new Refusal(fault);
+    if (fault && !hasRecords(stored) && drafts.length === 0)
+      throw new Refusal(fault);
     if (stored.damaged.length > 0 && !(await confirmPartial(stored)))
       return undefined;
 
@@ -151,8 +162,16 @@ export const undoRestore =
     return { toast: { message: "restore.undone" } };
   };
 
+/**
+ * Restores a backup. Its drafts are a second change, because they may be drafts that a full store
+ * refused, and that must not stop the records from being restored.
+ */
 export const replaceAllData =
-  ({ records, exportedAt }, words, { stillHolds, erasesFirst } = {}) =>
+  (
+    { records, drafts = [], exportedAt },
+    words,
+    { stillHolds, erasesFirst } = {},
+  ) =>
   async (dispatch) => {
     // The file is itself the latest backup of what it holds.
     const lastBackupAt = exportedAt ?? records.settings.lastBackupAt;
@@ -164,6 +183,7 @@ export const replaceAllData =
       replaceStore(data, { stillHolds, erasesFirst }),
     );
     dispatch(restoreMade(replaced));
+    return { areDraftsStored: await dispatch(restoreDrafts(drafts)) };
   };
 
 export const unlock =

@@ -1,3 +1,4 @@
+import { withRestoredDraft } from "../../rules/backupDrafts";
 import * as rules from "../../rules/diary";
 import {
   draftsFor,
@@ -7,7 +8,7 @@ import {
   withUnstoredDrafts,
 } from "../../rules/drafts";
 import { searchFor } from "../../rules/search";
-import { selectUnstoredDrafts } from "../selectors/diary";
+import { selectEditorRecords, selectUnstoredDrafts } from "../selectors/diary";
 import { unstoredDraftsReplaced } from "../slices/unstoredDrafts";
 import { diarySearched } from "../slices/view";
 import { perform } from "./perform";
@@ -76,3 +77,14 @@ export const keepDrafts =
 
 export const keepDraft = ({ dates, editor }) =>
   keepDrafts({ dates, editors: [editor] });
+
+/** Adds a backup's drafts to the device's own. Resolves as `keepDrafts` does. */
+export const restoreDrafts = (drafts) => (dispatch, getState) => {
+  const records = selectEditorRecords(getState());
+  const { today } = getState();
+  const dates = drafts.map(({ date }) => date);
+  const editors = drafts.map((draft) =>
+    withRestoredDraft(records, draft, today),
+  );
+  return dispatch(keepDrafts({ dates, editors }));
+};

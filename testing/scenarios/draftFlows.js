@@ -1,4 +1,4 @@
-import { entry, TODAY } from "../records";
+import { backupOf, entry, TODAY } from "../records";
 import { writeToday } from "./diaryFlows";
 
 const leaveForLater = async (user) => {
@@ -69,6 +69,36 @@ export const draftFlows = (user) => {
     await user.tap("add-entry");
     await leaveForLater(user);
     await user.reads("draft-row", /A long run/);
+  });
+
+  test("a backup holds unsaved text, and Restore joins it to the device's own", async () => {
+    await user.start();
+    await writeToday(user, "From the file");
+    await leaveForLater(user);
+    await user.tap("tab-settings");
+    const { text } = await user.takeBackup();
+    await user.reads("toast", /Backup file created/);
+    await writeToday(user, "From the device");
+    await leaveForLater(user);
+    await user.restore(text);
+    await user.reads("dialog", /1 unsaved text/);
+    await user.tap("replace-all");
+    await user.reads("toast", /Backup restored/);
+    await user.tap("tab-diary");
+    await user.tap("draft-row");
+    await user.reads("diary-text", "From the device\n\nFrom the file");
+  });
+
+  test("a file with an invalid draft is refused, naming the draft", async () => {
+    await user.start({ data: { diary: [entry(TODAY, "Saved")] } });
+    const before = await user.stored();
+    const drafts = [{ date: TODAY, text: "Half", mood: 9, goalIds: [] }];
+    await user.restore({ ...backupOf(), schemaVersion: 4, drafts });
+    await user.reads(
+      "restore-error",
+      /unsaved text 1, “Half”, Jun 10, 2027\s.*“mood”/,
+    );
+    expect(await user.stored()).toEqual(before);
   });
 
   test("typing that never pauses is kept", async () => {
