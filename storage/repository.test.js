@@ -225,6 +225,8 @@ test("with the root lost, a page that a cut-short change had replaced is set apa
 test("a record that Android could not read back is refused", async () => {
   const repository = createRepository(createStoreStandIn("android"));
   expect(
-    await reasonOf(repository.put("goals", goal("語".repeat(400_000)))),
+    await reasonOf(
+      repository.put("goals", goal("語".repeat(700_000), { title: "Long id" })),
+    ),
   ).toBe("recordTooLarge");
 });

@@ -121,7 +121,7 @@ export const useRestore = (onRefused) => {
       title: t("restore.confirmTitle"),
       subject: day && say("restore.made", { day }),
       body: [
-        countsOf(backup.records),
+        countsOf({ ...backup.records, drafts: backup.drafts }),
         t("restore.replaces", { counts: countsOf(stored) }),
       ].join("\n\n"),
       confirm: t("restore.replace"),

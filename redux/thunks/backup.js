@@ -91,7 +91,7 @@ export const backUp =
   };
 
 /**
- * Lets the user pick a file. Resolves with its `records` and `exportedAt` and the records now
+ * Lets the user pick a file. Resolves with what `readBackup` gives and the records now
  * `stored`, or with the `problem` for which the file is refused, or with {} if the user cancels.
  */
 export const pickBackup =
