@@ -4,14 +4,30 @@ import { asideSince, goal, readBack, sorted, weekly } from "../testing/records";
 import { createStoreStandIn, PLATFORMS } from "../testing/storeStandIn";
 import { editorOn } from "../rules/drafts";
 import { readBackup } from "./backupFile";
+import { MIGRATIONS } from "./migrations";
 import { createRepository } from "./repository";
+import { ROOT_KEY } from "./root";
 
 const fixture = (name) =>
   readFileSync(require.resolve(`./fixtures/${name}.json`));
 
-describe.each([1, 2, 3])("version %i", (version) => {
+const storeOf = async (version, platform) => {
+  const store = createStoreStandIn(platform);
+  await store.multiSet(
+    Object.entries(JSON.parse(fixture(`store-v${version}`))),
+  );
+  return store;
+};
+
+describe.each([1, 2, 3, 4])("version %i", (version) => {
   const file = fixture(`backup-v${version}`);
-  const { format, schemaVersion, exportedAt, ...stored } = JSON.parse(file);
+  const {
+    format,
+    schemaVersion,
+    exportedAt,
+    drafts = [],
+    ...stored
+  } = JSON.parse(file);
   const goals = stored.goals.map(({ daysPerWeek, setAsideOn, ...rest }) => ({
     ...rest,
     ...(daysPerWeek && weekly(daysPerWeek)),
@@ -21,16 +37,13 @@ describe.each([1, 2, 3])("version %i", (version) => {
 
   test("a backup opens whole", () => {
     expect([format, schemaVersion]).toEqual(["resolution-backup", version]);
-    expect(readBackup(file)).toEqual({ records: whole, exportedAt });
+    expect(readBackup(file)).toEqual({ records: whole, drafts, exportedAt });
   });
 
   test.each(PLATFORMS)(
     "a device store opens whole on %s with its draft, 95%% full or not, and takes a change",
     async (platform) => {
-      const store = createStoreStandIn(platform);
-      await store.multiSet(
-        Object.entries(JSON.parse(fixture(`store-v${version}`))),
-      );
+      const store = await storeOf(version, platform);
       const crowded = store.copy();
       crowded.leaveRoom(Math.floor(crowded.used() / 19));
       await createRepository(crowded).tidyUp();
@@ -46,4 +59,18 @@ describe.each([1, 2, 3])("version %i", (version) => {
       );
     },
   );
+
+  test("a change marks the store as version 4, which the app of version 3 leaves untouched", async () => {
+    const store = await storeOf(version);
+    await createRepository(store).put("local", { id: "notice" });
+    expect(JSON.parse(await store.getItem(ROOT_KEY)).version).toBe(4);
+
+    const before = store.entries();
+    const migrations = { 1: MIGRATIONS[1], 2: MIGRATIONS[2] };
+    const older = createRepository(store, { migrations });
+    await older.tidyUp();
+    await expect(older.put("goals", goal("new"))).rejects.toThrow("storeNewer");
+    await expect(older.unlock({})).rejects.toThrow("storeNewer");
+    expect(store.entries()).toEqual(before);
+  });
 });
