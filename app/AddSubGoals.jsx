@@ -12,7 +12,7 @@ const AddSubGoals = ({ route }) => {
   const { fields, field, changed } = useFields({ text: "", count: "" });
   const { planned, problems } = planSeveral(fields, {
     digits: format.digits,
-    decimalMark: groupingMarkOf(format.number),
+    groupingMark: groupingMarkOf(format.number),
   });
   const titles = planned.map(({ title, done }) =>
     done ? `✓ ${title}` : title,

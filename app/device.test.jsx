@@ -105,10 +105,11 @@ describe("backup", () => {
     await user.takeBackup();
     await user.reads("toast", /Backup file created/);
     await user.returnAt("2027-06-11T12:00:00Z");
-    await user.takeBackup();
+    const { name } = await user.takeBackup();
+    expect(name).toContain("2027-06-11");
     expect(
       [...device.disk.keys()].filter((uri) => uri.endsWith(".json")),
-    ).toEqual(["file:///cache/backup/resolution-backup-2027-06-11.json"]);
+    ).toEqual([`file:///cache/backup/${name}`]);
   });
 });
 

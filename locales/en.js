@@ -511,6 +511,7 @@ export default {
       checkIns: "check-in {{number, number}}",
       achievements: "achievement {{number, number}}",
       diary: "diary entry {{number, number}}",
+      drafts: "unsaved text {{number, number}}",
     },
     damagedText: {
       discard: "Discard damaged text",

@@ -62,7 +62,10 @@ test("a resolution made in December is reminded of from 1 January", async () => 
 
 test("chosen weekdays alone are planned, until the app sees that one was missed", async () => {
   const rhythms = [{ from: null, per: "week", times: 1, weekdays: [5] }];
-  const app = await openWithReminder({ goals: [goal("Run", { rhythms })] });
+  const createdAt = "2027-06-01T12:00:00Z";
+  const app = await openWithReminder({
+    goals: [goal("Run", { rhythms, createdAt })],
+  });
   const nextTwo = () => Object.keys(countsOf(app)).slice(0, 2);
   expect(nextTwo()).toEqual(["2027-06-11", "2027-06-18"]);
   app.dispatch(dayTurned("2027-06-12"));

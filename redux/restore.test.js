@@ -1,6 +1,6 @@
 import { CHANGES, DATA, OTHER, skipWaits } from "../testing/changes";
 import { plainForm, plainRead } from "../testing/plainStore";
-import { readBack, records, storeWith } from "../testing/records";
+import { goal, readBack, records, storeWith, weekly } from "../testing/records";
 import { backupFrom, WORDS } from "../testing/storeChecks";
 import { openApp } from "../testing/storeHarness";
 import { damage } from "../testing/storeStandIn";
@@ -42,6 +42,15 @@ test.each(Object.keys(CHANGES))(
     expect(selectLastRestore(app.getState())).toBeDefined();
   },
 );
+
+test("backing up first does not stop the restore of a store with an older weekly goal", async () => {
+  const disk = await storeWith({ goals: [goal("Gym", weekly(3))] });
+  const app = await openApp(disk);
+  const stillHolds = whileAllUnchanged(app.getState().records);
+  await backupFrom(app);
+  await app.dispatch(restore(OTHER, { stillHolds }));
+  expect(plainRead(disk)).toBe(plainForm(OTHER));
+});
 
 test("two wrong restores in a row are undone one after the other", async () => {
   const disk = await storeWith(OTHER);

@@ -92,11 +92,11 @@ export const planTyped = (text) => {
  * What "Add several" would add. With no `count`, `text` is a list. With a `count`, `text` is one
  * name, which is repeated and numbered in the language's `digits`.
  */
-export const planSeveral = ({ text, count }, { digits, decimalMark }) => {
+export const planSeveral = ({ text, count }, { digits, groupingMark }) => {
   const items = itemsOf(text);
   if (!items.length || !tidyText(count)) return planOf(items);
 
-  const length = readNumber(count, decimalMark).value;
+  const length = readNumber(count, groupingMark).value;
   if (!Number.isInteger(length) || length < 1 || length > MAX_AT_ONCE)
     return refused("count", "badCount", { max: MAX_AT_ONCE });
   if (items.length > 1) return refused("count", "countWithList");

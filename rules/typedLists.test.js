@@ -1,7 +1,7 @@
 import { planSeveral, planTyped } from "./typedLists";
 
 const plan = (text, count = "") =>
-  planSeveral({ text, count }, { digits: String, decimalMark: "." });
+  planSeveral({ text, count }, { digits: String, groupingMark: "," });
 const titlesOf = ({ planned }) =>
   planned.map(({ title, done }) => (done ? `${title} ✓` : title));
 

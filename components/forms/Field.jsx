@@ -5,7 +5,7 @@ import Label from "../ui/Label";
 import Notice from "../ui/Notice";
 import { FieldListContext } from "./FieldList";
 
-/** A label above an input, and its problem or warning below. */
+/** A label above an input, and its problem or warning below. A row of inputs shares one field with no label. */
 const Field = ({ label, problem, warning, children }) => {
   const { explain } = useLocale();
   const { attempts, problemViews } = use(FieldListContext);
@@ -22,9 +22,11 @@ const Field = ({ label, problem, warning, children }) => {
 
   return (
     <View ref={box} style={styles.field}>
-      <Label kind="detailBold" tone="muted">
-        {label}
-      </Label>
+      {label && (
+        <Label kind="detailBold" tone="muted">
+          {label}
+        </Label>
+      )}
       {children}
       {hasProblem && (
         // The key makes a screen reader say the problem again at each refused Save.

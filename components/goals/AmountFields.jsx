@@ -11,7 +11,7 @@ const AmountField = ({ label, unit, problem, ...input }) => {
   const { listOf } = useLocale();
   return (
     <View style={layout.fill}>
-      <Field label={label} problem={problem}>
+      <Field label={label}>
         <View style={styles.box}>
           <Input
             inputMode="decimal"
@@ -46,32 +46,34 @@ const AmountFields = ({ field, problems, canBeAddedTo, ...shared }) => {
   const { t } = useLocale();
   const amount = { ...shared, ...field("amount"), problem: problems.amount };
   return (
-    <View style={styles.fields}>
-      {canBeAddedTo ? (
-        <>
+    <Field problem={problems.amount ?? problems.added}>
+      <View style={styles.fields}>
+        {canBeAddedTo ? (
+          <>
+            <AmountField
+              testID="amount-so-far"
+              label={t("count.soFar")}
+              {...amount}
+            />
+            <AmountField
+              autoFocus
+              testID="amount-input"
+              label={t("common.add")}
+              problem={problems.added}
+              {...shared}
+              {...field("added")}
+            />
+          </>
+        ) : (
           <AmountField
-            testID="amount-so-far"
-            label={t("count.soFar")}
+            autoFocus={amount.value === ""}
+            testID="amount-input"
+            label={t("count.amount")}
             {...amount}
           />
-          <AmountField
-            autoFocus
-            testID="amount-input"
-            label={t("common.add")}
-            problem={problems.added}
-            {...shared}
-            {...field("added")}
-          />
-        </>
-      ) : (
-        <AmountField
-          autoFocus={amount.value === ""}
-          testID="amount-input"
-          label={t("count.amount")}
-          {...amount}
-        />
-      )}
-    </View>
+        )}
+      </View>
+    </Field>
   );
 };
 

@@ -10,10 +10,11 @@ import Toast from "../ui/Toast";
 import { ToastContext, useLocale } from "./contexts";
 
 /**
- * A toast is { message, values, about, isError }. `message` is a key in the locale files, and
- * `about` is the title of its goal. A toast has at most one button: `undo` (a thunk), `offer`
- * ({ label, thunkOf }) or `retry`. An Undo or an offer waits under newer toasts for as long as its
- * `stillHolds` test passes, so two deletes in a row can both be taken back.
+ * A toast is { message, values, moreLines, about, isError }. `message` is a key in the locale files,
+ * `moreLines` are further { message, values }, and `about` is the title of its goal. A toast has at
+ * most one button: `undo` (a thunk), `offer` ({ label, thunk }) or `retry`. An Undo or an offer waits
+ * under newer toasts for as long as its `stillHolds` test passes, so two deletes in a row can both
+ * be taken back.
  */
 const createToasts = (setStack, setAvoided) => {
   let count = 0;
@@ -31,13 +32,10 @@ const createToasts = (setStack, setAvoided) => {
     show,
     fail: ({ reason, values }, more) =>
       show({ message: `errors.${reason}`, values, isError: true, ...more }),
-    /**
-     * Shows a saved change's `toast`, with any `laterToasts` under it. An earlier Retry is removed,
-     * since it could now reverse the change.
-     */
-    showOutcome({ toast, laterToasts = [] } = {}) {
+    /** Shows a saved change's `toast`. An earlier Retry is removed, since it could now reverse the change. */
+    showOutcome({ toast } = {}) {
       keepOnly(({ retry }) => !retry);
-      if (toast) [toast, ...laterToasts].reverse().forEach(show);
+      if (toast) show(toast);
     },
     dropStale: (records) =>
       keepOnly(({ stillHolds }) => !stillHolds || stillHolds(records)),

@@ -17,7 +17,7 @@ import {
 import { busyChanged, viewReset } from "../slices/view";
 import { restoreDrafts } from "./diary";
 import { perform, readToday } from "./perform";
-import { changeSettings } from "./settings";
+import { withSettings } from "./settings";
 
 /** This wait lets the busy indicator be drawn before the work blocks the thread. */
 const PAINT_MS = 40;
@@ -85,8 +85,11 @@ export const backUp =
       return undefined;
 
     await whileBusy(dispatch, () => dispatch(shareBackup(stored, context)));
-    // The backup has succeeded even if the store cannot save its date.
-    await dispatch(changeSettings({ lastBackupAt: context.now })).catch(log);
+    // The backup has succeeded even if the store cannot save its date. `perform` is not used, because
+    // it may also change older weekly goals, and "Back up first" must leave Restore's question true.
+    await repository
+      .batch((records) => withSettings(records, { lastBackupAt: context.now }))
+      .catch(log);
     return { toast: { message: "backup.done" } };
   };
 

@@ -1,5 +1,4 @@
 import { yearOf } from "../../rules/days";
-import { unlinkedEntries } from "../../rules/diary";
 import * as rules from "../../rules/goals";
 import { startAgain as copyIntoThisYear } from "../../rules/startAgain";
 import { addSubGoals } from "../../rules/subGoals";
@@ -24,29 +23,6 @@ const revealGoal = ({ put }, { dispatch, getState, titleOf }) => {
     dispatch(statusFiltered(status));
   }
   if (isNew || !isListed) dispatch(goalRevealed(id));
-};
-
-/**
- * Removes the diary's links to deleted goals, which the screens already ignore. Each time the store
- * is too full, this tries again with half as many entries at once.
- */
-const clearDeadLinks = async ({ repository, log }) => {
-  let size = Infinity;
-  let dead = [];
-  const unlinkSome = ({ diary, goals }) => {
-    dead = unlinkedEntries(diary, goals);
-    size = Math.min(size, dead.length);
-    return { put: { diary: dead.slice(0, size) } };
-  };
-  for (;;) {
-    try {
-      await repository.batch(unlinkSome, ["diary"]);
-      if (size === dead.length) return;
-    } catch (error) {
-      if (error.reason !== "storeFull" || size === 1) return log(error);
-      size = Math.ceil(size / 2);
-    }
-  }
 };
 
 /** An example's sub-goals (`planned`) are saved in the same change as their goal. */
@@ -84,9 +60,9 @@ export const startAgain = ({ id }) => {
 export const moveGoal = (input) => perform(rules.moveGoal, input);
 
 export const deleteGoal = ({ id }) => {
-  const after = (_, services) => {
-    clearDeadLinks(services);
-    return { toast: { message: "goal.deleted", about: services.titleOf(id) } };
+  const after = (_change, { repository, titleOf }) => {
+    repository.clearDeadLinks();
+    return { toast: { message: "goal.deleted", about: titleOf(id) } };
   };
   return perform(rules.deleteGoal, { id }, { after });
 };

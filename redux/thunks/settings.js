@@ -8,7 +8,7 @@ import {
 import * as weeks from "../../rules/weekStart";
 import { perform } from "./perform";
 
-const withSettings = ({ settings }, changed) => ({
+export const withSettings = ({ settings }, changed) => ({
   put: { settings: [{ ...settings, ...changed }] },
 });
 

@@ -126,7 +126,7 @@ export const remedies = (user) => {
     await user.sees("Erase everything, then restore?");
     expect((await user.stored()).diary).toHaveLength(60);
     await user.tap("confirm");
-    await user.reads("toast", "Backup restored");
+    await user.reads("toast", /^Backup restored/);
     await expectWorking();
     await user.reads("goal-card", /Swim/);
 
