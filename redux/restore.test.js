@@ -46,6 +46,7 @@ test.each(Object.keys(CHANGES))(
 test("backing up first does not stop the restore of a store with an older weekly goal", async () => {
   const disk = await storeWith({ goals: [goal("Gym", weekly(3))] });
   const app = await openApp(disk);
+  await app.repository.listAll();
   const stillHolds = whileAllUnchanged(app.getState().records);
   await backupFrom(app);
   await app.dispatch(restore(OTHER, { stillHolds }));

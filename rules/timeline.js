@@ -4,10 +4,13 @@ import { countMeasure } from "./measure";
 import { pausesOf } from "./pauses";
 import { bareRhythm, rhythmsOf } from "./rhythms";
 
-/** A goal starts on its start date, or else when it was made or first checked, but not before its year. */
-const startOf = ({ startDate, createdAt, year }, firstChecked) => {
+/**
+ * A goal starts on its start date, or else when it was made or first checked, but not before its
+ * year. One that a wrong clock says was made in the future does not wait for that day.
+ */
+const startOf = ({ startDate, createdAt, year }, firstChecked, today) => {
   if (startDate) return dayNumber(startDate);
-  const begun = Math.min(dayNumber(localDayOf(createdAt)), firstChecked);
+  const begun = Math.min(dayNumber(localDayOf(createdAt)), firstChecked, today);
   return Math.max(begun, dayNumber(firstDayOfYear(year)));
 };
 
@@ -59,7 +62,7 @@ export const timelineOf = (goal, checkIns, today, weekStart, completedOn) => {
   return {
     days,
     first: Math.min(first, end),
-    start: startOf(goal, first),
+    start: startOf(goal, first, todayNumber),
     end,
     weekStart: goal.weekStart ?? weekStart,
     rhythms,

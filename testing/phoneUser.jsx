@@ -61,6 +61,7 @@ const restart = async () => {
 /** A user of the app under a jest-expo preset. Any console error fails the test. */
 export const phoneUser = () => {
   let errors, isStrict, isReloadDue;
+  let doubleTaps = 0;
   const press = async (query) => {
     await fire(query, "press");
     if (isReloadDue) await reload();
@@ -102,7 +103,9 @@ export const phoneUser = () => {
     press,
     /** Taps one spot twice. With no layout here, the test names what the first tap `uncovered` there. */
     async doubleTap(first, uncovered) {
-      const start = performance.now();
+      // Each double tap is far from the one before it, in time and in place.
+      doubleTaps += 1;
+      const start = doubleTaps * 1000;
       await fire(first, "press", await touch(first, start, start));
       await fire(
         uncovered,

@@ -14,11 +14,12 @@ const usePaceFigures = (goal, measure) => {
   const { t, format } = useLocale();
   const { leadText } = useMeasureText();
   const pace = useSelector((state) => selectPace(state, goal));
+  const unit = measure?.unit;
   const withAmount = (message, number) =>
-    t(message, { amount: format.amount(number, measure.unit) });
+    t(message, { amount: format.amount(number, unit) });
 
   if (isCountReached(goal, measure)) {
-    const label = format.amount(measure.target, measure.unit);
+    const label = format.amount(measure.target, unit);
     return [{ testID: "page-pace", value: t("pace.reached"), label }];
   }
   if (!pace || measure.isReached) return [];
@@ -26,7 +27,7 @@ const usePaceFigures = (goal, measure) => {
   const label = advice
     ? withAmount(`advice.${advice.per}`, advice.amount)
     : withAmount("pace.left", measure.left);
-  return [{ testID: "page-pace", value: leadText(lead, measure.unit), label }];
+  return [{ testID: "page-pace", value: leadText(lead, unit), label }];
 };
 
 /** The current and the best streak, and the present week or month. "Any time" has none of them. */

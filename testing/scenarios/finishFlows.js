@@ -1,4 +1,5 @@
 import {
+  checkIn,
   checkInRun,
   entry,
   goal,
@@ -41,7 +42,11 @@ export const finishFlows = (user) => {
       await user.reads("days-taken", "161 days");
       await user.reads("best-streak", "12 days");
       await user.counts("map-finishes", 1);
-      await user.reads("story-row", /Goal completed\s*Jun 10$/);
+      await user.reads(
+        "story-row",
+        /Goal completed\s*Jun 10$/,
+        /7 days in a row/,
+      );
     };
     await user.start({ data: RUN });
     await user.openGoal("Run");
@@ -99,6 +104,53 @@ export const finishFlows = (user) => {
         { type: "goal_completed", date: "2027-06-06", note: "2:04" },
       ],
     });
+  });
+
+  test("the last check-in of a dry January offers the finish, and no later day is offered", async () => {
+    await user.start({
+      now: "2027-01-31T20:00:00Z",
+      data: {
+        goals: [goal("Dry January", { targetDate: "2027-01-31" })],
+        checkIns: checkInRun("Dry January", "2027-01-30", 30),
+      },
+    });
+    await user.tap("goal-check");
+    await user.reads("dialog", /Mark goal complete\?.*on its target date/s);
+    await user.tapText("Not yet");
+    await user.returnAt("2027-02-02T12:00:00Z");
+    await user.sees("Overdue since Jan 31");
+    await user.counts("goal-rescue", 0);
+  });
+
+  test("a completed goal's amount is corrected in place, and Reopen asks before its note goes", async () => {
+    const { goals, achievements } = done("Run", TODAY, {
+      count: { target: 10, unit: "km" },
+    });
+    await user.start({
+      data: {
+        goals,
+        achievements: [{ ...achievements[0], note: "In the rain" }],
+        checkIns: [checkIn("Run", TODAY, { amount: 110 })],
+      },
+    });
+    await user.tap("filter-completed");
+    await user.tap("completed-row");
+    await user.tap("all-check-ins");
+    await user.tap("history-row");
+    await user.type("amount-so-far", "11");
+    await user.counts("remove-check-in", 0);
+    await user.tap("save");
+    await user.tap("back");
+    await user.reads("page-total", "11 km");
+    await user.tap("reopen");
+    await user.reads("dialog", /Reopen this goal\?\s*In the rain/);
+    await user.tapText("Cancel");
+    await user.reads("story-row", /In the rain/);
+    await user.tap("reopen");
+    await user.tap("confirm");
+    await user.counts("check-in-today", 1);
+    await user.tapText("Undo");
+    await user.reads("story-row", /In the rain/);
   });
 
   test("a restored completion with no goal can be deleted", async () => {

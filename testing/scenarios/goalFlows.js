@@ -17,7 +17,10 @@ export const goalFlows = (user) => {
     await user.tapLabel("Blue");
     await user.tapLabel("Fitness");
     await user.tap("save");
-    await user.hears("goal-check", "Check in: {{count}} $t(tabs.goals) <b>");
+    await user.hears(
+      "goal-check",
+      "Check in, not due today: {{count}} $t(tabs.goals) <b>",
+    );
     await user.hears("year-filter", "Year 2028");
     expect((await user.stored()).goals).toMatchObject([
       {

@@ -1,6 +1,7 @@
 import { acceptanceChecks } from "./acceptance";
 import { calendarFlows } from "./calendarFlows";
 import { countFlows } from "./countFlows";
+import { countForms } from "./countForms";
 import { diaryCases } from "./diaryCases";
 import { diaryFlows } from "./diaryFlows";
 import { draftFlows } from "./draftFlows";
@@ -8,7 +9,9 @@ import { effortFlows } from "./effortFlows";
 import { fieldCases } from "./fieldCases";
 import { finishFlows } from "./finishFlows";
 import { goalFlows } from "./goalFlows";
+import { landmarkFlows } from "./landmarkFlows";
 import { newYear } from "./newYear";
+import { pauseFlows } from "./pauseFlows";
 import { remedies } from "./remedies";
 import { resolutions } from "./resolutions";
 import { rhythmFlows } from "./rhythmFlows";
@@ -27,6 +30,7 @@ export const basics = suiteOf({
   diaryFlows,
   draftFlows,
   slips,
+  landmarkFlows,
 });
 export const depths = suiteOf({
   goalFlows,
@@ -39,7 +43,9 @@ export const depths = suiteOf({
 });
 export const additions = suiteOf({
   rhythmFlows,
+  pauseFlows,
   countFlows,
+  countForms,
   staleFlows,
   resolutions,
 });

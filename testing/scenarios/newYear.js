@@ -116,6 +116,24 @@ export const newYear = (user) => {
     await user.reads("today-banner", "Thursday, 0 of 1 checked in");
   });
 
+  test.each([
+    ["the example", ["choose-example", { text: "Run 1,000 km" }, "year-next"]],
+    ["the year", ["year-next", "choose-example", { text: "Run 1,000 km" }]],
+  ])(
+    "with %s chosen first, an example for next year has that year's dates, and a row leads to it",
+    async (_first, taps) => {
+      await user.start({ now: "2027-12-28T12:00:00Z" });
+      for (const query of ["add-goal", ...taps, "save"]) await user.tap(query);
+      await user.hasStored(({ goals }) =>
+        expect(goals).toMatchObject([{ year: 2028, targetDate: "2028-12-31" }]),
+      );
+      await user.restart();
+      await user.tapText("1 goal waits in 2028");
+      await user.reads("goal-waiting", "Starts Jan 1");
+      await user.hears("goal-check", "Check in, not due today: Run 1,000 km");
+    },
+  );
+
   test("a week streak crosses New Year, and the year counts its own check-ins", async () => {
     const days = ["2026-12-31", "2027-01-01", "2027-01-04", "2027-01-05"];
     await user.start({
@@ -126,7 +144,7 @@ export const newYear = (user) => {
         settings: { weekStart: 1 },
       },
     });
-    await user.reads("goal-period-streak", "2 in a row");
+    await user.reads("goal-period-streak", "2 weeks");
     await user.tap("tab-calendar");
     await user.tap("view-year");
     await user.reads("year-check-ins", "3");

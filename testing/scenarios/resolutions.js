@@ -15,7 +15,7 @@ const RESOLUTIONS = [
     taps: ["per-any"],
     target: "24",
     isDone: (date) => /-(14|28)$/.test(date),
-    card: /33%.*8 of 24, On pace/s,
+    card: /33%.*8 of 24,\s+on pace/s,
     row: "8 of 24",
   },
   {
@@ -25,8 +25,8 @@ const RESOLUTIONS = [
     unit: "€",
     amount: 420,
     isDone: onTheFirst,
-    card: /34%.*4 in a row.*1,680 of 5,000 €, 49 ahead/s,
-    row: "1,680 €",
+    card: /34%.*4 months.*€1,680 of €5,000,\s+€13 ahead/s,
+    row: "€1,680",
   },
   {
     title: "Run 1,000 km",
@@ -35,24 +35,25 @@ const RESOLUTIONS = [
     unit: "km",
     amount: 6.5,
     isDone: onWeekdays(2, 4, 6),
-    card: /33%.*16 in a row.*331.5 of 1,000 km, 5 ahead/s,
+    card: /33%.*16 weeks.*331.5 of 1,000 km,\s+on pace/s,
     row: "331.5 km",
   },
   {
     title: "Lose 8 kg",
-    taps: ["per-any"],
-    target: "8",
+    taps: ["per-any", "count-latest"],
+    before: "88",
+    target: "80",
     unit: "kg",
-    amount: 0.7,
+    amount: 85.2,
     isDone: onTheFirst,
-    card: /35%.*2.8 of 8 kg, On pace/s,
-    row: "2.8 kg",
+    card: /35%.*85.2 kg, 5.2 to go,\s+on pace/s,
+    row: "88 to 85.2 kg",
   },
   {
     title: "Gym",
     taps: ["per-week", "weekday-1", "weekday-3", "weekday-5"],
     isDone: onWeekdays(1, 3, 5),
-    card: /3 of 3 this week, 17 in a row/,
+    card: /17 weeks\s*Done this week/,
     row: "17 of 17 weeks",
   },
   {
@@ -65,14 +66,14 @@ const RESOLUTIONS = [
     title: "Call home",
     taps: ["per-week", "weekday-0"],
     isDone: onWeekdays(0),
-    card: /1 of 1 this week, 17 in a row/,
+    card: /17 weeks\s*Done this week/,
     row: "17 of 17 weeks",
   },
   {
     title: "Date night",
     taps: ["per-month"],
     isDone: onTheFirst,
-    card: /1 of 1 this month, 4 in a row/,
+    card: /4 months\s*Done this month/,
     row: "4 of 4 months",
   },
   {
@@ -92,12 +93,14 @@ const DRY_JANUARY = {
 const ALL = [DRY_JANUARY, ...RESOLUTIONS];
 
 export const resolutions = (user) => {
-  const enter = async ({ title, taps = [], target, unit, targetDate }) => {
+  const enter = async (resolution) => {
+    const { title, taps = [], target, unit, before, targetDate } = resolution;
     await user.tap("add-goal");
     await user.type("goal-title-input", title);
     for (const id of taps) await user.tap(id);
     if (target) await user.type("count-target", target);
     if (unit) await user.type("count-unit", unit);
+    if (before) await user.type("count-before", before);
     if (targetDate) await user.pickDate("goal-target-input", targetDate);
     await user.tap("save");
     await user.counts("goal-title-input", 0);

@@ -1,4 +1,4 @@
-import { addDays, weekdayOf } from "../../rules/days";
+import { weekdayOf } from "../../rules/days";
 import { checkInRun, goal, TODAY, weekly } from "../records";
 
 const YESTERDAY = "2027-06-09";
@@ -9,14 +9,14 @@ const gymDays = (weeks, weekdays) =>
     weekdays.includes(weekdayOf(date)),
   );
 
-/** How often, time off, and the edges of the day. */
+/** How often, the first weekday, and the edges of the day. */
 export const rhythmFlows = (user) => {
   test.each([
-    ["from-now", "20 weeks", "100%"],
-    ["from-start", "0 weeks", "0%"],
+    ["from-now", "20 weeks", "100%", "0 of 2 this week"],
+    ["from-start", "0 weeks", "0%", "0 of 3 this week"],
   ])(
     "raising two a week to three, %s, leaves %s and %s",
-    async (choice, streak, kept) => {
+    async (choice, streak, kept, thisWeek) => {
       await user.start({
         data: {
           goals: [goal("Gym", weekly(2))],
@@ -32,7 +32,7 @@ export const rhythmFlows = (user) => {
       await user.findsChecked("from-now", true);
       await user.tap(choice);
       await user.tap("save");
-      await user.reads("goal-period", "0 of 3 this week");
+      await user.reads("goal-period", thisWeek);
       await user.openGoal("Gym");
       await user.reads("period-streak", streak);
       await user.reads("kept-percent", kept);
@@ -54,39 +54,31 @@ export const rhythmFlows = (user) => {
     await user.reads("goal-period", "0 of 6 this week");
   });
 
-  test("time off for flu mends a week streak, for several goals at once, and can be edited and removed", async () => {
-    const isWell = ({ date }) => date < "2027-05-23" || date > "2027-05-29";
-    await user.start({
-      data: {
-        goals: [goal("Gym", weekly(3)), goal("Read", { order: 1 })],
-        checkIns: gymDays(6, [1, 3, 5]).filter(isWell),
-      },
-    });
-    await user.openGoal("Gym");
-    await user.reads("period-streak", "1 week");
-    await user.tap("time-off");
-    await user.pickDate("time-off-to", "2027-05-28");
-    await user.sees("The last day can't be before the first.");
-    await user.pickDate("time-off-from", "2027-05-24");
-    await user.tapLabel("Read");
-    await user.tap("save");
-    await user.tapText("Time off saved for 2 goals");
-    await user.reads("period-streak", "5 weeks");
-    await user.counts("cells-paused", 1);
-
-    await user.tapText("May 24 to May 28");
-    await user.pickDate("time-off-to", addDays(TODAY, 2));
-    await user.tap("save");
-    await user.tapText("Time off saved");
-    await user.tap("back");
-    await user.reads("goal-time-off", "Time off until Jun 12");
-    await user.openGoal("Gym");
-    await user.tap("story-row");
-    await user.tap("delete");
-    await user.reads("period-streak", "1 week");
-    await user.tapText("Undo");
-    await user.reads("period-streak", "5 weeks");
-  });
+  test.each([
+    ["Keep their weeks", /^22 weeks$/],
+    ["Count again", /^[01] weeks?$/],
+  ])(
+    "a first weekday that would lower a streak asks, and %s leaves %s",
+    async (answer, streak) => {
+      // These are a Sunday and the next day, every fortnight: one in each week that starts on Monday.
+      const checkIns = checkInRun("Gym", "2027-06-07", 142).filter(
+        (_, index) => index % 14 < 2,
+      );
+      await user.start({
+        data: {
+          goals: [goal("Gym", weekly(1))],
+          checkIns,
+          settings: { weekStart: 1 },
+        },
+      });
+      await user.reads("goal-period-streak", "22 weeks");
+      await user.choose("weekStart", "Sunday");
+      await user.reads("dialog", /Change these goals' weeks too\?\s*Gym/);
+      await user.tapText(answer);
+      await user.tap("tab-goals");
+      await user.reads("goal-period-streak", streak);
+    },
+  );
 
   test("a goal that is not due is left out of the banner, and still takes a tap", async () => {
     await user.start({

@@ -81,14 +81,17 @@ export const yearFlows = (user) => {
     await openYear();
     await user.reads("year-check-ins", "12");
     await user.reads("year-completed", "1");
-    await user.reads("year-achievements", "3");
+    await user.reads("year-stars", "4");
     await user.counts("legend-star", 1);
-    await user.hears("year-map", "2027, 12 check-ins, 3 achievements");
+    await user.hears(
+      "year-map",
+      "2027, 12 check-ins, 3 achievements, 1 landmark",
+    );
     await user.counts("achievement-row", 3);
     await user.tap({ id: "legend-row", index: 1 });
     await user.reads("year-check-ins", "2");
-    await user.reads("year-achievements", "1");
-    await user.reads("year-result", "2 of 2");
+    await user.reads("year-stars", "1");
+    await user.reads("year-result", "2 of 2 days");
     await user.counts("year-completed", 0);
     await user.reads("achievement-row", /Swim/);
     await user.tap("show-all");
@@ -133,7 +136,7 @@ export const yearFlows = (user) => {
     await user.reads("year-result", "1,024.5 km");
   });
 
-  test("the year counts the goals of its Completed list, whenever they were finished", async () => {
+  test("a completion counts in the year of its star alone", async () => {
     const finished = { status: "completed" };
     const type = "goal_completed";
     await user.start({
@@ -153,6 +156,8 @@ export const yearFlows = (user) => {
     await user.tap("filter-completed");
     await user.counts("completed-row", 2);
     await openYear();
+    await user.reads("year-completed", "1");
+    await user.tap("year-previous");
     await user.reads("year-completed", "2");
   });
 
@@ -182,6 +187,18 @@ export const yearFlows = (user) => {
     await user.reads("legend-row", /^Run\s*–$/, /^Swim\s*–$/, /^Idle\s*–$/);
     await user.reads("year-check-ins", "–");
     await user.hears("year-map", "2027, –, 3 achievements");
+  });
+
+  test("a day names the goal of each sub-goal finished on it", async () => {
+    const finished = { done: true, doneAt: "2027-06-01T12:00:00Z" };
+    await user.start({
+      data: {
+        goals: [goal("Read")],
+        subGoals: [subGoal("Read", "Book 21", finished)],
+      },
+    });
+    await user.openDay("2027-06-01");
+    await user.reads("finished-row", /^Book 21\s*Read$/);
   });
 
   test("a day marks an achievement on itself", async () => {
