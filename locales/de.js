@@ -22,6 +22,7 @@ export default {
       save: "Speichern",
       cancel: "Abbrechen",
       close: "Schließen",
+      done: "Fertig",
       delete: "Löschen",
       dismiss: "Ausblenden",
       undo: "Rückgängig",
@@ -56,12 +57,10 @@ export default {
       months_other: "{{count, number}} Monate in Folge",
     },
     streak: {
-      best: "Rekord {{total, number}}",
+      best: "längste Serie {{length}}",
       newBest: "Neuer Rekord",
       inARow: "In Folge",
-      short: "{{total, number}} in Folge",
-      ofDays: "Tagesserie: {{total, number}}",
-      bestOfDays: "Längste Serie: {{total, number}}",
+      yourBest: "In Folge, dein Rekord",
     },
     rescue: {
       offer_one: "Gestern erledigt? Macht {{count, number}} Tag",
@@ -94,11 +93,8 @@ export default {
     },
     thisPeriod: { week: "{{figure}} diese Wo.", month: "{{figure}} im Monat" },
     periodName: { week: "Diese Woche", month: "Diesen Monat" },
-    kept: {
-      day: "Tage erfüllt",
-      week: "Wochen erfüllt",
-      month: "Monate erfüllt",
-    },
+    periodDone: { week: "Woche erfüllt", month: "Monat erfüllt" },
+    kept: { title: "Erfüllt", share: "{{percent}} erfüllt" },
     periodsMet: {
       day_one: "{{done, number}} von {{count, number}} Tag",
       day_other: "{{done, number}} von {{count, number}} Tagen",
@@ -107,14 +103,25 @@ export default {
       month_one: "{{done, number}} von {{count, number}} Monat",
       month_other: "{{done, number}} von {{count, number}} Monaten",
     },
-    shareKept: {
-      day: "{{percent}} der Tage erfüllt",
-      week: "{{percent}} der Wochen erfüllt",
-      month: "{{percent}} der Monate erfüllt",
+    weeks: {
+      title: "Auch die Wochen dieser Ziele ändern?",
+      body: "Ihre vergangenen Wochen würden ab dem neuen Wochenbeginn neu gezählt. Dadurch sinkt eine Serie oder der erfüllte Anteil.",
+      keep: "Wochen behalten",
+      change: "Neu zählen",
+      changed: "Die Wochen wurden neu gezählt",
+    },
+    pauseKinds: {
+      time_off: "Auszeit",
+      set_aside: "Ziel pausiert",
+      completed: "Erreicht, dann wieder geöffnet",
+    },
+    pause: {
+      until: "Pause bis {{date}}",
+      saved: "Pause gespeichert",
+      removed: "Pause entfernt",
     },
     timeOff: {
-      title: "Auszeit",
-      hint: "Für Krankheit oder Urlaub. Diese Tage gelten nicht als verpasst, und eine Wochen- oder Monatsserie bleibt bestehen.",
+      hint: "Für Krankheit oder Urlaub. Diese Tage gelten nicht als verpasst, und deine Serie bleibt bestehen.",
       from: "Erster Tag",
       to: "Letzter Tag",
       others: "Auch für diese Ziele (optional)",
@@ -122,31 +129,67 @@ export default {
       until: "Auszeit bis {{date}}",
       range: "{{from}} bis {{to}}",
       saved: "Auszeit gespeichert",
-      savedFor_one: "Auszeit für {{count, number}} Ziel gespeichert",
-      savedFor_other: "Auszeit für {{count, number}} Ziele gespeichert",
       removed: "Auszeit entfernt",
+      shortenTitle: "Diese Auszeit verkürzen?",
+      shortenBody:
+        "Sie geht jetzt von {{from}} bis {{to}} – nur die eingegebenen Tage bleiben.",
+      shorten: "Verkürzen",
     },
     count: {
-      label: "Bis zu einem Zielwert zählen (optional)",
-      target: "Zielwert",
+      label: "Eine Zahl erreichen (optional)",
+      target: "Zielwert, gesamt",
       unit: "Einheit, wie km",
-      before: "Schon geschafft (optional)",
-      readTarget: "Zielwert: {{amount}}.",
-      readBefore: "Schon geschafft: {{amount}}.",
+      sum: "Mengen addieren",
+      latest: "Letzter Wert zählt",
+      before: "Startwert",
+      whole: "{{amount}} insgesamt, nicht pro Tag.",
+      down: "Von {{from}} hinunter auf {{to}}.",
+      up: "Von {{from}} hinauf auf {{to}}.",
+      now: "Jetzt: {{result}}.",
       noUnit: "Ohne Einheit zählt jeder Check-in als eins.",
-      weekly: "Etwa {{amount}} pro Woche.",
       outOf: "{{figure}} von {{amount}}",
+      toGo: "{{figure}}, noch {{amount}}",
+      atTarget: "{{figure}}, Ziel {{amount}}",
+      fromTo: "{{from}} auf {{to}}",
       amount: "Menge",
-      makes: "Macht {{figure}} von {{amount}}",
+      soFar: "Bisher",
+      again: "Wieder {{amount}} eintragen",
+      makes: "{{amount}} an diesem Tag. Macht {{result}}.",
       total: "Gesamt",
+      kindTitle: "Zählweise dieses Ziels ändern?",
+      fillTitle: "Zählt jeder frühere Check-in als eins?",
+      fillBody:
+        "Check-ins ohne Menge: {{total, number}}. Mit je eins ergeben sie {{amount}}.",
+      fill: "Mitzählen",
+      leave: "Nicht mitzählen",
+    },
+    countReadings: {
+      sum: "Alle eingetragenen Mengen werden addiert. Keine wird geändert, du kannst also zurückwechseln.",
+      latest:
+        "Jede eingetragene Menge gilt als dein Stand an jenem Tag, und nur die letzte zählt. Keine wird geändert, du kannst also zurückwechseln.",
+      checkIns:
+        "Jeder Check-in zählt als eins, unabhängig von seiner Menge. Keine Menge wird geändert, du kannst also zurückwechseln.",
+    },
+    about: {
+      week: "Etwa {{amount}} pro Woche.",
+      month: "Etwa {{amount}} pro Monat.",
+    },
+    advice: {
+      week: "Nötig: {{amount}} pro Woche",
+      month: "Nötig: {{amount}} pro Monat",
+    },
+    short: {
+      ones: "{{figure, number}}",
+      thousands: "{{figure, number}} Tsd.",
+      millions: "{{figure, number}} Mio.",
     },
     pace: {
       ahead: "{{amount}} vorn",
       behind: "{{amount}} zurück",
       level: "Im Plan",
-      weekly: "Nötig: {{amount}} pro Woche",
+      levelInLine: "im Plan",
       left: "Noch {{amount}}",
-      reached: "Zielwert erreicht",
+      reached: "Erreicht",
       chart: "Fortschritt im Vergleich zu gleichmäßigem Tempo",
     },
     quarters: {
@@ -155,7 +198,6 @@ export default {
       3: "{{amount}}, drei Viertel geschafft",
     },
     aside: {
-      replacesTimeOff: "Ziel pausiert. Das ersetzt die geplante Auszeit.",
       action: "Pausieren",
       hint: "Behält seinen Verlauf und zählt nicht zur Tagesbilanz.",
       done: "Ziel pausiert",
@@ -166,7 +208,7 @@ export default {
     },
     again: {
       start: "{{year}} neu beginnen",
-      hint: "Eine frische Kopie. Serie und Verlauf bleiben beim Ziel von {{year}}.",
+      hint: "Eine frische Kopie. Die Serie und die früheren Jahre bleiben beim Ziel von {{year}}.",
       done: "Für {{year}} neu begonnen",
     },
     examples: {
@@ -175,7 +217,11 @@ export default {
       read: "24 Bücher lesen",
       distance: "1.000 km laufen",
       dry: "Ein Monat ohne Alkohol",
+      weight: "Mein Wunschgewicht erreichen",
+      savings: "Ersparnisse aufbauen",
       kilometres: "km",
+      kilograms: "kg",
+      currency: "€",
       choose: "Mit einem Beispiel starten",
     },
     several: {
@@ -213,6 +259,8 @@ export default {
       lookBack: "Rückblick auf {{year}}",
       carried: "Noch offen aus früheren Jahren",
       willCarry: "Diese Ziele laufen weiter",
+      waiting_one: "{{count, number}} Ziel wartet im Jahr {{year}}",
+      waiting_other: "{{count, number}} Ziele warten im Jahr {{year}}",
       overdueSince: "Überfällig seit {{date}}",
     },
     goal: {
@@ -221,6 +269,8 @@ export default {
       title: "Titel",
       titleExample: "Einen Halbmarathon laufen",
       description: "Beschreibung (optional)",
+      startDate: "Startdatum (optional)",
+      starts: "Beginnt am {{date}}",
       targetDate: "Zieldatum (optional)",
       outsideYear: "Dieses Datum liegt nicht im Jahr des Ziels ({{year}}).",
       colour: "Farbe",
@@ -255,6 +305,10 @@ export default {
       orange: "Orange",
       teal: "Türkis",
       pink: "Rosa",
+      olive: "Oliv",
+      brown: "Braun",
+      indigo: "Indigo",
+      plum: "Pflaume",
       grey: "Grau",
     },
     subGoals: {
@@ -269,7 +323,8 @@ export default {
       deleted: "Teilziel gelöscht: {{title}}",
     },
     checkIn: {
-      otherNote: "Deine Notiz ersetzt diese aus einem anderen Tab: {{title}}",
+      otherNote:
+        "Deine Notiz ersetzt diese, die inzwischen gespeichert wurde: {{title}}",
       today: "Heute abhaken",
       doneToday: "Heute erledigt",
       undoHint: "Zum Zurücknehmen erneut tippen",
@@ -285,6 +340,7 @@ export default {
       amountToday: "Heute {{amount}}, Notiz hinzufügen",
       madeFor: "Für {{weekday}} abgehakt",
       moveTo: "Lieber {{weekday}}",
+      remove: "Check-in entfernen",
       removed: "Check-in entfernt: {{date}}",
       removedWithNote: "Check-in samt Notiz entfernt: {{date}}",
     },
@@ -296,8 +352,6 @@ export default {
     completion: {
       mark: "Abschließen",
       offerTitle: "Ziel abschließen?",
-      offerBody: "Alle Teilziele sind erledigt.",
-      targetBody: "Du hast deinen Zielwert erreicht.",
       notYet: "Noch nicht",
       celebration: "Ziel erreicht. Gut gemacht!",
       celebrationResumed: "Ziel erreicht und nicht mehr pausiert. Gut gemacht!",
@@ -306,6 +360,9 @@ export default {
       star: "Ziel erreicht",
       on: "Erreicht am {{date}}",
       reopen: "Wieder öffnen",
+      reopenTitle: "Dieses Ziel wieder öffnen?",
+      reopenBody:
+        "Diese Notiz wird zusammen mit dem Stern für den Abschluss entfernt.",
       reopened: "Ziel wieder geöffnet",
       reopenedIn: "Ziel in deiner Liste für {{year}} wieder geöffnet",
       list: "Erreichte Ziele",
@@ -316,11 +373,22 @@ export default {
       write: "Aufschreiben",
       change: "Tag ändern oder Notiz hinzufügen",
     },
+    finishReasons: {
+      subGoals: "Alle Teilziele sind erledigt.",
+      target: "Du hast deinen Zielwert erreicht.",
+      lastDay: "Du hast das Zieldatum abgehakt.",
+    },
+    stars: {
+      title: "Sterne",
+      thisMonth: "Sterne in diesem Monat",
+      inYear: "Sterne im Jahr {{year}}",
+      solid: "Erfolg",
+      outlined: "Wegmarke",
+    },
     milestone: {
       mark: "Erfolg eintragen",
       edit: "Erfolg bearbeiten",
       name: "Meilenstein",
-      star: "Stern geben",
       goal: "Ziel",
       chooseGoal: "Ziel wählen",
       noteExample: "Die ersten 5 km ohne Pause",
@@ -333,8 +401,6 @@ export default {
       next: "Nächster Monat",
       jump: "Monat wählen",
       empty: "Hake ein Ziel ab, um es hier zu sehen",
-      achievements: "Erfolge in diesem Monat",
-      achievementsIn: "Erfolge im Jahr {{year}}",
       toCome: "Diese Tage liegen noch in der Zukunft",
       moreGoals_one: "{{count, number}} weiteres Ziel",
       moreGoals_other: "{{count, number}} weitere Ziele",
@@ -346,7 +412,6 @@ export default {
     day: {
       checkIns: "Check-ins",
       noGoals: "Keine Ziele für diesen Tag",
-      achievements: "Erfolge",
       addEntry: "Tagebucheintrag hinzufügen",
       editEntry: "Tagebucheintrag bearbeiten",
     },
@@ -434,8 +499,7 @@ export default {
       undoHint:
         "Holt die vorherigen Daten zurück. Möglich, bis die App geschlossen wird.",
       undoTitle: "Wiederherstellung zurücknehmen?",
-      undoBody:
-        "Was du seit der Wiederherstellung geändert hast, geht verloren. Die App enthält dann wieder {{counts}}.",
+      undoBody: "Die App enthält dann wieder {{counts}}.",
       undone: "Wiederherstellung zurückgenommen",
       invalid: "Ungültige Backup-Datei",
       quoted: "„{{title}}“",
@@ -447,6 +511,7 @@ export default {
       checkIns: "Check-in {{number, number}}",
       achievements: "Erfolg {{number, number}}",
       diary: "Tagebucheintrag {{number, number}}",
+      drafts: "Ungespeicherter Text {{number, number}}",
     },
     damagedText: {
       discard: "Beschädigten Text verwerfen",
@@ -486,6 +551,10 @@ export default {
       checkIns_other: "{{count, number}} Check-ins",
       achievements_one: "{{count, number}} Erfolg",
       achievements_other: "{{count, number}} Erfolge",
+      landmarks_one: "{{count, number}} Wegmarke",
+      landmarks_other: "{{count, number}} Wegmarken",
+      drafts_one: "{{count, number}} ungespeicherter Text",
+      drafts_other: "{{count, number}} ungespeicherte Texte",
       separator: ", ",
     },
     parts: {
@@ -512,6 +581,16 @@ export default {
       tooManyDecimals: "Verwende höchstens zwei Nachkommastellen.",
       numberTooLarge: "Gib eine Zahl bis {{max, number}} ein.",
       zeroTarget: "Der Zielwert muss größer als 0 sein.",
+      unclearMark:
+        "Das lässt sich auf zwei Arten lesen. Lass das Tausenderzeichen weg oder verwende höchstens zwei Nachkommastellen.",
+      needsTarget: "Gib den Zielwert ein oder leere Einheit und Startwert.",
+      startIsTarget: "Der Startwert muss sich vom Zielwert unterscheiden.",
+      startPastTarget:
+        "Das erreicht oder übersteigt den Zielwert schon. Wähle für eine sinkende Zahl, etwa ein Gewicht, „Letzter Wert zählt“.",
+      startAfterTarget: "Das Startdatum kann nicht nach dem Zieldatum liegen.",
+      alreadyTimeOff: "Diese Tage sind schon eine Auszeit.",
+      earlyCompletion:
+        "Dieses Ziel kann nicht vor dem {{date}} erreicht worden sein.",
       lastBeforeFirst: "Der letzte Tag kann nicht vor dem ersten liegen.",
       futureSetAside:
         "Wähle einen letzten Tag oder einen ersten Tag, der nicht in der Zukunft liegt.",
@@ -523,14 +602,14 @@ export default {
       chooseGoal: "Wähle das zugehörige Ziel.",
       futureMilestone: "Ein Erfolg kann nicht in der Zukunft liegen.",
       entryChanged:
-        "Dieser Eintrag wurde in einem anderen Tab geändert. Prüfe beide Texte und speichere erneut.",
+        "Dieser Eintrag hat sich seit dem Öffnen geändert. Prüfe beide Texte und speichere erneut.",
       dateTaken:
         "Für dieses Datum gibt es schon einen Eintrag. Wähle ein anderes Datum.",
       dateHasDraft:
         "Für dieses Datum gibt es ungespeicherten Text. Speichere oder verwirf ihn zuerst oder wähle ein anderes Datum.",
       futureDay: "Zukünftige Tage kannst du nicht abhaken.",
       outsideWindow:
-        "Check-ins lassen sich nur für heute und die 7 Tage davor hinzufügen oder entfernen.",
+        "Check-ins lassen sich nur für heute und die 7 Tage davor hinzufügen oder entfernen. Ältere Tage kann eine Auszeit auf der Seite des Ziels abdecken.",
       goalCompleted:
         "Dieses Ziel ist abgeschlossen. Öffne es wieder, um etwas zu ändern.",
       changedSince:
@@ -564,8 +643,12 @@ export default {
       backupTooMany:
         "Die Datei enthält mehr als {{max, number}} Datensätze und Listen.",
       backupUnreadable: "Die Datei konnte nicht geöffnet werden.",
-      backupNotText: "Die Datei ist kein als UTF-8 gespeicherter JSON-Text.",
-      backupNotJson: "Die Datei enthält kein gültiges JSON.",
+      backupEmpty: "Die Datei ist leer.",
+      backupNotText:
+        "Die Datei ist kein Backup, oder ein anderes Programm hat ihre Zeichen verändert.",
+      backupCutShort:
+        "Die Datei ist unvollständig. Kopiere das Backup erneut oder lade es noch einmal herunter.",
+      backupNotJson: "Die Datei ist kein Backup, oder ihr Text ist beschädigt.",
       backupFormat:
         "Die Datei hat ein anderes Format und ist kein Backup dieser App.",
       backupNewer:

@@ -39,6 +39,7 @@ export default {
       save: "Guardar",
       cancel: "Cancelar",
       close: "Cerrar",
+      done: "Hecho",
       delete: "Eliminar",
       dismiss: "Ocultar",
       undo: "Deshacer",
@@ -79,12 +80,10 @@ export default {
       months_other: "{{count, number}} meses seguidos",
     },
     streak: {
-      best: "récord {{total, number}}",
+      best: "mejor racha: {{length}}",
       newBest: "Nuevo récord",
       inARow: "De racha",
-      short: "racha de {{total, number}}",
-      ofDays: "Racha de días: {{total, number}}",
-      bestOfDays: "Mejor racha: {{total, number}}",
+      yourBest: "De racha, tu récord",
     },
     rescue: {
       offer_one: "¿Lo hiciste ayer? Sería {{count, number}} día",
@@ -120,11 +119,8 @@ export default {
     },
     thisPeriod: { week: "{{figure}} esta sem.", month: "{{figure}} este mes" },
     periodName: { week: "Esta semana", month: "Este mes" },
-    kept: {
-      day: "Días cumplidos",
-      week: "Sem. cumplidas",
-      month: "Meses cumplidos",
-    },
+    periodDone: { week: "Semana cumplida", month: "Mes cumplido" },
+    kept: { title: "Cumplido", share: "{{percent}} cumplido" },
     periodsMet: {
       day_one: "{{done, number}} de {{count, number}} día",
       day_many: "{{done, number}} de {{count, number}} de días",
@@ -136,14 +132,25 @@ export default {
       month_many: "{{done, number}} de {{count, number}} de meses",
       month_other: "{{done, number}} de {{count, number}} meses",
     },
-    shareKept: {
-      day: "{{percent}} de días cumplidos",
-      week: "{{percent}} de semanas cumplidas",
-      month: "{{percent}} de meses cumplidos",
+    weeks: {
+      title: "¿Cambiar también las semanas de estas metas?",
+      body: "Sus semanas pasadas se contarían de nuevo desde el nuevo primer día, lo que baja una racha o el porcentaje cumplido.",
+      keep: "Mantener sus semanas",
+      change: "Contar de nuevo",
+      changed: "Las semanas se contaron de nuevo",
+    },
+    pauseKinds: {
+      time_off: "Descanso",
+      set_aside: "Meta en pausa",
+      completed: "Cumplida y luego reabierta",
+    },
+    pause: {
+      until: "En pausa hasta el {{date}}",
+      saved: "Pausa guardada",
+      removed: "Pausa eliminada",
     },
     timeOff: {
-      title: "Descanso",
-      hint: "Por enfermedad o vacaciones. Estos días no cuentan como fallos y la racha de semanas o meses se mantiene.",
+      hint: "Por enfermedad o vacaciones. Estos días no cuentan como fallos y tu racha se mantiene.",
       from: "Primer día",
       to: "Último día",
       others: "También para estas metas (opcional)",
@@ -151,32 +158,67 @@ export default {
       until: "Descanso hasta el {{date}}",
       range: "Del {{from}} al {{to}}",
       saved: "Descanso guardado",
-      savedFor_one: "Descanso guardado para {{count, number}} meta",
-      savedFor_many: "Descanso guardado para {{count, number}} de metas",
-      savedFor_other: "Descanso guardado para {{count, number}} metas",
       removed: "Descanso eliminado",
+      shortenTitle: "¿Acortar este descanso?",
+      shortenBody:
+        "Ahora va del {{from}} al {{to}}; solo quedarán los días que indicaste.",
+      shorten: "Acortar",
     },
     count: {
-      label: "Contar hasta una cifra (opcional)",
-      target: "Objetivo",
+      label: "Una cifra que alcanzar (opcional)",
+      target: "Objetivo total",
       unit: "Unidad, ej.: km",
-      before: "Ya hecho (opcional)",
-      readTarget: "Objetivo: {{amount}}.",
-      readBefore: "Ya hecho: {{amount}}.",
+      sum: "Se suman",
+      latest: "Cuenta la última",
+      before: "Cifra inicial",
+      whole: "{{amount}} en total, no cada día.",
+      down: "Bajar de {{from}} a {{to}}.",
+      up: "Subir de {{from}} a {{to}}.",
+      now: "Ahora: {{result}}.",
       noUnit: "Sin unidad, cada registro cuenta como uno.",
-      weekly: "Alrededor de {{amount}} a la semana.",
       outOf: "{{figure}} de {{amount}}",
+      toGo: "{{figure}}, faltan {{amount}}",
+      atTarget: "{{figure}}, objetivo {{amount}}",
+      fromTo: "De {{from}} a {{to}}",
       amount: "Cantidad",
-      makes: "Llegas a {{figure}} de {{amount}}",
+      soFar: "Hasta ahora",
+      again: "Registrar {{amount}} otra vez",
+      makes: "{{amount}} este día. Llegas a {{result}}.",
       total: "Total",
+      kindTitle: "¿Cambiar cómo cuenta esta meta?",
+      fillTitle: "¿Cada registro anterior cuenta como uno?",
+      fillBody:
+        "Registros sin cantidad: {{total, number}}. A uno cada uno, suman {{amount}}.",
+      fill: "Contarlos",
+      leave: "No contarlos",
+    },
+    countReadings: {
+      sum: "Se sumarán todas las cantidades que registraste. Ninguna se modifica, así que puedes volver atrás.",
+      latest:
+        "Cada cantidad que registraste se leerá como tu cifra de ese día, y solo contará la última. Ninguna se modifica, así que puedes volver atrás.",
+      checkIns:
+        "Cada registro contará como uno, sea cual sea su cantidad. Ninguna cantidad se modifica, así que puedes volver atrás.",
+    },
+    about: {
+      week: "Alrededor de {{amount}} a la semana.",
+      month: "Alrededor de {{amount}} al mes.",
+    },
+    advice: {
+      week: "Llegas con {{amount}} a la semana",
+      month: "Llegas con {{amount}} al mes",
+    },
+    short: {
+      ones: "{{figure, number}}",
+      thousands: "{{figure, number}} mil",
+      millions: "{{figure, number}} M",
     },
     pace: {
       ahead: "{{amount}} delante",
       behind: "{{amount}} detrás",
       level: "Al día",
-      weekly: "Llegas con {{amount}} a la semana",
+      levelInLine: "al día",
       left: "{{amount}} por hacer",
-      reached: "Objetivo alcanzado",
+      reached: "Alcanzado",
       chart: "Progreso frente a un ritmo constante",
     },
     quarters: {
@@ -185,7 +227,6 @@ export default {
       3: "{{amount}}, tres cuartos del camino",
     },
     aside: {
-      replacesTimeOff: "Meta en pausa. Esto sustituye al descanso previsto.",
       action: "Pausar",
       hint: "Conserva su historial y queda fuera del recuento diario.",
       done: "Meta en pausa",
@@ -196,7 +237,7 @@ export default {
     },
     again: {
       start: "Empezar de nuevo en {{year}}",
-      hint: "Una copia desde cero. La racha y el historial se quedan en la meta de {{year}}.",
+      hint: "Una copia desde cero. La racha y los años anteriores se quedan en la meta de {{year}}.",
       done: "Empezada de nuevo en {{year}}",
     },
     examples: {
@@ -205,7 +246,11 @@ export default {
       read: "Leer 24 libros",
       distance: "Correr 1000 km",
       dry: "Un mes sin alcohol",
+      weight: "Llegar a mi peso deseado",
+      savings: "Aumentar mis ahorros",
       kilometres: "km",
+      kilograms: "kg",
+      currency: "$",
       choose: "Empezar con un ejemplo",
     },
     several: {
@@ -239,6 +284,9 @@ export default {
       lookBack: "Repasar {{year}}",
       carried: "En curso desde años anteriores",
       willCarry: "Estas metas seguirán en curso",
+      waiting_one: "{{count, number}} meta espera en {{year}}",
+      waiting_many: "{{count, number}} de metas esperan en {{year}}",
+      waiting_other: "{{count, number}} metas esperan en {{year}}",
       overdueSince: "Venció el {{date}}",
     },
     goal: {
@@ -247,6 +295,8 @@ export default {
       title: "Título",
       titleExample: "Correr una media maratón",
       description: "Descripción (opcional)",
+      startDate: "Fecha de inicio (opcional)",
+      starts: "Empieza el {{date}}",
       targetDate: "Fecha límite (opcional)",
       outsideYear: "Esta fecha está fuera del año de la meta, {{year}}.",
       colour: "Color",
@@ -283,6 +333,10 @@ export default {
       orange: "Naranja",
       teal: "Turquesa",
       pink: "Rosa",
+      olive: "Oliva",
+      brown: "Marrón",
+      indigo: "Índigo",
+      plum: "Ciruela",
       grey: "Gris",
     },
     subGoals: {
@@ -297,7 +351,8 @@ export default {
       deleted: "Submeta eliminada: {{title}}",
     },
     checkIn: {
-      otherNote: "Tu nota sustituirá a esta de otra pestaña: {{title}}",
+      otherNote:
+        "Tu nota sustituirá a esta, que se guardó mientras tanto: {{title}}",
       today: "Registrar hoy",
       doneToday: "Hecho hoy",
       undoHint: "Toca de nuevo para deshacer",
@@ -313,6 +368,7 @@ export default {
       amountToday: "{{amount}} hoy, añadir una nota",
       madeFor: "El {{weekday}} quedó registrado",
       moveTo: "Fue el {{weekday}}",
+      remove: "Eliminar registro",
       removed: "Registro eliminado: {{date}}",
       removedWithNote: "Registro y nota eliminados: {{date}}",
     },
@@ -324,8 +380,6 @@ export default {
     completion: {
       mark: "Completar",
       offerTitle: "¿Marcar la meta como cumplida?",
-      offerBody: "Todas las submetas están hechas.",
-      targetBody: "Alcanzaste tu objetivo.",
       notYet: "Aún no",
       celebration: "Meta cumplida. ¡Bien hecho!",
       celebrationResumed: "Meta cumplida: ya no está en pausa. ¡Bien hecho!",
@@ -333,6 +387,9 @@ export default {
       star: "Meta cumplida",
       on: "Cumplida el {{date}}",
       reopen: "Reabrir",
+      reopenTitle: "¿Reabrir esta meta?",
+      reopenBody:
+        "Esta nota se eliminará junto con la estrella de meta cumplida.",
       reopened: "Meta reabierta",
       reopenedIn: "Meta reabierta en tu lista de {{year}}",
       list: "Metas cumplidas",
@@ -344,11 +401,22 @@ export default {
       write: "Escribir algo",
       change: "Cambiar el día o añadir una nota",
     },
+    finishReasons: {
+      subGoals: "Todas las submetas están hechas.",
+      target: "Alcanzaste tu objetivo.",
+      lastDay: "Registraste el día de su fecha límite.",
+    },
+    stars: {
+      title: "Estrellas",
+      thisMonth: "Estrellas de este mes",
+      inYear: "Estrellas de {{year}}",
+      solid: "Logro",
+      outlined: "Marca",
+    },
     milestone: {
       mark: "Marcar logro",
       edit: "Editar logro",
       name: "Hito",
-      star: "Destacar",
       goal: "Meta",
       chooseGoal: "Elige una meta",
       noteExample: "Primeros 5 km sin parar",
@@ -361,8 +429,6 @@ export default {
       next: "Mes siguiente",
       jump: "Ir a un mes",
       empty: "Registra tu avance en una meta para verlo aquí",
-      achievements: "Logros de este mes",
-      achievementsIn: "Logros de {{year}}",
       toCome: "Estos días aún no han llegado",
       moreGoals_one: "{{count, number}} meta más",
       moreGoals_many: "{{count, number}} de metas más",
@@ -375,7 +441,6 @@ export default {
     day: {
       checkIns: "Registros",
       noGoals: "No hay metas para este día",
-      achievements: "Logros",
       addEntry: "Añadir entrada al diario",
       editEntry: "Editar entrada del diario",
     },
@@ -458,8 +523,7 @@ export default {
       undoHint:
         "Recupera los datos anteriores. Disponible hasta que se cierre la app.",
       undoTitle: "¿Deshacer la restauración?",
-      undoBody:
-        "Se perderá lo que hayas cambiado desde la restauración. La app volverá a tener {{counts}}.",
+      undoBody: "La app volverá a tener {{counts}}.",
       undone: "Restauración deshecha",
       invalid: "Archivo de copia no válido",
       quoted: "«{{title}}»",
@@ -471,6 +535,7 @@ export default {
       checkIns: "registro {{number, number}}",
       achievements: "logro {{number, number}}",
       diary: "entrada del diario {{number, number}}",
+      drafts: "texto sin guardar {{number, number}}",
     },
     damagedText: {
       discard: "Descartar texto dañado",
@@ -515,6 +580,12 @@ export default {
       achievements_one: "{{count, number}} logro",
       achievements_many: "{{count, number}} de logros",
       achievements_other: "{{count, number}} logros",
+      landmarks_one: "{{count, number}} marca",
+      landmarks_many: "{{count, number}} de marcas",
+      landmarks_other: "{{count, number}} marcas",
+      drafts_one: "{{count, number}} texto sin guardar",
+      drafts_many: "{{count, number}} de textos sin guardar",
+      drafts_other: "{{count, number}} textos sin guardar",
       separator: ", ",
     },
     parts: {
@@ -541,6 +612,17 @@ export default {
       tooManyDecimals: "Usa como máximo dos decimales.",
       numberTooLarge: "Escribe un número no mayor que {{max, number}}.",
       zeroTarget: "El objetivo debe ser mayor que 0.",
+      unclearMark:
+        "Esto se puede leer de dos formas. Quita el separador de miles o usa como máximo dos decimales.",
+      needsTarget:
+        "Escribe la cifra que quieres alcanzar, o borra la unidad y la cifra inicial.",
+      startIsTarget: "La cifra inicial debe ser distinta del objetivo.",
+      startPastTarget:
+        "Esto ya iguala o supera el objetivo. Para una cifra que baja, como un peso, elige «Cuenta la última».",
+      startAfterTarget:
+        "La fecha de inicio no puede ser posterior a la fecha límite.",
+      alreadyTimeOff: "Estos días ya son de descanso.",
+      earlyCompletion: "Antes del {{date}} esta meta no pudo cumplirse.",
       lastBeforeFirst: "El último día no puede ser anterior al primero.",
       futureSetAside: "Elige un último día, o un primer día que no sea futuro.",
       outOfOrder: "Estas fechas no están en orden.",
@@ -550,13 +632,13 @@ export default {
       chooseGoal: "Elige la meta a la que pertenece.",
       futureMilestone: "Un logro no puede tener una fecha futura.",
       entryChanged:
-        "Esta entrada se cambió en otra pestaña. Revisa ambos textos y vuelve a guardar.",
+        "Esta entrada cambió desde que la abriste. Revisa ambos textos y vuelve a guardar.",
       dateTaken: "Esta fecha ya tiene una entrada. Elige otra.",
       dateHasDraft:
         "Esta fecha tiene texto sin guardar. Guárdalo o descártalo primero, o elige otra fecha.",
       futureDay: "No puedes registrar un día futuro.",
       outsideWindow:
-        "Solo puedes añadir o eliminar registros de hoy y de los 7 días anteriores.",
+        "Solo puedes añadir o eliminar registros de hoy y de los 7 días anteriores. Un descanso, en la página de la meta, puede cubrir días más antiguos.",
       goalCompleted: "Esta meta está cumplida. Reábrela para hacer cambios.",
       changedSince: "Eso cambió mientras tanto, así que no se hizo nada.",
       gone: "Este elemento ya no existe.",
@@ -588,8 +670,12 @@ export default {
       backupTooMany:
         "El archivo contiene más de {{max, number}} elementos y listas.",
       backupUnreadable: "No se pudo abrir el archivo.",
-      backupNotText: "No es texto JSON guardado como UTF-8.",
-      backupNotJson: "No es un JSON válido.",
+      backupEmpty: "El archivo está vacío.",
+      backupNotText:
+        "No es una copia de seguridad, u otro programa cambió sus letras.",
+      backupCutShort:
+        "El archivo está incompleto. Copia o descarga la copia de seguridad otra vez.",
+      backupNotJson: "No es una copia de seguridad, o su texto está dañado.",
       backupFormat: "Tiene otro formato: no es una copia de esta app.",
       backupNewer:
         "Se creó con una versión más reciente de la app. Actualízala primero.",

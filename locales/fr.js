@@ -17,6 +17,7 @@ export default {
       save: "Enregistrer",
       cancel: "Annuler",
       close: "Fermer",
+      done: "Terminé",
       delete: "Supprimer",
       dismiss: "Masquer",
       undo: "Annuler",
@@ -57,12 +58,10 @@ export default {
       months_other: "{{count, number}} mois de suite",
     },
     streak: {
-      best: "record {{total, number}}",
+      best: "meilleure série\u00a0: {{length}}",
       newBest: "Nouveau record",
       inARow: "De suite",
-      short: "{{total, number}} de suite",
-      ofDays: "Série de jours\u00a0: {{total, number}}",
-      bestOfDays: "Meilleure série\u00a0: {{total, number}}",
+      yourBest: "De suite, votre record",
     },
     rescue: {
       offer_one: "Fait hier\u00a0? Cela fera {{count, number}} jour",
@@ -101,11 +100,8 @@ export default {
       month: "{{figure}} ce mois-ci",
     },
     periodName: { week: "Cette semaine", month: "Ce mois-ci" },
-    kept: {
-      day: "Jours validés",
-      week: "Sem. validées",
-      month: "Mois validés",
-    },
+    periodDone: { week: "Semaine validée", month: "Mois validé" },
+    kept: { title: "Assiduité", share: "{{percent}} d’assiduité" },
     periodsMet: {
       day_one: "{{done, number}} sur {{count, number}} jour",
       day_many: "{{done, number}} sur {{count, number}} de jours",
@@ -117,14 +113,25 @@ export default {
       month_many: "{{done, number}} sur {{count, number}} de mois",
       month_other: "{{done, number}} sur {{count, number}} mois",
     },
-    shareKept: {
-      day: "{{percent}} de jours validés",
-      week: "{{percent}} de semaines validées",
-      month: "{{percent}} de mois validés",
+    weeks: {
+      title: "Changer aussi les semaines de ces objectifs\u00a0?",
+      body: "Leurs semaines passées seraient recomptées à partir du nouveau premier jour, ce qui réduit une série ou l’assiduité.",
+      keep: "Garder leurs semaines",
+      change: "Recompter",
+      changed: "Les semaines ont été recomptées",
+    },
+    pauseKinds: {
+      time_off: "Repos",
+      set_aside: "Objectif mis en pause",
+      completed: "Atteint, puis rouvert",
+    },
+    pause: {
+      until: "En pause jusqu’au {{date}}",
+      saved: "Pause enregistrée",
+      removed: "Pause supprimée",
     },
     timeOff: {
-      title: "Repos",
-      hint: "En cas de maladie ou de vacances. Ces jours ne comptent pas comme manqués, et une série de semaines ou de mois est conservée.",
+      hint: "En cas de maladie ou de vacances. Ces jours ne comptent pas comme manqués, et votre série est conservée.",
       from: "Premier jour",
       to: "Dernier jour",
       others: "Aussi pour ces objectifs (facultatif)",
@@ -132,32 +139,67 @@ export default {
       until: "Repos jusqu’au {{date}}",
       range: "Du {{from}} au {{to}}",
       saved: "Repos enregistré",
-      savedFor_one: "Repos enregistré pour {{count, number}} objectif",
-      savedFor_many: "Repos enregistré pour {{count, number}} d’objectifs",
-      savedFor_other: "Repos enregistré pour {{count, number}} objectifs",
       removed: "Repos supprimé",
+      shortenTitle: "Raccourcir ce repos\u00a0?",
+      shortenBody:
+        "Il va actuellement du {{from}} au {{to}}\u00a0; seuls les jours saisis resteront.",
+      shorten: "Raccourcir",
     },
     count: {
-      label: "Viser un nombre (facultatif)",
-      target: "Cible",
+      label: "Un nombre à atteindre (facultatif)",
+      target: "Cible, au total",
       unit: "Unité, ex. km",
-      before: "Déjà fait (facultatif)",
-      readTarget: "Cible\u00a0: {{amount}}.",
-      readBefore: "Déjà fait\u00a0: {{amount}}.",
+      sum: "Tout s’additionne",
+      latest: "Le dernier compte",
+      before: "Valeur de départ",
+      whole: "{{amount}} au total, et non par jour.",
+      down: "Descendre de {{from}} à {{to}}.",
+      up: "Monter de {{from}} à {{to}}.",
+      now: "Actuellement\u00a0: {{result}}.",
       noUnit: "Sans unité, chaque validation compte pour un.",
-      weekly: "Environ {{amount}} par semaine.",
       outOf: "{{figure}} sur {{amount}}",
+      toGo: "{{figure}}, encore {{amount}}",
+      atTarget: "{{figure}}, cible {{amount}}",
+      fromTo: "De {{from}} à {{to}}",
       amount: "Quantité",
-      makes: "Cela fera {{figure}} sur {{amount}}",
+      soFar: "Jusqu’ici",
+      again: "Valider de nouveau {{amount}}",
+      makes: "{{amount}} ce jour-là. Cela fera {{result}}.",
       total: "Total",
+      kindTitle: "Changer le mode de calcul de cet objectif\u00a0?",
+      fillTitle: "Chaque validation passée compte-t-elle pour un\u00a0?",
+      fillBody:
+        "Validations sans quantité\u00a0: {{total, number}}. À un chacune, elles ajoutent {{amount}}.",
+      fill: "Les compter",
+      leave: "Ne pas les compter",
+    },
+    countReadings: {
+      sum: "Toutes les quantités saisies seront additionnées. Aucune n’est modifiée\u00a0: vous pourrez revenir en arrière.",
+      latest:
+        "Chaque quantité saisie sera lue comme votre valeur ce jour-là, et seule la dernière comptera. Aucune n’est modifiée\u00a0: vous pourrez revenir en arrière.",
+      checkIns:
+        "Chaque validation comptera pour un, quelle que soit sa quantité. Aucune quantité n’est modifiée\u00a0: vous pourrez revenir en arrière.",
+    },
+    about: {
+      week: "Environ {{amount}} par semaine.",
+      month: "Environ {{amount}} par mois.",
+    },
+    advice: {
+      week: "Il faut {{amount}} par semaine",
+      month: "Il faut {{amount}} par mois",
+    },
+    short: {
+      ones: "{{figure, number}}",
+      thousands: "{{figure, number}}\u00a0k",
+      millions: "{{figure, number}}\u00a0M",
     },
     pace: {
       ahead: "{{amount}} d’avance",
       behind: "{{amount}} de retard",
       level: "À jour",
-      weekly: "Il faut {{amount}} par semaine",
+      levelInLine: "à jour",
       left: "Encore {{amount}}",
-      reached: "Cible atteinte",
+      reached: "Atteint",
       chart: "Progression par rapport à un rythme régulier",
     },
     quarters: {
@@ -166,7 +208,6 @@ export default {
       3: "{{amount}}, les trois quarts du chemin",
     },
     aside: {
-      replacesTimeOff: "Objectif mis en pause. Cela remplace le repos prévu.",
       action: "Mettre en pause",
       hint: "Garde son historique et sort du décompte du jour.",
       done: "Objectif mis en pause",
@@ -177,7 +218,7 @@ export default {
     },
     again: {
       start: "Recommencer en {{year}}",
-      hint: "Une copie toute neuve. La série et l’historique restent avec l’objectif de {{year}}.",
+      hint: "Une copie toute neuve. La série et les années passées restent avec l’objectif de {{year}}.",
       done: "Recommencé en {{year}}",
     },
     examples: {
@@ -186,7 +227,11 @@ export default {
       read: "Lire 24 livres",
       distance: "Courir 1\u00a0000 km",
       dry: "Un mois sans alcool",
+      weight: "Atteindre mon poids cible",
+      savings: "Constituer une épargne",
       kilometres: "km",
+      kilograms: "kg",
+      currency: "€",
       choose: "Partir d’un exemple",
     },
     several: {
@@ -226,6 +271,9 @@ export default {
       lookBack: "Revenir sur {{year}}",
       carried: "En cours depuis les années précédentes",
       willCarry: "Ces objectifs resteront en cours",
+      waiting_one: "{{count, number}} objectif attend en {{year}}",
+      waiting_many: "{{count, number}} d’objectifs attendent en {{year}}",
+      waiting_other: "{{count, number}} objectifs attendent en {{year}}",
       overdueSince: "En retard depuis le {{date}}",
     },
     goal: {
@@ -234,6 +282,8 @@ export default {
       title: "Titre",
       titleExample: "Courir un semi-marathon",
       description: "Description (facultatif)",
+      startDate: "Date de début (facultatif)",
+      starts: "Débute le {{date}}",
       targetDate: "Échéance (facultatif)",
       outsideYear:
         "Cette date est en dehors de l’année de l’objectif, {{year}}.",
@@ -271,6 +321,10 @@ export default {
       orange: "Orange",
       teal: "Turquoise",
       pink: "Rose",
+      olive: "Olive",
+      brown: "Marron",
+      indigo: "Indigo",
+      plum: "Prune",
       grey: "Gris",
     },
     subGoals: {
@@ -285,7 +339,8 @@ export default {
       deleted: "Sous-objectif supprimé\u00a0: {{title}}",
     },
     checkIn: {
-      otherNote: "Cette note d’un autre onglet sera remplacée : {{title}}",
+      otherNote:
+        "Cette note, enregistrée entre-temps, sera remplacée\u00a0: {{title}}",
       today: "Valider ce jour",
       doneToday: "Jour validé",
       undoHint: "Touchez à nouveau pour annuler",
@@ -301,6 +356,7 @@ export default {
       amountToday: "{{amount}} aujourd’hui, ajouter une note",
       madeFor: "Journée de {{weekday}} validée",
       moveTo: "Plutôt {{weekday}}",
+      remove: "Supprimer la validation",
       removed: "Validation supprimée\u00a0: {{date}}",
       removedWithNote: "Validation et note supprimées\u00a0: {{date}}",
     },
@@ -312,8 +368,6 @@ export default {
     completion: {
       mark: "Terminer",
       offerTitle: "Marquer l’objectif comme atteint\u00a0?",
-      offerBody: "Tous les sous-objectifs sont terminés.",
-      targetBody: "Vous avez atteint votre cible.",
       notYet: "Pas encore",
       celebration: "Objectif atteint. Bravo\u00a0!",
       celebrationResumed:
@@ -323,6 +377,9 @@ export default {
       star: "Objectif atteint",
       on: "Atteint le {{date}}",
       reopen: "Rouvrir",
+      reopenTitle: "Rouvrir cet objectif\u00a0?",
+      reopenBody:
+        "Cette note sera supprimée avec l’étoile de l’objectif atteint.",
       reopened: "Objectif rouvert",
       reopenedIn: "Objectif rouvert dans votre liste {{year}}",
       list: "Objectifs atteints",
@@ -334,11 +391,22 @@ export default {
       write: "Raconter",
       change: "Changer le jour ou ajouter une note",
     },
+    finishReasons: {
+      subGoals: "Tous les sous-objectifs sont terminés.",
+      target: "Vous avez atteint votre cible.",
+      lastDay: "Vous avez validé le jour de son échéance.",
+    },
+    stars: {
+      title: "Étoiles",
+      thisMonth: "Étoiles du mois",
+      inYear: "Étoiles de {{year}}",
+      solid: "Réussite",
+      outlined: "Palier",
+    },
     milestone: {
       mark: "Noter une réussite",
       edit: "Modifier la réussite",
       name: "Étape clé",
-      star: "Étoiler",
       goal: "Objectif",
       chooseGoal: "Choisir un objectif",
       noteExample: "Premiers 5 km sans pause",
@@ -351,8 +419,6 @@ export default {
       next: "Mois suivant",
       jump: "Choisir un mois",
       empty: "Validez une journée pour la voir ici",
-      achievements: "Réussites du mois",
-      achievementsIn: "Réussites de {{year}}",
       toCome: "Ces jours sont encore à venir",
       moreGoals_one: "{{count, number}} objectif de plus",
       moreGoals_many: "{{count, number}} d’objectifs de plus",
@@ -365,7 +431,6 @@ export default {
     day: {
       checkIns: "Validations",
       noGoals: "Aucun objectif pour ce jour",
-      achievements: "Réussites",
       addEntry: "Écrire dans le journal",
       editEntry: "Modifier l’entrée du journal",
     },
@@ -448,8 +513,7 @@ export default {
       undoHint:
         "Rétablit les données précédentes. Possible jusqu’à la fermeture de l’appli.",
       undoTitle: "Annuler la restauration\u00a0?",
-      undoBody:
-        "Vos modifications depuis la restauration seront perdues. L’appli contiendra de nouveau {{counts}}.",
+      undoBody: "L’appli contiendra de nouveau {{counts}}.",
       undone: "Restauration annulée",
       invalid: "Fichier de sauvegarde non valide",
       quoted: "«\u00a0{{title}}\u00a0»",
@@ -461,6 +525,7 @@ export default {
       checkIns: "validation {{number, number}}",
       achievements: "réussite {{number, number}}",
       diary: "entrée du journal {{number, number}}",
+      drafts: "texte non enregistré {{number, number}}",
     },
     damagedText: {
       discard: "Supprimer le texte endommagé",
@@ -505,6 +570,12 @@ export default {
       achievements_one: "{{count, number}} réussite",
       achievements_many: "{{count, number}} de réussites",
       achievements_other: "{{count, number}} réussites",
+      landmarks_one: "{{count, number}} palier",
+      landmarks_many: "{{count, number}} de paliers",
+      landmarks_other: "{{count, number}} paliers",
+      drafts_one: "{{count, number}} texte non enregistré",
+      drafts_many: "{{count, number}} de textes non enregistrés",
+      drafts_other: "{{count, number}} textes non enregistrés",
       separator: ", ",
     },
     parts: {
@@ -532,6 +603,17 @@ export default {
       tooManyDecimals: "Utilisez deux décimales au maximum.",
       numberTooLarge: "Saisissez un nombre ne dépassant pas {{max, number}}.",
       zeroTarget: "La cible doit être supérieure à 0.",
+      unclearMark:
+        "Ce nombre peut se lire de deux façons. Retirez le séparateur de milliers, ou utilisez deux décimales au maximum.",
+      needsTarget:
+        "Saisissez le nombre à atteindre, ou effacez l’unité et la valeur de départ.",
+      startIsTarget: "La valeur de départ doit être différente de la cible.",
+      startPastTarget:
+        "Cette valeur atteint ou dépasse déjà la cible. Pour un nombre qui baisse, comme un poids, choisissez «\u00a0Le dernier compte\u00a0».",
+      startAfterTarget: "La date de début ne peut pas suivre l’échéance.",
+      alreadyTimeOff: "Ces jours sont déjà des jours de repos.",
+      earlyCompletion:
+        "Cet objectif ne peut pas avoir été atteint avant le {{date}}.",
       lastBeforeFirst: "Le dernier jour ne peut pas précéder le premier.",
       futureSetAside:
         "Choisissez un dernier jour, ou un premier jour qui ne soit pas dans le futur.",
@@ -542,14 +624,14 @@ export default {
       chooseGoal: "Choisissez l’objectif concerné.",
       futureMilestone: "Une réussite ne peut pas être dans le futur.",
       entryChanged:
-        "Cette entrée a été modifiée dans un autre onglet. Vérifiez les deux textes, puis enregistrez à nouveau.",
+        "Cette entrée a changé depuis son ouverture. Vérifiez les deux textes, puis enregistrez à nouveau.",
       dateTaken:
         "Il y a déjà une entrée à cette date. Choisissez une autre date.",
       dateHasDraft:
         "Il y a un texte non enregistré à cette date. Enregistrez-le ou abandonnez-le d’abord, ou choisissez une autre date.",
       futureDay: "Vous ne pouvez pas valider un jour à venir.",
       outsideWindow:
-        "Vous ne pouvez ajouter ou supprimer des validations que pour aujourd’hui et les 7 jours précédents.",
+        "Vous ne pouvez ajouter ou supprimer des validations que pour aujourd’hui et les 7 jours précédents. Un repos, sur la page de l’objectif, peut couvrir des jours plus anciens.",
       goalCompleted: "Cet objectif est atteint. Rouvrez-le pour le modifier.",
       changedSince: "Cela a changé entre-temps\u00a0: rien n’a donc été fait.",
       gone: "Cet élément n’existe plus.",
@@ -581,8 +663,12 @@ export default {
       backupTooLarge: "Il dépasse {{max, number}} Mo.",
       backupTooMany: "Il contient plus de {{max, number}} éléments et listes.",
       backupUnreadable: "Il n’a pas pu être ouvert.",
-      backupNotText: "Ce n’est pas du texte JSON enregistré en UTF-8.",
-      backupNotJson: "Ce n’est pas du JSON valide.",
+      backupEmpty: "Il est vide.",
+      backupNotText:
+        "Ce n’est pas une sauvegarde, ou un autre programme en a modifié les caractères.",
+      backupCutShort:
+        "Il est incomplet. Copiez ou téléchargez de nouveau la sauvegarde.",
+      backupNotJson: "Ce n’est pas une sauvegarde, ou son texte est endommagé.",
       backupFormat:
         "Il est dans un autre format\u00a0: ce n’est pas une sauvegarde de cette appli.",
       backupNewer:

@@ -16,6 +16,7 @@ export default {
       save: "Salva",
       cancel: "Annulla",
       close: "Chiudi",
+      done: "Fatto",
       delete: "Elimina",
       dismiss: "Nascondi",
       undo: "Annulla",
@@ -56,12 +57,10 @@ export default {
       months_other: "{{count, number}} mesi di fila",
     },
     streak: {
-      best: "record {{total, number}}",
+      best: "serie migliore: {{length}}",
       newBest: "Nuovo record",
       inARow: "Di fila",
-      short: "{{total, number}} di fila",
-      ofDays: "Serie di giorni: {{total, number}}",
-      bestOfDays: "Serie migliore: {{total, number}}",
+      yourBest: "Di fila, il tuo record",
     },
     rescue: {
       offer_one: "Fatto ieri? Arrivi a {{count, number}} giorno",
@@ -97,11 +96,8 @@ export default {
     },
     thisPeriod: { week: "{{figure}} in sett.", month: "{{figure}} nel mese" },
     periodName: { week: "In settimana", month: "Questo mese" },
-    kept: {
-      day: "Giorni spuntati",
-      week: "Sett. riuscite",
-      month: "Mesi riusciti",
-    },
+    periodDone: { week: "Settimana fatta", month: "Mese fatto" },
+    kept: { title: "Costanza", share: "{{percent}} di costanza" },
     periodsMet: {
       day_one: "{{done, number}} su {{count, number}} giorno",
       day_many: "{{done, number}} su {{count, number}} di giorni",
@@ -113,14 +109,25 @@ export default {
       month_many: "{{done, number}} su {{count, number}} di mesi",
       month_other: "{{done, number}} su {{count, number}} mesi",
     },
-    shareKept: {
-      day: "{{percent}} di giorni spuntati",
-      week: "{{percent}} di settimane riuscite",
-      month: "{{percent}} di mesi riusciti",
+    weeks: {
+      title: "Cambiare anche le settimane di questi obiettivi?",
+      body: "Le loro settimane passate verrebbero ricontate dal nuovo primo giorno, e questo riduce una serie o la costanza.",
+      keep: "Lascia le settimane",
+      change: "Riconta",
+      changed: "Le settimane sono state ricontate",
+    },
+    pauseKinds: {
+      time_off: "Riposo",
+      set_aside: "Obiettivo in pausa",
+      completed: "Completato, poi riaperto",
+    },
+    pause: {
+      until: "Fine pausa: {{date}}",
+      saved: "Pausa salvata",
+      removed: "Pausa rimossa",
     },
     timeOff: {
-      title: "Riposo",
-      hint: "Per malattia o vacanza. Questi giorni non contano come saltati e una serie di settimane o mesi resta valida.",
+      hint: "Per malattia o vacanza. Questi giorni non contano come saltati e la tua serie resta valida.",
       from: "Primo giorno",
       to: "Ultimo giorno",
       others: "Anche per questi obiettivi (facoltativo)",
@@ -128,32 +135,67 @@ export default {
       until: "Fine riposo: {{date}}",
       range: "{{from}} – {{to}}",
       saved: "Riposo salvato",
-      savedFor_one: "Riposo salvato per {{count, number}} obiettivo",
-      savedFor_many: "Riposo salvato per {{count, number}} di obiettivi",
-      savedFor_other: "Riposo salvato per {{count, number}} obiettivi",
       removed: "Riposo rimosso",
+      shortenTitle: "Accorciare questo riposo?",
+      shortenBody:
+        "Ora copre il periodo {{from}} – {{to}}. Resteranno solo i giorni che hai inserito.",
+      shorten: "Accorcia",
     },
     count: {
-      label: "Punta a un numero (facoltativo)",
-      target: "Meta",
+      label: "Un numero da raggiungere (facoltativo)",
+      target: "Meta totale",
       unit: "Unità, es. km",
-      before: "Già fatto (facoltativo)",
-      readTarget: "Meta: {{amount}}.",
-      readBefore: "Già fatto: {{amount}}.",
+      sum: "Si sommano",
+      latest: "Conta l’ultimo",
+      before: "Valore iniziale",
+      whole: "{{amount}} in tutto, non al giorno.",
+      down: "Scendere da {{from}} a {{to}}.",
+      up: "Salire da {{from}} a {{to}}.",
+      now: "Ora: {{result}}.",
       noUnit: "Senza unità, ogni spunta vale uno.",
-      weekly: "Circa {{amount}} a settimana.",
       outOf: "{{figure}} su {{amount}}",
+      toGo: "{{figure}}, ancora {{amount}}",
+      atTarget: "{{figure}}, meta {{amount}}",
+      fromTo: "Da {{from}} a {{to}}",
       amount: "Quantità",
-      makes: "Arrivi a {{figure}} su {{amount}}",
+      soFar: "Finora",
+      again: "Segna di nuovo {{amount}}",
+      makes: "{{amount}} in questo giorno. Arrivi a {{result}}.",
       total: "Totale",
+      kindTitle: "Cambiare il modo di contare di questo obiettivo?",
+      fillTitle: "Ogni spunta precedente vale uno?",
+      fillBody:
+        "Spunte senza quantità: {{total, number}}. Contate come uno, aggiungono {{amount}}.",
+      fill: "Contale",
+      leave: "Non contarle",
+    },
+    countReadings: {
+      sum: "Tutte le quantità inserite verranno sommate. Nessuna viene modificata, quindi puoi tornare indietro.",
+      latest:
+        "Ogni quantità inserita verrà letta come il tuo valore di quel giorno, e conterà solo l’ultima. Nessuna viene modificata, quindi puoi tornare indietro.",
+      checkIns:
+        "Ogni spunta varrà uno, qualunque sia la sua quantità. Nessuna quantità viene modificata, quindi puoi tornare indietro.",
+    },
+    about: {
+      week: "Circa {{amount}} a settimana.",
+      month: "Circa {{amount}} al mese.",
+    },
+    advice: {
+      week: "Ci arrivi con {{amount}} a settimana",
+      month: "Ci arrivi con {{amount}} al mese",
+    },
+    short: {
+      ones: "{{figure, number}}",
+      thousands: "{{figure, number}}K",
+      millions: "{{figure, number}} Mln",
     },
     pace: {
       ahead: "{{amount}} avanti",
       behind: "{{amount}} indietro",
       level: "In pari",
-      weekly: "Ci arrivi con {{amount}} a settimana",
+      levelInLine: "in pari",
       left: "Ancora {{amount}}",
-      reached: "Meta raggiunta",
+      reached: "Raggiunta",
       chart: "Progressi rispetto a un ritmo costante",
     },
     quarters: {
@@ -162,8 +204,6 @@ export default {
       3: "{{amount}}, tre quarti del percorso",
     },
     aside: {
-      replacesTimeOff:
-        "Obiettivo in pausa. Questo sostituisce il riposo previsto.",
       action: "Metti in pausa",
       hint: "Conserva la cronologia ed esce dal conteggio giornaliero.",
       done: "Obiettivo in pausa",
@@ -174,7 +214,7 @@ export default {
     },
     again: {
       start: "Ricomincia nel {{year}}",
-      hint: "Una nuova copia. La serie e la cronologia restano all’obiettivo del {{year}}.",
+      hint: "Una nuova copia. La serie e gli anni precedenti restano all’obiettivo del {{year}}.",
       done: "Ricominciato nel {{year}}",
     },
     examples: {
@@ -183,7 +223,11 @@ export default {
       read: "Leggere 24 libri",
       distance: "Correre 1000 km",
       dry: "Un mese senza alcol",
+      weight: "Raggiungere il mio peso forma",
+      savings: "Mettere da parte dei risparmi",
       kilometres: "km",
+      kilograms: "kg",
+      currency: "€",
       choose: "Parti da un esempio",
     },
     several: {
@@ -221,6 +265,9 @@ export default {
       lookBack: "Ripercorri il {{year}}",
       carried: "In corso dagli anni precedenti",
       willCarry: "Questi obiettivi resteranno in corso",
+      waiting_one: "{{count, number}} obiettivo ti aspetta nel {{year}}",
+      waiting_many: "{{count, number}} di obiettivi ti aspettano nel {{year}}",
+      waiting_other: "{{count, number}} obiettivi ti aspettano nel {{year}}",
       overdueSince: "Scaduto: {{date}}",
     },
     goal: {
@@ -229,6 +276,8 @@ export default {
       title: "Titolo",
       titleExample: "Correre una mezza maratona",
       description: "Descrizione (facoltativa)",
+      startDate: "Data di inizio (facoltativa)",
+      starts: "Inizio: {{date}}",
       targetDate: "Scadenza (facoltativa)",
       outsideYear:
         "Questa data non rientra nell’anno dell’obiettivo, il {{year}}.",
@@ -266,6 +315,10 @@ export default {
       orange: "Arancione",
       teal: "Turchese",
       pink: "Rosa",
+      olive: "Oliva",
+      brown: "Marrone",
+      indigo: "Indaco",
+      plum: "Prugna",
       grey: "Grigio",
     },
     subGoals: {
@@ -280,7 +333,8 @@ export default {
       deleted: "Sotto-obiettivo eliminato: {{title}}",
     },
     checkIn: {
-      otherNote: "La tua nota sostituirà questa di un’altra scheda: {{title}}",
+      otherNote:
+        "La tua nota sostituirà questa, salvata nel frattempo: {{title}}",
       today: "Spunta oggi",
       doneToday: "Fatto oggi",
       undoHint: "Tocca di nuovo per annullare",
@@ -296,6 +350,7 @@ export default {
       amountToday: "{{amount}} oggi, aggiungi una nota",
       madeFor: "Spunta di {{weekday}} aggiunta",
       moveTo: "Era {{weekday}}",
+      remove: "Rimuovi spunta",
       removed: "Spunta rimossa: {{date}}",
       removedWithNote: "Spunta e nota rimosse: {{date}}",
     },
@@ -307,8 +362,6 @@ export default {
     completion: {
       mark: "Completa",
       offerTitle: "Segnare l’obiettivo come completato?",
-      offerBody: "Hai finito tutti i sotto-obiettivi.",
-      targetBody: "Hai raggiunto la tua meta.",
       notYet: "Non ancora",
       celebration: "Obiettivo completato. Complimenti!",
       celebrationResumed:
@@ -318,6 +371,9 @@ export default {
       star: "Obiettivo completato",
       on: "Completato: {{date}}",
       reopen: "Riapri",
+      reopenTitle: "Riaprire questo obiettivo?",
+      reopenBody:
+        "Questa nota verrà rimossa insieme alla stella del completamento.",
       reopened: "Obiettivo riaperto",
       reopenedIn: "Obiettivo riaperto nella tua lista del {{year}}",
       list: "Obiettivi completati",
@@ -329,11 +385,22 @@ export default {
       write: "Racconta",
       change: "Cambia il giorno o aggiungi una nota",
     },
+    finishReasons: {
+      subGoals: "Hai finito tutti i sotto-obiettivi.",
+      target: "Hai raggiunto la tua meta.",
+      lastDay: "Hai spuntato il giorno della scadenza.",
+    },
+    stars: {
+      title: "Stelle",
+      thisMonth: "Stelle del mese",
+      inYear: "Stelle del {{year}}",
+      solid: "Traguardo",
+      outlined: "Soglia",
+    },
     milestone: {
       mark: "Segna traguardo",
       edit: "Modifica traguardo",
       name: "Tappa",
-      star: "Dai una stella",
       goal: "Obiettivo",
       chooseGoal: "Scegli un obiettivo",
       noteExample: "Primi 5 km senza fermarmi",
@@ -346,8 +413,6 @@ export default {
       next: "Mese successivo",
       jump: "Vai a un mese",
       empty: "Spunta un obiettivo per vederlo qui",
-      achievements: "Traguardi del mese",
-      achievementsIn: "Traguardi del {{year}}",
       toCome: "Questi giorni devono ancora arrivare",
       moreGoals_one: "Ancora {{count, number}} obiettivo",
       moreGoals_many: "Altri {{count, number}} di obiettivi",
@@ -360,7 +425,6 @@ export default {
     day: {
       checkIns: "Spunte",
       noGoals: "Nessun obiettivo per questo giorno",
-      achievements: "Traguardi",
       addEntry: "Scrivi nel diario",
       editEntry: "Modifica pagina del diario",
     },
@@ -449,8 +513,7 @@ export default {
       undoHint:
         "Recupera i dati precedenti. Disponibile fino alla chiusura dell’app.",
       undoTitle: "Annullare il ripristino?",
-      undoBody:
-        "Le modifiche fatte dopo il ripristino andranno perse. L’app tornerà a contenere {{counts}}.",
+      undoBody: "L’app tornerà a contenere {{counts}}.",
       undone: "Ripristino annullato",
       invalid: "File di backup non valido",
       quoted: "«{{title}}»",
@@ -462,6 +525,7 @@ export default {
       checkIns: "spunta {{number, number}}",
       achievements: "traguardo {{number, number}}",
       diary: "pagina del diario {{number, number}}",
+      drafts: "testo non salvato {{number, number}}",
     },
     damagedText: {
       discard: "Scarta il testo danneggiato",
@@ -506,6 +570,12 @@ export default {
       achievements_one: "{{count, number}} traguardo",
       achievements_many: "{{count, number}} di traguardi",
       achievements_other: "{{count, number}} traguardi",
+      landmarks_one: "{{count, number}} soglia",
+      landmarks_many: "{{count, number}} di soglie",
+      landmarks_other: "{{count, number}} soglie",
+      drafts_one: "{{count, number}} testo non salvato",
+      drafts_many: "{{count, number}} di testi non salvati",
+      drafts_other: "{{count, number}} testi non salvati",
       separator: ", ",
     },
     parts: {
@@ -533,6 +603,18 @@ export default {
       tooManyDecimals: "Usa al massimo due decimali.",
       numberTooLarge: "Inserisci un numero fino a {{max, number}}.",
       zeroTarget: "La meta deve essere maggiore di 0.",
+      unclearMark:
+        "Si può leggere in due modi. Togli il separatore delle migliaia o usa al massimo due decimali.",
+      needsTarget:
+        "Inserisci il numero da raggiungere, oppure svuota l’unità e il valore iniziale.",
+      startIsTarget: "Il valore iniziale deve essere diverso dalla meta.",
+      startPastTarget:
+        "È già pari o superiore alla meta. Per un numero che scende, come un peso, scegli «Conta l’ultimo».",
+      startAfterTarget:
+        "La data di inizio non può essere successiva alla scadenza.",
+      alreadyTimeOff: "Questi giorni sono già di riposo.",
+      earlyCompletion:
+        "Il completamento non può precedere questa data: {{date}}.",
       lastBeforeFirst: "L’ultimo giorno non può precedere il primo.",
       futureSetAside:
         "Scegli un ultimo giorno, oppure un primo giorno che non sia nel futuro.",
@@ -543,13 +625,13 @@ export default {
       chooseGoal: "Scegli l’obiettivo a cui appartiene.",
       futureMilestone: "Un traguardo non può essere nel futuro.",
       entryChanged:
-        "Questa pagina è stata modificata in un’altra scheda. Controlla i due testi e salva di nuovo.",
+        "Questa pagina è cambiata da quando l’hai aperta. Controlla i due testi e salva di nuovo.",
       dateTaken: "Questa data ha già una pagina. Scegli un’altra data.",
       dateHasDraft:
         "Questa data ha del testo non salvato. Prima salvalo o scartalo, oppure scegli un’altra data.",
       futureDay: "Non puoi spuntare un giorno futuro.",
       outsideWindow:
-        "Puoi aggiungere o rimuovere spunte solo per oggi e per i 7 giorni precedenti.",
+        "Puoi aggiungere o rimuovere spunte solo per oggi e per i 7 giorni precedenti. Un riposo, nella pagina dell’obiettivo, può coprire giorni più vecchi.",
       goalCompleted: "Questo obiettivo è completato. Riaprilo per modificarlo.",
       changedSince:
         "Nel frattempo è cambiato qualcosa, quindi non è stato fatto nulla.",
@@ -582,8 +664,12 @@ export default {
       backupTooMany:
         "Il file contiene più di {{max, number}} elementi ed elenchi.",
       backupUnreadable: "Impossibile aprire il file.",
-      backupNotText: "Non è un testo JSON salvato in UTF-8.",
-      backupNotJson: "Non è un JSON valido.",
+      backupEmpty: "Il file è vuoto.",
+      backupNotText:
+        "Non è un backup, oppure un altro programma ne ha cambiato i caratteri.",
+      backupCutShort:
+        "Il file è incompleto. Copia o scarica di nuovo il backup.",
+      backupNotJson: "Non è un backup, oppure il suo testo è danneggiato.",
       backupFormat: "È in un altro formato: non è un backup di questa app.",
       backupNewer:
         "È stato creato da una versione più recente dell’app. Prima aggiorna l’app.",

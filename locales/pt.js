@@ -21,6 +21,7 @@ export default {
       save: "Salvar",
       cancel: "Cancelar",
       close: "Fechar",
+      done: "Feito",
       delete: "Excluir",
       dismiss: "Dispensar",
       undo: "Desfazer",
@@ -61,12 +62,10 @@ export default {
       months_other: "{{count, number}} meses seguidos",
     },
     streak: {
-      best: "recorde {{total, number}}",
+      best: "melhor sequência: {{length}}",
       newBest: "Novo recorde",
       inARow: "Em sequência",
-      short: "seq. de {{total, number}}",
-      ofDays: "Sequência de dias: {{total, number}}",
-      bestOfDays: "Melhor sequência: {{total, number}}",
+      yourBest: "Em sequência, seu recorde",
     },
     rescue: {
       offer_one: "Fez ontem? Dá {{count, number}} dia",
@@ -102,11 +101,8 @@ export default {
     },
     thisPeriod: { week: "{{figure}} na semana", month: "{{figure}} neste mês" },
     periodName: { week: "Nesta semana", month: "Neste mês" },
-    kept: {
-      day: "Dias cumpridos",
-      week: "Sem. cumpridas",
-      month: "Meses cumpridos",
-    },
+    periodDone: { week: "Semana cumprida", month: "Mês cumprido" },
+    kept: { title: "Cumprido", share: "{{percent}} cumprido" },
     periodsMet: {
       day_one: "{{done, number}} de {{count, number}} dia",
       day_many: "{{done, number}} de {{count, number}} de dias",
@@ -118,14 +114,25 @@ export default {
       month_many: "{{done, number}} de {{count, number}} de meses",
       month_other: "{{done, number}} de {{count, number}} meses",
     },
-    shareKept: {
-      day: "{{percent}} dos dias cumpridos",
-      week: "{{percent}} das semanas cumpridas",
-      month: "{{percent}} dos meses cumpridos",
+    weeks: {
+      title: "Mudar também as semanas destas metas?",
+      body: "As semanas passadas seriam recontadas a partir do novo primeiro dia, o que reduz uma sequência ou o percentual cumprido.",
+      keep: "Manter as semanas",
+      change: "Recontar",
+      changed: "As semanas foram recontadas",
+    },
+    pauseKinds: {
+      time_off: "Folga",
+      set_aside: "Meta pausada",
+      completed: "Concluída e depois reaberta",
+    },
+    pause: {
+      until: "Em pausa até {{date}}",
+      saved: "Pausa salva",
+      removed: "Pausa removida",
     },
     timeOff: {
-      title: "Folga",
-      hint: "Para doença ou férias. Esses dias não contam como faltas, e a sequência de semanas ou meses é mantida.",
+      hint: "Para doença ou férias. Esses dias não contam como faltas, e sua sequência é mantida.",
       from: "Primeiro dia",
       to: "Último dia",
       others: "Também para estas metas (opcional)",
@@ -133,32 +140,67 @@ export default {
       until: "Folga até {{date}}",
       range: "{{from}} a {{to}}",
       saved: "Folga salva",
-      savedFor_one: "Folga salva para {{count, number}} meta",
-      savedFor_many: "Folga salva para {{count, number}} de metas",
-      savedFor_other: "Folga salva para {{count, number}} metas",
       removed: "Folga removida",
+      shortenTitle: "Encurtar esta folga?",
+      shortenBody:
+        "Agora ela vai de {{from}} a {{to}}. Só ficarão os dias que você informou.",
+      shorten: "Encurtar",
     },
     count: {
-      label: "Contar até um número (opcional)",
-      target: "Alvo",
+      label: "Um número a alcançar (opcional)",
+      target: "Alvo total",
       unit: "Unidade, ex.: km",
-      before: "Já feito (opcional)",
-      readTarget: "Alvo: {{amount}}.",
-      readBefore: "Já feito: {{amount}}.",
+      sum: "Somar valores",
+      latest: "Vale o último",
+      before: "Valor inicial",
+      whole: "{{amount}} no total, não por dia.",
+      down: "Baixar de {{from}} para {{to}}.",
+      up: "Subir de {{from}} para {{to}}.",
+      now: "Agora: {{result}}.",
       noUnit: "Sem unidade, cada check-in conta como um.",
-      weekly: "Cerca de {{amount}} por semana.",
       outOf: "{{figure}} de {{amount}}",
+      toGo: "{{figure}}, faltam {{amount}}",
+      atTarget: "{{figure}}, alvo {{amount}}",
+      fromTo: "{{from}} a {{to}}",
       amount: "Quantidade",
-      makes: "Dá {{figure}} de {{amount}}",
+      soFar: "Até agora",
+      again: "Registrar {{amount}} de novo",
+      makes: "{{amount}} neste dia. Dá {{result}}.",
       total: "Total",
+      kindTitle: "Mudar a forma de contar desta meta?",
+      fillTitle: "Cada check-in anterior conta como um?",
+      fillBody:
+        "Check-ins sem quantidade: {{total, number}}. Valendo um cada, somam {{amount}}.",
+      fill: "Contar",
+      leave: "Não contar",
+    },
+    countReadings: {
+      sum: "Todas as quantidades informadas serão somadas. Nenhuma é alterada, então você pode voltar atrás.",
+      latest:
+        "Cada quantidade informada será lida como o seu valor naquele dia, e só a última valerá. Nenhuma é alterada, então você pode voltar atrás.",
+      checkIns:
+        "Cada check-in contará como um, seja qual for a quantidade. Nenhuma quantidade é alterada, então você pode voltar atrás.",
+    },
+    about: {
+      week: "Cerca de {{amount}} por semana.",
+      month: "Cerca de {{amount}} por mês.",
+    },
+    advice: {
+      week: "Você chega lá com {{amount}} por semana",
+      month: "Você chega lá com {{amount}} por mês",
+    },
+    short: {
+      ones: "{{figure, number}}",
+      thousands: "{{figure, number}} mil",
+      millions: "{{figure, number}} mi",
     },
     pace: {
       ahead: "{{amount}} acima",
       behind: "{{amount}} abaixo",
       level: "Em dia",
-      weekly: "Você chega lá com {{amount}} por semana",
+      levelInLine: "em dia",
       left: "{{amount}} por fazer",
-      reached: "Alvo atingido",
+      reached: "Atingido",
       chart: "Progresso em relação a um ritmo constante",
     },
     quarters: {
@@ -167,7 +209,6 @@ export default {
       3: "{{amount}}, três quartos do caminho",
     },
     aside: {
-      replacesTimeOff: "Meta pausada. Isso substitui a folga planejada.",
       action: "Pausar",
       hint: "Mantém o histórico e fica fora da contagem diária.",
       done: "Meta pausada",
@@ -178,7 +219,7 @@ export default {
     },
     again: {
       start: "Recomeçar em {{year}}",
-      hint: "Uma cópia do zero. A sequência e o histórico ficam com a meta de {{year}}.",
+      hint: "Uma cópia do zero. A sequência e os anos anteriores ficam com a meta de {{year}}.",
       done: "Recomeçada em {{year}}",
     },
     examples: {
@@ -187,7 +228,11 @@ export default {
       read: "Ler 24 livros",
       distance: "Correr 1.000 km",
       dry: "Um mês sem álcool",
+      weight: "Chegar ao meu peso desejado",
+      savings: "Juntar dinheiro",
       kilometres: "km",
+      kilograms: "kg",
+      currency: "R$",
       choose: "Começar com um exemplo",
     },
     several: {
@@ -225,6 +270,9 @@ export default {
       lookBack: "Relembrar {{year}}",
       carried: "Em andamento desde anos anteriores",
       willCarry: "Estas metas continuarão em andamento",
+      waiting_one: "{{count, number}} meta espera em {{year}}",
+      waiting_many: "{{count, number}} de metas esperam em {{year}}",
+      waiting_other: "{{count, number}} metas esperam em {{year}}",
       overdueSince: "Atrasada desde {{date}}",
     },
     goal: {
@@ -233,6 +281,8 @@ export default {
       title: "Título",
       titleExample: "Correr uma meia maratona",
       description: "Descrição (opcional)",
+      startDate: "Data de início (opcional)",
+      starts: "Começa em {{date}}",
       targetDate: "Prazo (opcional)",
       outsideYear: "Esta data está fora do ano da meta, {{year}}.",
       colour: "Cor",
@@ -269,6 +319,10 @@ export default {
       orange: "Laranja",
       teal: "Turquesa",
       pink: "Rosa",
+      olive: "Oliva",
+      brown: "Marrom",
+      indigo: "Índigo",
+      plum: "Ameixa",
       grey: "Cinza",
     },
     subGoals: {
@@ -283,7 +337,7 @@ export default {
       deleted: "Submeta excluída: {{title}}",
     },
     checkIn: {
-      otherNote: "Sua nota substituirá esta de outra aba: {{title}}",
+      otherNote: "Sua nota substituirá esta, salva nesse meio-tempo: {{title}}",
       today: "Fazer check-in",
       doneToday: "Feito hoje",
       undoHint: "Toque de novo para desfazer",
@@ -299,6 +353,7 @@ export default {
       amountToday: "{{amount}} hoje, adicionar nota",
       madeFor: "Check-in de {{weekday}} feito",
       moveTo: "Foi {{weekday}}",
+      remove: "Remover check-in",
       removed: "Check-in removido: {{date}}",
       removedWithNote: "Check-in e nota removidos: {{date}}",
     },
@@ -310,8 +365,6 @@ export default {
     completion: {
       mark: "Concluir meta",
       offerTitle: "Marcar a meta como concluída?",
-      offerBody: "Todas as submetas estão feitas.",
-      targetBody: "Você atingiu seu alvo.",
       notYet: "Ainda não",
       celebration: "Meta concluída. Parabéns!",
       celebrationResumed: "Meta concluída: não está mais pausada. Parabéns!",
@@ -320,6 +373,8 @@ export default {
       star: "Meta concluída",
       on: "Concluída em {{date}}",
       reopen: "Reabrir",
+      reopenTitle: "Reabrir esta meta?",
+      reopenBody: "Esta nota será removida com a estrela da conclusão.",
       reopened: "Meta reaberta",
       reopenedIn: "Meta reaberta na sua lista de {{year}}",
       list: "Metas concluídas",
@@ -331,11 +386,22 @@ export default {
       write: "Escrever sobre",
       change: "Alterar o dia ou adicionar nota",
     },
+    finishReasons: {
+      subGoals: "Todas as submetas estão feitas.",
+      target: "Você atingiu seu alvo.",
+      lastDay: "Você fez check-in no dia do prazo.",
+    },
+    stars: {
+      title: "Estrelas",
+      thisMonth: "Estrelas deste mês",
+      inYear: "Estrelas de {{year}}",
+      solid: "Conquista",
+      outlined: "Patamar",
+    },
     milestone: {
       mark: "Marcar conquista",
       edit: "Editar conquista",
       name: "Marco",
-      star: "Dar estrela",
       goal: "Meta",
       chooseGoal: "Escolha uma meta",
       noteExample: "Primeiros 5 km sem parar",
@@ -348,8 +414,6 @@ export default {
       next: "Próximo mês",
       jump: "Ir para um mês",
       empty: "Faça check-in em uma meta para vê-la aqui",
-      achievements: "Conquistas deste mês",
-      achievementsIn: "Conquistas de {{year}}",
       toCome: "Estes dias ainda não chegaram",
       moreGoals_one: "Mais {{count, number}} meta",
       moreGoals_many: "Mais {{count, number}} de metas",
@@ -362,7 +426,6 @@ export default {
     day: {
       checkIns: "Check-ins",
       noGoals: "Nenhuma meta para este dia",
-      achievements: "Conquistas",
       addEntry: "Escrever no diário",
       editEntry: "Editar entrada do diário",
     },
@@ -444,8 +507,7 @@ export default {
       undoHint:
         "Traz de volta os dados anteriores. Disponível até o app ser fechado.",
       undoTitle: "Desfazer a restauração?",
-      undoBody:
-        "O que você alterou desde a restauração será perdido. O app voltará a ter {{counts}}.",
+      undoBody: "O app voltará a ter {{counts}}.",
       undone: "Restauração desfeita",
       invalid: "Arquivo de backup inválido",
       quoted: "“{{title}}”",
@@ -457,6 +519,7 @@ export default {
       checkIns: "check-in {{number, number}}",
       achievements: "conquista {{number, number}}",
       diary: "entrada do diário {{number, number}}",
+      drafts: "texto não salvo {{number, number}}",
     },
     damagedText: {
       discard: "Descartar texto danificado",
@@ -501,6 +564,12 @@ export default {
       achievements_one: "{{count, number}} conquista",
       achievements_many: "{{count, number}} de conquistas",
       achievements_other: "{{count, number}} conquistas",
+      landmarks_one: "{{count, number}} patamar",
+      landmarks_many: "{{count, number}} de patamares",
+      landmarks_other: "{{count, number}} patamares",
+      drafts_one: "{{count, number}} texto não salvo",
+      drafts_many: "{{count, number}} de textos não salvos",
+      drafts_other: "{{count, number}} textos não salvos",
       separator: ", ",
     },
     parts: {
@@ -527,6 +596,17 @@ export default {
       tooManyDecimals: "Use no máximo duas casas decimais.",
       numberTooLarge: "Informe um número até {{max, number}}.",
       zeroTarget: "O alvo deve ser maior que 0.",
+      unclearMark:
+        "Isso pode ser lido de duas formas. Tire o separador de milhar ou use no máximo duas casas decimais.",
+      needsTarget:
+        "Informe o número a alcançar, ou apague a unidade e o valor inicial.",
+      startIsTarget: "O valor inicial deve ser diferente do alvo.",
+      startPastTarget:
+        "Isso já atinge ou passa do alvo. Para um número que diminui, como um peso, escolha “Vale o último”.",
+      startAfterTarget: "A data de início não pode ser depois do prazo.",
+      alreadyTimeOff: "Esses dias já são de folga.",
+      earlyCompletion:
+        "Esta meta não pode ter sido concluída antes de {{date}}.",
       lastBeforeFirst: "O último dia não pode ser anterior ao primeiro.",
       futureSetAside:
         "Escolha um último dia, ou um primeiro dia que não esteja no futuro.",
@@ -537,13 +617,13 @@ export default {
       chooseGoal: "Escolha a meta correspondente.",
       futureMilestone: "Uma conquista não pode estar no futuro.",
       entryChanged:
-        "Esta entrada foi alterada em outra aba. Confira os dois textos e salve de novo.",
+        "Esta entrada mudou desde que você a abriu. Confira os dois textos e salve de novo.",
       dateTaken: "Esta data já tem uma entrada. Escolha outra data.",
       dateHasDraft:
         "Esta data tem texto não salvo. Salve ou descarte esse texto antes, ou escolha outra data.",
       futureDay: "Não é possível fazer check-in em um dia futuro.",
       outsideWindow:
-        "Só é possível adicionar ou remover check-ins de hoje e dos 7 dias anteriores.",
+        "Só é possível adicionar ou remover check-ins de hoje e dos 7 dias anteriores. Uma folga, na página da meta, pode cobrir dias mais antigos.",
       goalCompleted:
         "Esta meta está concluída. Reabra-a para fazer alterações.",
       changedSince: "Isso mudou nesse meio-tempo, então nada foi feito.",
@@ -576,8 +656,11 @@ export default {
       backupTooMany:
         "O arquivo tem mais de {{max, number}} registros e listas.",
       backupUnreadable: "Não foi possível abrir o arquivo.",
-      backupNotText: "Não é um texto JSON salvo em UTF-8.",
-      backupNotJson: "Não é um JSON válido.",
+      backupEmpty: "O arquivo está vazio.",
+      backupNotText: "Não é um backup, ou outro programa alterou suas letras.",
+      backupCutShort:
+        "O arquivo está incompleto. Copie ou baixe o backup de novo.",
+      backupNotJson: "Não é um backup, ou o texto está danificado.",
       backupFormat: "Está em outro formato: não é um backup deste app.",
       backupNewer:
         "Foi criado por uma versão mais recente do app. Atualize o app primeiro.",
