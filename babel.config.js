@@ -13,5 +13,5 @@ module.exports = (api) => ({
     ? ["dynamic-import-node"]
     : // Bundles only the Paper components that are imported.
       ["react-native-paper/babel"],
-  overrides: api.caller((caller) => caller?.isEager) ? [] : [lazyImports],
+  overrides: [lazyImports],
 });

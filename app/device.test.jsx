@@ -162,7 +162,7 @@ describe("support", () => {
     await openSettings();
     await user.tapText("Contact support");
     const body = new RegExp(
-      `^App version: 1.2.0\nOS: ${Platform.OS} \\S+\nLanguage: en$`,
+      `^App version: 1.3.0\nOS: ${Platform.OS} \\S+\nLanguage: en$`,
       "i",
     );
     expect(device.mails).toEqual([

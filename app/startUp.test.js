@@ -1,4 +1,3 @@
-// This test has a Jest project of its own, which compiles imports lazily as the app's builds do.
 import { act, render, screen } from "@testing-library/react-native";
 import path from "node:path";
 import { device } from "../testing/device";

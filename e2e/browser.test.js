@@ -159,6 +159,6 @@ test("support shows the address and a mail link with real spaces", async () => {
       .getByRole("link", { name: "Open mail app" })
       .getAttribute("href"),
   ).toBe(
-    "mailto:support@example.com?subject=Goal%20Tracking%20Diary&body=App%20version%3A%201.2.0%0D%0AOS%3A%20Web%0D%0ALanguage%3A%20en",
+    "mailto:support@example.com?subject=Goal%20Tracking%20Diary&body=App%20version%3A%201.3.0%0D%0AOS%3A%20Web%0D%0ALanguage%3A%20en",
   );
 });

@@ -9,13 +9,21 @@ import {
 import { createStoreStandIn } from "../testing/storeStandIn";
 import { userOf } from "../testing/user";
 import { fingerOn } from "./finger";
-import { breakLocalStorage, describeAll, fillLocalStorage } from "./inPage";
+import {
+  breakLocalStorage,
+  describeAll,
+  fillLocalStorage,
+  letEventsSkipTime,
+  untilStill,
+} from "./inPage";
 
 // Only a failing test waits this long. Scrolling past 500 goals takes half of it on a busy machine.
 const PATIENCE_MS = 60_000;
 
-// Under a dialog, or on a tab behind the one that shows.
-const COVERED = '[inert] *, [aria-hidden="true"]:has([role="heading"]) *';
+// An element is covered under a dialog, or on a tab behind the one that shows. This is XPath
+// because Playwright would try a CSS selector on every element of the page, in JavaScript.
+const UNCOVERED =
+  'xpath=self::*[not(ancestor::*[@inert or @aria-hidden="true" and .//*[@role="heading"]])]';
 
 const eventually = async (assertion) => {
   for (
@@ -60,9 +68,7 @@ export const browserUser = () => {
     if (id) all = scope.getByTestId(id);
     else if (text) all = scope.getByText(text, { exact: true });
     else all = scope.getByLabel(label, { exact: true });
-    const shown = all
-      .filter({ visible: true })
-      .and(page.locator(`:not(${COVERED})`));
+    const shown = all.filter({ visible: true }).locator(UNCOVERED);
     return index === undefined ? shown : shown.nth(index);
   };
   const one = (query) => locate(query).first();
@@ -87,6 +93,7 @@ export const browserUser = () => {
     locate: one,
     page: () => page,
     untilLoaded,
+    untilStill: () => page.evaluate(untilStill),
     async launch({
       store,
       now,
@@ -121,6 +128,7 @@ export const browserUser = () => {
         context.on("weberror", (error) => problems.push(error.error().stack));
       }
       await context.addInitScript(shiftClock, Date.parse(now) - Date.now());
+      await context.addInitScript(letEventsSkipTime);
       page = await context.newPage();
       await fillStore(page, site.origin, store);
       await page.goto(site.origin);

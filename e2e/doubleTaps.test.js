@@ -6,13 +6,16 @@ const GAPS = [80, 300, 180];
 
 /** The records without their ids and times, and whether a dialog and which kind of screen show. */
 const stateNow = async () => {
+  const { settings, damaged, local, ...lists } = await user.stored();
+  const goalNames = new Map(
+    lists.goals.map(({ id, title, year }) => [id, `${title} ${year}`]),
+  );
   const plain = (list) =>
     list
       .map(({ id, createdAt, updatedAt, completedAt, doneAt, ...rest }) =>
-        JSON.stringify(rest),
+        JSON.stringify({ ...rest, goalId: goalNames.get(rest.goalId) }),
       )
       .sort();
-  const { settings, damaged, local, ...lists } = await user.stored();
   const shown = {};
   for (const id of ["dialog", "back", "save", "toast"])
     shown[id] = (await user.find({ id })).length;
@@ -38,7 +41,7 @@ describe.each(Object.keys(TOURS))("on the %s tour", (name) => {
 
   test("single taps change the records", async () => {
     await walk(user.tap, async () => {
-      await user.page().waitForTimeout(300);
+      await user.untilStill();
       meant.push(await stateNow());
     });
     expect(

@@ -1,8 +1,9 @@
+import { untilStill } from "./inPage";
+
 const ECHO_MS = 450;
 
 /** Taps in the page that `pageOf` gives, on what `one(query)` locates. */
 export const fingerOn = (pageOf, one) => {
-  let last = { time: 0 };
   const pause = (until) =>
     pageOf().waitForTimeout(Math.max(0, until - Date.now()));
 
@@ -14,11 +15,12 @@ export const fingerOn = (pageOf, one) => {
       return width && { x: x + width / 2, y: y + height / 2 };
     })) || spotOf(query);
 
-  // Like a person, it does not tap one spot twice in a double tap's time unless it means to.
+  // Two taps must not count as a double tap by chance, so the events' time skips ahead between them.
   const aim = async (query) => {
     const spot = await spotOf(query);
-    if (Math.hypot(spot.x - last.x, spot.y - last.y) < 60)
-      await pause(last.time + ECHO_MS);
+    await pageOf().evaluate((ms) => {
+      window.skippedMs += ms;
+    }, ECHO_MS);
     return spot;
   };
 
@@ -26,9 +28,8 @@ export const fingerOn = (pageOf, one) => {
     spotOf,
 
     async press(query) {
-      const spot = await aim(query);
+      await aim(query);
       await one(query).click();
-      last = { ...spot, time: Date.now() };
     },
 
     /** By real touch: the second tap lands on whatever is there by then. */
@@ -45,7 +46,7 @@ export const fingerOn = (pageOf, one) => {
           timestamp: (start + at) / 1000,
         });
       }
-      await pause(Date.now() + ECHO_MS);
+      await pageOf().evaluate(untilStill);
     },
   };
 };

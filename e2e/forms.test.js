@@ -70,7 +70,9 @@ test("the amount dialog saves what it shows, and warns before it replaces anothe
   await other.getByTestId("goal-check").click();
   await other.getByTestId("dialog-input").fill("Theirs");
   await other.getByTestId("amount-input").press("Enter");
-  await user.sees("Your note will replace this one from another tab: Theirs");
+  await user.sees(
+    "Your note will replace this one, which was saved meanwhile: Theirs",
+  );
   await user.type("dialog-input", "");
   await user.tap("save");
   await user.hasStored(({ checkIns }) =>

@@ -14,6 +14,41 @@ export const describeAll = (elements) =>
     color: getComputedStyle(element).color,
   }));
 
+/** Adds `window.skippedMs` to each event's time, by which the app knows a double tap. */
+export const letEventsSkipTime = () => {
+  window.skippedMs = 0;
+  const real = Object.getOwnPropertyDescriptor(Event.prototype, "timeStamp");
+  Object.defineProperty(Event.prototype, "timeStamp", {
+    get() {
+      return real.get.call(this) + window.skippedMs;
+    },
+  });
+};
+
+/** Resolves after four frames in a row with no change to the page, no transition and no save. */
+export const untilStill = async () => {
+  let stillFrames = 0;
+  const observer = new MutationObserver(() => {
+    stillFrames = 0;
+  });
+  observer.observe(document, {
+    subtree: true,
+    childList: true,
+    attributes: true,
+    characterData: true,
+  });
+  while (stillFrames < 4) {
+    await new Promise(requestAnimationFrame);
+    const { held } = await navigator.locks.query();
+    const isSaving = held.some(({ mode }) => mode === "exclusive");
+    const isMoving = document
+      .getAnimations()
+      .some(({ playState }) => playState === "running");
+    stillFrames = isSaving || isMoving ? 0 : stillFrames + 1;
+  }
+  observer.disconnect();
+};
+
 export const breakLocalStorage = (kind) => {
   window.working ??= {
     getItem: Storage.prototype.getItem,

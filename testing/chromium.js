@@ -4,11 +4,19 @@ import path from "node:path";
 import { chromium } from "playwright-core";
 import sirv from "sirv";
 
-const NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome.exe"];
+// The headless shell comes first, because it opens each test's page with far less work.
+const NAMES = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+  "chrome.exe",
+];
 
 export const launchChromium = () => {
-  const onPath = process.env.PATH.split(path.delimiter).flatMap((folder) =>
-    NAMES.map((name) => path.join(folder, name)),
+  const folders = process.env.PATH.split(path.delimiter);
+  const onPath = NAMES.flatMap((name) =>
+    folders.map((folder) => path.join(folder, name)),
   );
   const executablePath = process.env.CHROMIUM ?? onPath.find(existsSync);
   if (!executablePath)
