@@ -1,4 +1,5 @@
 import axe from "axe-core";
+import { checkInRun, goal, star, TODAY } from "../testing/records";
 import { browserUser } from "./browserUser";
 import { TOUR_DATA, TOURS } from "./tour";
 
@@ -17,6 +18,22 @@ const seriousFaults = async () => {
       ),
     );
 };
+
+test("axe finds no serious or critical fault in a month whose days say +N", async () => {
+  const goals = [..."abcdefghijkl"].map((id, order) => goal(id, { order }));
+  await user.start({
+    data: {
+      goals,
+      checkIns: goals.flatMap(({ id }) => checkInRun(id, TODAY, 8)),
+      achievements: goals.map(({ id }) => star(id, TODAY)),
+    },
+  });
+  await user.tap("tab-calendar");
+  await user.marks(TODAY, "more", 2);
+  await user.untilStill();
+  await user.page().evaluate(axe.source);
+  expect(await seriousFaults()).toEqual([]);
+});
 
 const RUNS = Object.keys(TOURS).flatMap((name) => [
   [name, "light"],
@@ -37,7 +54,7 @@ test.each(RUNS)(
     for (const step of TOURS[name]) {
       await (typeof step === "function" ? step(user) : user.tap(step));
       // A pressed control fades back in.
-      await user.page().waitForTimeout(250);
+      await user.untilStill();
       faults.push(...(await seriousFaults()));
     }
     expect([...new Set(faults)]).toEqual([]);

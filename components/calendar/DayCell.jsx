@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { useSelector } from "react-redux";
 import { washOf } from "../../constants/theme";
 import { selectToday } from "../../redux/selectors/basics";
-import { emptyMarker } from "../../rules/markers";
+import { emptyMarker, fitMarkers } from "../../rules/markers";
 import { useLocale, useTheme } from "../providers/contexts";
 import Tap from "../ui/Tap";
 import DayText from "./DayText";
@@ -16,6 +16,8 @@ const DayCell = ({ date, marking, onPress }) => {
   const isToday = day === today;
   const marker = marking ?? emptyMarker();
   const { dots, achievementCount, landmarkCount, isFinish, pen } = marker;
+  const { moreDots, moreStars } = fitMarkers(marker);
+  const overflows = [moreDots, moreStars].filter((count) => count > 0);
   const spoken = [
     isToday && t("common.today"),
     format.day(day, "full"),
@@ -25,6 +27,8 @@ const DayCell = ({ date, marking, onPress }) => {
     isFinish && t("completion.star"),
     landmarkCount > 0 && t("counts.landmarks", { count: landmarkCount }),
     pen && t("calendar.hasEntry"),
+    // Voice control finds a button by the text on it, which on a crowded day is such as "9 +3".
+    overflows.length > 0 && format.digits([date.day, ...overflows].join(" +")),
   ];
 
   return (
