@@ -47,6 +47,7 @@ test.each([
   ["a goal for next year", { year: 2028 }, [], false],
   ["a goal that starts tomorrow", { startDate: "2027-06-11" }, [], false],
   ["a goal that starts today", { startDate: TODAY }, [], true],
+  ["a goal made under a fast clock", madeOn("2027-08-01"), [], true],
   [
     "an open count after its target date",
     WORDS,

@@ -4,7 +4,11 @@ import { useLocale } from "../providers/contexts";
 import Figure, { Figures } from "../ui/Figure";
 import { useResultText } from "./useResultText";
 
-const LABELS = { subGoals: "subGoals.title", periods: "kept.title" };
+const LABELS = {
+  latest: "goal.progress",
+  subGoals: "subGoals.title",
+  periods: "kept.title",
+};
 
 /** A goal that is measured only by its check-ins needs no figure beyond those. */
 const GoalFigure = ({ goal, year }) => {

@@ -1,3 +1,4 @@
+import { useMeasureText } from "../goals/useMeasureText";
 import { useLocale } from "../providers/contexts";
 
 /**
@@ -6,6 +7,7 @@ import { useLocale } from "../providers/contexts";
  */
 export const useResultText = () => {
   const { t, format, listOf } = useLocale();
+  const { outcomeText } = useMeasureText();
   const tallyText = ({ per, met, judged }) =>
     t(`periodsMet.${per}`, { done: met, count: judged });
 
@@ -13,12 +15,8 @@ export const useResultText = () => {
     if (result === null) return format.number(null);
     const { kind, from, total, target, unit, tallies } = result;
     if (kind === "periods") return listOf(tallies.map(tallyText));
-    if (kind === "sum") return format.amount(total, unit);
-    if (kind === "latest")
-      return t("count.fromTo", {
-        from: format.firstAmount(from, unit),
-        to: format.amount(total, unit),
-      });
+    if (kind === "sum" || kind === "latest")
+      return outcomeText({ kind, start: from, total, unit });
     return target
       ? t("common.outOf", { done: total, total: target })
       : t(`counts.${kind}`, { count: total });

@@ -8,11 +8,13 @@ import { reopenGoal } from "../../redux/thunks/achievements";
 import { finishOf } from "../../rules/achievements";
 import { dayFromNumber } from "../../rules/days";
 import { ownedBy } from "../../rules/goals";
+import { isLatest } from "../../rules/measure";
 import { countDone } from "../../rules/progress";
 import { whileUnchanged } from "../../rules/undo";
 import ProgressRing from "../charts/ProgressRing";
 import ConfirmDialog from "../dialogs/ConfirmDialog";
 import { useEffort, useLifetime } from "../goals/useEffort";
+import { useMeasureText } from "../goals/useMeasureText";
 import { useAction } from "../hooks/useAction";
 import { useDialog, useLocale } from "../providers/contexts";
 import Figure, { Figures } from "../ui/Figure";
@@ -57,6 +59,7 @@ const Reopen = ({ goal, note }) => {
 const FinishTop = ({ goal, name }) => {
   const navigation = useNavigation();
   const { t, say, format, listOf } = useLocale();
+  const { outcomeText } = useMeasureText();
   const effort = useEffort(goal);
   // The completion is missing only while the achievements cannot be read.
   const completion = useSelector((state) => selectCompletion(state, goal.id));
@@ -107,8 +110,8 @@ const FinishTop = ({ goal, name }) => {
           <Figure
             testID="page-total"
             isWide
-            value={format.amount(counted.total, counted.unit)}
-            label={t("count.total")}
+            value={outcomeText(counted)}
+            label={t(isLatest(counted) ? "goal.progress" : "count.total")}
             color={color}
           />
         )}

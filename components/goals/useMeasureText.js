@@ -24,6 +24,14 @@ export const useMeasureText = () => {
     return t(message, values);
   };
 
+  /** Words what came of a count, as "1,024 km" or "88 to 81.4 kg". */
+  const outcomeText = (measure) => {
+    const { start, total, unit } = measure;
+    const to = format.amount(total, unit);
+    if (!isLatest(measure)) return to;
+    return t("count.fromTo", { from: format.firstAmount(start, unit), to });
+  };
+
   /** Words a lead as "32 km ahead", "1 behind" or "On pace". A card, which has named the unit, `isBrief`. */
   const leadText = (lead, unit, { isBrief } = {}) => {
     if (lead === 0) return t(isBrief ? "pace.levelInLine" : "pace.level");
@@ -32,5 +40,5 @@ export const useMeasureText = () => {
     return t(lead > 0 ? "pace.ahead" : "pace.behind", { amount });
   };
 
-  return { standingOf, standingText, leadText };
+  return { standingOf, standingText, outcomeText, leadText };
 };

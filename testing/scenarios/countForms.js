@@ -61,6 +61,9 @@ export const countForms = (user) => {
     await checkInAmount("87");
     await user.reads("goal-total", "87 kg, 7 to go");
     await user.reads("goal-percent", "13%");
+    await user.openGoal("Reach my target weight");
+    await user.tap("mark-complete");
+    await user.reads("page-total", "88 to 87 kg");
   });
 
   test("a withdrawal is entered as the new balance", async () => {
