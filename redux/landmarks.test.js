@@ -4,6 +4,7 @@ import { anyCheckIns, anyGoal, HISTORY_TODAY } from "../testing/histories";
 import {
   checkInRun,
   goal,
+  star,
   storeWith,
   subGoal,
   TODAY,
@@ -94,3 +95,16 @@ test("landmarks depend on the records alone, and not on the order in which they 
     ),
     { seed: 2027, numRuns: 60 },
   ));
+
+test("a year lists its achievements before its landmarks", async () => {
+  const app = await open({
+    goals: [goal("g")],
+    checkIns: checkInRun("g", TODAY, 30),
+    achievements: [star("g", "2027-01-16")],
+  });
+  expect(selectStars(app.getState(), "2027").map(({ date }) => date)).toEqual([
+    "2027-01-16",
+    TODAY,
+    "2027-05-18",
+  ]);
+});

@@ -62,11 +62,13 @@ const selectLandmarksNear = (state, range) => {
   return joined(...lists);
 };
 
-/** Takes a range, and gives its achievements and landmarks, newest first. Within a day, achievements come first. */
+/** Takes a range, and gives its stars, newest first. Achievements come before all landmarks, which would bury them. */
 export const selectStars = createSelector(
   [selectAchievements, selectLandmarksNear, selectArgument],
-  (achievements, landmarks, range) =>
-    recordsIn([...achievements, ...landmarks], range),
+  (achievements, landmarks, range) => [
+    ...recordsIn(achievements, range),
+    ...recordsIn(landmarks, range),
+  ],
 );
 
 /** Takes a range, and gives its `markers` and `stars`. */
