@@ -1,4 +1,5 @@
 import { LANGUAGES } from "../locales/languages";
+import { goal, weekly } from "../testing/records";
 import { browserUser } from "./browserUser";
 import { TOUR_DATA } from "./tour";
 
@@ -47,5 +48,39 @@ test.each(LANGUAGES)(
       expect([step, await user.page().evaluate(flaws)]).toEqual([step, []]);
     }
     await user.counts("year-map", 1);
+  },
+);
+
+test.each(LANGUAGES)(
+  "at 320 px in $name a weekly card is no taller than a daily one",
+  async ({ code }) => {
+    await user.start({
+      language: code,
+      data: {
+        goals: [goal("Run"), goal("Read", { ...weekly(6), order: 1 })],
+        checkIns: TOUR_DATA.checkIns.filter(({ goalId }) =>
+          ["Run", "Read"].includes(goalId),
+        ),
+      },
+      pageOptions: { viewport: { width: 320, height: 700 } },
+    });
+    const heightOf = async (index) =>
+      (await user.locate({ id: "goal-card", index }).boundingBox()).height;
+    expect(await heightOf(1)).toBeLessThanOrEqual(await heightOf(0));
+  },
+);
+
+test.each(["ar", "he"])(
+  "in %s a unit in Latin letters leaves a card's line running from the right",
+  async (language) => {
+    const count = { kind: "latest", before: 88, target: 80, unit: "kg" };
+    await user.start({
+      language,
+      data: { goals: [goal("Weight", { count })] },
+    });
+    const direction = await user
+      .locate({ id: "goal-total" })
+      .evaluate((total) => getComputedStyle(total).direction);
+    expect(direction).toBe("rtl");
   },
 );

@@ -32,7 +32,7 @@ export const formatNumber = (value, tag, style = "plain") => {
 const isCurrency = (unit) => Boolean(unit) && /^[A-Z]{0,2}\p{Sc}$/u.test(unit);
 
 /** Numbers come from Intl and dates from moment. Dates take the numbers' digits, so the two agree. */
-export const createFormats = (tag, { momentLocale, patterns }) => {
+export const createFormats = (tag, { momentLocale, patterns }, rtl) => {
   const number = (value) => formatNumber(value, tag);
 
   /** Intl knows currencies only by their codes, so the user's `sign` takes the place of the euro's. */
@@ -41,10 +41,13 @@ export const createFormats = (tag, { momentLocale, patterns }) => {
     return formatNumber(value, tag, style).replace(/€|EUR/, () => sign);
   };
 
+  // A unit in Latin letters would turn a right-to-left sentence round, unless U+200F stands on each side.
+  const mark = rtl ? "\u200F" : "";
+
   /** "8.5 km" or "$100", or the number alone with no unit. */
   const amount = (value, unit) => {
     if (isCurrency(unit)) return money(value, unit);
-    return unit ? `${number(value)} ${unit}` : number(value);
+    return unit ? `${mark}${number(value)} ${unit}${mark}` : number(value);
   };
 
   /** The first of two amounts that share a unit, as in "350 of 1,000 km" or "$20 of $60". */

@@ -39,6 +39,6 @@ export const loadLocale = async (code, region) => {
     tag,
     rtl,
     usualWeekStart: () => local.weekStart ?? weekStartOf(local.momentLocale),
-    format: createFormats(tag, local),
+    format: createFormats(tag, local, rtl),
   };
 };

@@ -135,7 +135,7 @@ export const calendarFlows = (user) => {
     await user.tap("tab-calendar");
     await user.hears(
       `day-${TODAY}`,
-      "Today, Thursday, June 10, 2027, 20 check-ins, 3 achievements, diary entry",
+      "Today, Thursday, June 10, 2027, 20 check-ins, 3 achievements, diary entry, 10 +13 +2",
     );
     await user.marks(TODAY, "dot", 7);
     await user.marks(TODAY, "star", 1);
