@@ -5,7 +5,15 @@ import en from "./en";
 import { createFormats, formatNumber } from "./formats";
 import { languageOf } from "./languages";
 
-export const i18n = createInstance({
+export const i18n = createInstance();
+
+// The texts' only format is "number". i18next's own formatter would make an Intl.NumberFormat for each text.
+i18n.use({
+  type: "formatter",
+  format: (value, _format, tag) => formatNumber(value, tag),
+});
+
+i18n.init({
   lng: "en",
   fallbackLng: "en",
   resources: { en: { translation: en.strings } },
@@ -20,18 +28,12 @@ export const i18n = createInstance({
   ignoreJSONStructure: false,
 });
 
-// The texts' only format is "number". i18next's own formatter would make an Intl.NumberFormat for each text.
-i18n.use({
-  type: "formatter",
-  format: (value, _format, tag) => formatNumber(value, tag),
-});
-i18n.init();
-
 /** Loads a language's strings and returns how it writes numbers and dates in `region`. */
 export const loadLocale = async (code, region) => {
   const { rtl = false, load } = languageOf(code);
   const { strings, conventions } = (await load()).default;
-  i18n.addResourceBundle(code, "translation", strings);
+  if (!i18n.hasResourceBundle(code, "translation"))
+    i18n.addResourceBundle(code, "translation", strings);
   const local = conventions(region);
   const tag = local.tag ?? (region ? `${code}-${region}` : code);
   return {
