@@ -2,20 +2,32 @@
 // would find their collection damaged, so the repository refuses the change that would store them.
 import { invalidRecords } from "../rules/integrity";
 import { Refusal } from "../rules/refusal";
+import { checkInPagesByGoal, recordsOf } from "./pages";
 
 const valuesOf = (field, records = []) =>
   new Set(records.map((record) => record[field]));
 
 /**
- * The records that those in `put` could clash with. Testing every record would be too slow for a
- * tap. `recordsIn(name)` gives a collection's records.
+ * A check-in can take the id of another goal's only when a new goal is handed check-ins, as by
+ * "Start again". Any other change needs only its own goals' pages, however many years are stored.
  */
-const recordsNear = (put, recordsIn) => {
-  const withSameIdOrDay = (name) => {
-    if (!put[name]) return [];
-    const ids = valuesOf("id", put[name]);
-    const days = valuesOf("date", put[name]);
-    return recordsIn(name).filter(
+const checkInPagesNear = (put, pages) => {
+  if (put.goals) return pages;
+  const byGoal = checkInPagesByGoal(pages);
+  const goalIds = [...valuesOf("goalId", put.checkIns)];
+  return goalIds.flatMap((goalId) => byGoal.get(goalId) ?? []);
+};
+
+/**
+ * The records that those in `put` could clash with. Testing every record would be too slow for a
+ * tap. `pagesOf(name)` gives a collection's pages.
+ */
+const recordsNear = (put, pagesOf) => {
+  const recordsIn = (name) => recordsOf(pagesOf(name));
+  const withSameIdOrDay = (changed, pages) => {
+    const ids = valuesOf("id", changed);
+    const days = valuesOf("date", changed);
+    return recordsOf(pages).filter(
       ({ id, date }) => ids.has(id) || days.has(date),
     );
   };
@@ -26,19 +38,24 @@ const recordsNear = (put, recordsIn) => {
   return {
     goals: recordsIn("goals").filter(({ id }) => goalIds.has(id)),
     subGoals: [],
-    checkIns: withSameIdOrDay("checkIns"),
+    checkIns: put.checkIns
+      ? withSameIdOrDay(
+          put.checkIns,
+          checkInPagesNear(put, pagesOf("checkIns")),
+        )
+      : [],
     achievements: recordsIn("achievements").filter(({ goalId }) =>
       goalIds.has(goalId),
     ),
-    diary: withSameIdOrDay("diary"),
+    diary: put.diary ? withSameIdOrDay(put.diary, pagesOf("diary")) : [],
   };
 };
 
 /** Refuses a change that makes a record invalid. A record that was invalid before stops no change. */
-export const refuseClashes = (put, recordsBefore, recordsAfter) => {
-  const invalid = invalidRecords(recordsNear(put, recordsAfter));
+export const refuseClashes = (put, pagesBefore, pagesAfter) => {
+  const invalid = invalidRecords(recordsNear(put, pagesAfter));
   if (invalid.size === 0) return;
-  const invalidBefore = invalidRecords(recordsNear(put, recordsBefore));
+  const invalidBefore = invalidRecords(recordsNear(put, pagesBefore));
   const clashing = [...invalid].find((record) => !invalidBefore.has(record));
   if (!clashing) return;
   const cause = new Error(`The record ${clashing.id} clashes with another.`);

@@ -31,8 +31,9 @@ test.each(
     "two new check-ins on a day": {
       checkIns: [checkIn("b", TODAY), checkIn("b", TODAY, { id: "new" })],
     },
-    "the id of another goal's check-in": {
-      checkIns: [checkIn("b", YESTERDAY, { id: CHECKED.id })],
+    "a new goal's check-in with the id of another goal's": {
+      goals: [goal("copy")],
+      checkIns: [checkIn("copy", YESTERDAY, { id: CHECKED.id })],
     },
     "a second entry on a day": { diary: [entry(TODAY, "More", { id: "new" })] },
     "an entry moved onto another": {

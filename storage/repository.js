@@ -47,8 +47,7 @@ export const createRepository = (
       refuseUnknownFields(name, records, () => recordsIn(name));
       edited[name] = editPages(name, pagesOf(name), records, remove[name]);
     }
-    const recordsAfter = (name) => recordsOf(edited[name] ?? pagesOf(name));
-    refuseClashes(put, recordsIn, recordsAfter);
+    refuseClashes(put, pagesOf, (name) => edited[name] ?? pagesOf(name));
     await session.commit(edited);
   };
 
