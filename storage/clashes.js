@@ -12,7 +12,7 @@ const valuesOf = (field, records = []) =>
  * "Start again". Any other change needs only its own goals' pages, however many years are stored.
  */
 const checkInPagesNear = (put, pages) => {
-  if (put.goals) return pages;
+  if (put.goals?.length > 0) return pages;
   const byGoal = checkInPagesByGoal(pages);
   const goalIds = [...valuesOf("goalId", put.checkIns)];
   return goalIds.flatMap((goalId) => byGoal.get(goalId) ?? []);
