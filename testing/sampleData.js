@@ -32,7 +32,10 @@ const ARABIC = "كان اليوم جيدا رغم أن الصباح بدأ بب�
 const MIXED_KINDS = [
   { ...weekly(3), count: { target: 1000, unit: "km", before: 0 } },
   {},
-  weekly(3, [1, 3, 5]),
+  {
+    ...weekly(3, [1, 3, 5]),
+    count: { kind: "latest", target: 0, unit: "kg", before: 8 },
+  },
   monthly(4),
 ];
 
@@ -151,13 +154,6 @@ export const SIZES = {
   usual: { goals: 8, days: 365, share: 0.8, entryEvery: 3 },
   tenYears: { goals: 8, days: 3650, share: 0.8, entryEvery: 3, renewed: true },
   heavy: { goals: 20, days: 3650, share: 0.9, entryEvery: 1, entryChars: 2000 },
-  heavyTenth: {
-    goals: 20,
-    days: 365,
-    share: 0.9,
-    entryEvery: 1,
-    entryChars: 2000,
-  },
   manyGoals: { goals: 500, days: 30, share: 0.8, entryEvery: 3 },
   manySubGoals: {
     goals: 8,

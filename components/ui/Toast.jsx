@@ -52,7 +52,11 @@ const Toast = ({ toast, onAct, onEnd }) => {
         </View>
       </Tap>
       {action && (
-        <Tap onPress={() => onAct(offer?.thunk ?? undo)} style={styles.action}>
+        <Tap
+          testID="toast-action"
+          onPress={() => onAct(offer?.thunk ?? undo)}
+          style={styles.action}
+        >
           <Label kind="strong" tone="banner">
             {say(action, offer?.values)}
           </Label>
