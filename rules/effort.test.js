@@ -2,12 +2,13 @@ import { figures, MONDAY, on, weeksOf } from "../testing/figures";
 import {
   asideSince,
   checkInRun,
+  goal,
   monthly,
   TODAY,
   weekly,
 } from "../testing/records";
 import { dayNumber } from "./days";
-import { dayState } from "./effort";
+import { dayState, effortOf, lifetimeOf } from "./effort";
 import { resumedPauses } from "./pauses";
 import { keptPercent, talliesBetween } from "./periods";
 import { fromNowOn } from "./rhythms";
@@ -191,4 +192,10 @@ test.each([
   [0, 0, null],
 ])("%i met of %i is %s percent kept", (met, judged, percent) => {
   expect(keptPercent([{ per: "day", met, judged }])).toBe(percent);
+});
+
+test("a completion that is moved before later check-ins leaves them in the best streak", () => {
+  const checkIns = checkInRun("g", "2027-06-08", 8);
+  const effort = effortOf(goal("g"), checkIns, TODAY, 1, "2027-06-03");
+  expect(lifetimeOf(effort).bestStreak).toBe(8);
 });
