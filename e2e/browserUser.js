@@ -91,6 +91,7 @@ export const browserUser = () => {
     platform: "web",
     eventually,
     locate: one,
+    heightOf: async (query) => (await one(query).boundingBox()).height,
     page: () => page,
     untilLoaded,
     untilStill: () => page.evaluate(untilStill),

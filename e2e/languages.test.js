@@ -64,9 +64,9 @@ test.each(LANGUAGES)(
       },
       pageOptions: { viewport: { width: 320, height: 700 } },
     });
-    const heightOf = async (index) =>
-      (await user.locate({ id: "goal-card", index }).boundingBox()).height;
-    expect(await heightOf(1)).toBeLessThanOrEqual(await heightOf(0));
+    expect(
+      await user.heightOf({ id: "goal-card", index: 1 }),
+    ).toBeLessThanOrEqual(await user.heightOf({ id: "goal-card", index: 0 }));
   },
 );
 

@@ -81,6 +81,30 @@ test("seven plain cards fit on the screen", async () => {
   await expectInView({ id: "goal-card", index: 6 });
 });
 
+test.each([320, 390])(
+  "at %i px a long total with a pace and a target date keeps its card to two lines",
+  async (width) => {
+    const counting = (id, order, count) =>
+      goal(id, { order, count, targetDate: "2027-06-30" });
+    await user.start({
+      pageOptions: { viewport: { width, height: 700 } },
+      data: {
+        goals: [
+          counting("Swim", 0, { target: 20 }),
+          counting("Write", 1, {
+            target: 50_000,
+            before: 31_440,
+            unit: "words",
+          }),
+        ],
+      },
+    });
+    expect(await user.heightOf({ id: "goal-card", index: 1 })).toBe(
+      await user.heightOf({ id: "goal-card", index: 0 }),
+    );
+  },
+);
+
 test("a long link in a sub-goal stays on the screen", async () => {
   const link = `https://example.com/${"x".repeat(80)}`;
   await user.start({
