@@ -97,7 +97,9 @@ export const countForms = (user) => {
     await checkInAmount("51000");
     await user.tapText("Not yet");
     await user.returnAt("2027-12-01T08:00:00Z");
-    await user.reads("goal-card", /Reached\s*Nov 30$/);
+    await user.reads("goal-pace", "Reached");
+    await user.sees("Nov 30");
+    await user.counts({ text: /Overdue/ }, 0);
   });
 
   test("a change of kind asks first, and changing back loses nothing", async () => {
