@@ -91,7 +91,10 @@ export const browserUser = () => {
     platform: "web",
     eventually,
     locate: one,
-    heightOf: async (query) => (await one(query).boundingBox()).height,
+    async heightOf(query) {
+      await untilLoaded();
+      return (await one(query).boundingBox()).height;
+    },
     page: () => page,
     untilLoaded,
     untilStill: () => page.evaluate(untilStill),

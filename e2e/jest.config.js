@@ -14,5 +14,6 @@ module.exports = {
     ],
   },
   testTimeout: 300_000,
-  maxWorkers: 3,
+  // A test spends much of its time waiting for frames, so there are more workers than cores.
+  maxWorkers: "150%",
 };
