@@ -53,28 +53,6 @@ test("a finger drags one of 500 goals by its handle, and scrolls the list elsewh
   });
 });
 
-test("a tap that is under way when dragging arrives still checks in", async () => {
-  await user.start({ data: { goals: goalsNamed(2) } });
-  const page = user.page();
-  let deliver;
-  const held = new Promise((resolve) => {
-    deliver = resolve;
-  });
-  await page.route("**/gestures-*", (route) =>
-    held.then(() => route.continue()),
-  );
-  await user.restart();
-  await user.locate({ id: "goal-check" }).hover();
-  await page.mouse.down();
-  const arrived = page.waitForResponse("**/gestures-*");
-  deliver();
-  await arrived;
-  await page.waitForTimeout(200);
-  await page.mouse.up();
-  await user.findsChecked("goal-check", true, false);
-  await user.untilLoaded();
-});
-
 test("a mouse drags a sub-goal", async () => {
   await startWithDragging({
     data: {

@@ -21,6 +21,7 @@ const createDialogs = (show) => {
         count += 1;
         show(<Dialog key={count} {...props} onClose={close} />);
       }),
+    isOpen: () => open !== null,
     withdraw(owner) {
       if (open?.owner === owner) open.close();
     },

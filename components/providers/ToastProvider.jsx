@@ -18,18 +18,22 @@ import { ToastContext, useLocale } from "./contexts";
  */
 const createToasts = (setStack, setAvoided) => {
   let count = 0;
-  const keepOnly = (test) =>
-    setStack((stack) => (stack.every(test) ? stack : stack.filter(test)));
+  let stack = [];
+  const replace = (toasts) => {
+    stack = toasts;
+    setStack(toasts);
+  };
+  const keepOnly = (test) => {
+    if (!stack.every(test)) replace(stack.filter(test));
+  };
   const show = (toast) => {
     count += 1;
-    const shown = { ...toast, key: count };
-    setStack((stack) => [
-      shown,
-      ...stack.filter(({ undo, offer }) => undo || offer),
-    ]);
+    const waiting = stack.filter(({ undo, offer }) => undo || offer);
+    replace([{ ...toast, key: count }, ...waiting]);
   };
   return {
     show,
+    offersRetry: () => stack.some(({ retry }) => retry),
     fail: ({ reason, values }, more) =>
       show({ message: `errors.${reason}`, values, isError: true, ...more }),
     /** Shows a saved change's `toast`. An earlier Retry is removed, since it could now reverse the change. */
