@@ -14,6 +14,6 @@ module.exports = {
     ],
   },
   testTimeout: 300_000,
-  // A test spends much of its time waiting for frames, so there are more workers than cores.
-  maxWorkers: "150%",
+  // With more workers, a toast or a celebration can end before a starved test has tapped it.
+  maxWorkers: 3,
 };
