@@ -88,21 +88,27 @@ export const effortOf = (goal, checkIns, today, weekStart, completedOn) => {
   };
 };
 
+/** Whether the present week or month is met or, for any other rhythm, today is checked. */
+export const isMetNow = ({ thisPeriod, isChecked }) =>
+  thisPeriod ? isMet(thisPeriod) : isChecked;
+
 /**
  * The figures of a goal's whole history. `isNewBest` is true only during the period in which the
  * streak beat an earlier best.
  */
 export const lifetimeOf = (effort) => {
-  const { first, end, rhythm, unit, streak, thisPeriod, isChecked } = effort;
+  const { first, end, rhythm, unit, streak } = effort;
   const streaks = unit ? allStreaks(effort, rhythm.per, end) : [];
   const [best = 0, secondBest = 0] = streaks
     .map(({ length }) => length)
     .sort((a, b) => b - a);
-  const isMetNow = thisPeriod ? isMet(thisPeriod) : isChecked;
   return {
     bestStreak: best,
     isNewBest:
-      isMetNow && streak === best && secondBest > 0 && best === secondBest + 1,
+      isMetNow(effort) &&
+      streak === best &&
+      secondBest > 0 &&
+      best === secondBest + 1,
     keptPercent: keptPercent(talliesOf(historyBetween(effort, first, end))),
   };
 };

@@ -2,6 +2,7 @@
 // the morning of the goal's `first` day, to its target at the end of the `last`. Days are numbers.
 import { MIN_SUB_GOALS_TO_MEASURE } from "../constants/limits";
 import { dayNumber, lastDayOfYear } from "./days";
+import { isMetNow } from "./effort";
 import { comesWhole, distanceOf, seriesOf } from "./measure";
 import { isMet, periodsBetween } from "./periods";
 
@@ -50,7 +51,9 @@ const lineOf = (measure, effort, days, today) => {
     effort.rhythm.per === "month"
       ? monthlyLine(effort, days, today)
       : dailyLine(effort, days, today, daysLeft);
-  return { ...line, daysLeft };
+  // Once the last day's period is met, no period is left in which to make up what is missing.
+  const isOver = today === days.last && isMetNow(effort);
+  return { ...line, begun: isOver ? line.length : line.begun, daysLeft };
 };
 
 /** Rounds to whole numbers from 10, to tenths from 1 and to hundredths below that. */

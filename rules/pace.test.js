@@ -118,6 +118,17 @@ test.each([
   },
 );
 
+test.each([
+  ["2027-12-28", "2027-12-30", 0],
+  ["2027-11-28", "2027-12-31", 0],
+  ["2027-12-28", "2027-12-31", -80],
+])(
+  "with 1,120 of 1,200 saved by %s, the lead on %s is %i",
+  (paidOn, today, lead) => {
+    expect(pace(SAVING, amounts({ [paidOn]: 1120 }), today).lead).toBe(lead);
+  },
+);
+
 test("a November challenge has no pace outside November, and is on pace on its first morning", () => {
   const fields = {
     count: { target: 50_000, unit: "words" },
