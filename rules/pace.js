@@ -3,7 +3,7 @@
 import { MIN_SUB_GOALS_TO_MEASURE } from "../constants/limits";
 import { dayNumber, lastDayOfYear } from "./days";
 import { isMetNow } from "./effort";
-import { comesWhole, distanceOf, seriesOf } from "./measure";
+import { comesWhole, distanceOf } from "./measure";
 import { isMet, periodsBetween } from "./periods";
 
 /** Whether a measure is fine enough for a pace and for landmarks: a count, or many sub-goals. */
@@ -104,24 +104,4 @@ export const paceOf = (goal, measure, effort) => {
   const line = lineOf(measure, effort, days, today);
   const advice = adviceOf(measure, line, Math.ceil);
   return { days, lead: leadOf(measure, line), advice };
-};
-
-/** A chart has at most this many steps, however long the history. */
-const CHART_STEPS = 90;
-
-/** The total from the first morning to tonight, as points { share, total }. `share` is how far along the line's days a point lies. */
-export const chartPoints = (measure, { first, last }, today) => {
-  const length = last - first + 1;
-  const elapsed = today - first + 1;
-  const steps = Math.min(CHART_STEPS, elapsed);
-  const totals = new Map();
-  for (const { date, total } of seriesOf(measure)) {
-    const day = Math.min(elapsed, dayNumber(date) - first + 1);
-    totals.set(Math.max(0, Math.ceil((day * steps) / elapsed)), total);
-  }
-  let total = measure.start;
-  return Array.from({ length: steps + 1 }, (_, step) => {
-    total = totals.get(step) ?? total;
-    return { share: (step * elapsed) / (steps * length), total };
-  });
 };

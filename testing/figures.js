@@ -1,6 +1,8 @@
 // Shorthand for the tests of a goal's figures. Weeks start on Monday, and today is Thursday 10 June 2027.
 import { addDays } from "../rules/days";
 import { effortOf, lifetimeOf } from "../rules/effort";
+import { measureOf } from "../rules/measure";
+import { paceOf } from "../rules/pace";
 import { checkIn, checkInRun, goal, TODAY } from "./records";
 
 export const MONDAY = "2027-06-07";
@@ -40,3 +42,15 @@ export const figures = (
   const effort = effortOf(resolution(fields), checkIns, today, 1, completedOn);
   return { ...effort, ...lifetimeOf(effort) };
 };
+
+/** A goal, its measure and its effort, as the rules of pace take them. */
+export const standing = (fields, checkIns, today, subGoals = []) => {
+  const goal = resolution(fields);
+  return [
+    goal,
+    measureOf(goal, checkIns, subGoals, today),
+    figures(fields, checkIns, today),
+  ];
+};
+
+export const pace = (...state) => paceOf(...standing(...state));

@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Svg, { Circle, Path } from "react-native-svg";
 import { GUTTER, MAX_WIDTH } from "../../constants/theme";
+import { chartPoints } from "../../rules/chartPoints";
 import { dayFromNumber, dayNumber } from "../../rules/days";
-import { chartPoints } from "../../rules/pace";
 import { useMeasureText } from "../goals/useMeasureText";
 import { useLocale, useTheme } from "../providers/contexts";
 import Label from "../ui/Label";
